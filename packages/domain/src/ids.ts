@@ -1,0 +1,35 @@
+import { v5 as createNameBasedUuid } from 'uuid';
+import type { IsoDate } from './time/calendarDate.ts';
+
+// Stored ids depend on this value and on each name below, so none of them can change.
+const ID_NAMESPACE = '6f1d2c0e-8a57-4b1b-9a43-52d7c1e0b9aa';
+
+/** Two devices that perform the same action derive the same id, and therefore write the same row. */
+function deriveId(...nameParts: string[]): string {
+  return createNameBasedUuid(nameParts.join('/'), ID_NAMESPACE);
+}
+
+export function deriveWalkerId(emailDigest: string): string {
+  return deriveId('walker', emailDigest);
+}
+
+export function deriveHalfHourItemId(walkerId: string): string {
+  return deriveId('halfHourItem', walkerId);
+}
+
+export function deriveOccurrenceId(rootSeriesId: string, occurrenceDate: IsoDate): string {
+  return deriveId('occurrence', rootSeriesId, occurrenceDate);
+}
+
+export function deriveVisitId(bookingId: string): string {
+  return deriveId('visit', bookingId);
+}
+
+export function deriveDogNoteId(visitId: string, dogId: string): string {
+  return deriveId('dogNote', visitId, dogId);
+}
+
+/** `sourceId` is the booking id, or the visit id when the visit has no booking. */
+export function deriveLedgerEntryId(sourceId: string, dogId: string): string {
+  return deriveId('ledgerEntry', sourceId, dogId);
+}

@@ -1,0 +1,17 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_AMOUNT_PENCE = 10_000_000;
+export const MAX_PUSH_OP_COUNT = 1000;
+export const MAX_PUSH_BYTES = 5_000_000;
+export const MAX_ROUTE_POINT_COUNT = 20_000;
+export const MAX_VISIT_PHOTO_COUNT = 6;
+export const MAX_BOOKING_DOG_COUNT = 50;
+export const MAX_DURATION_MIN = 1440;
+export const MAX_SERIES_NIGHT_COUNT = 14;
+export const MAX_INVOICE_LINE_COUNT = 2000;
+export const MAX_INVOICE_SEQUENCE_NUMBER = 999_999_999;
+export const MAX_TERMS_DAYS = 365;
+export const MAX_PHOTO_BYTES = 5_000_000;
+export const MAX_PHOTO_EDGE_PX = 1600;
+export const MAX_SIT_NIGHT_COUNT = 365;
+export const MAX_DOG_AGE_YEARS = 30;

@@ -1,0 +1,40 @@
+import type { Walker } from './walker.ts';
+
+/** The Walker row of a new account, before Business setup. */
+export function buildInitialWalker(accountId: string, email: string): Walker {
+  return {
+    id: accountId,
+    updatedAt: 0,
+    deletedAt: null,
+    authSubject: accountId,
+    email,
+    setupCompletedAt: null,
+    name: '',
+    phone: null,
+    businessName: '',
+    addressText: '',
+    defaultWalkRatePence: 0,
+    defaultSitRatePerNightPence: 0,
+    extraDogWalkRatePence: null,
+    extraDogSitRatePence: null,
+    maxDogsPerWalk: 6,
+    termsDays: 14,
+    bankText: '',
+    invoicePrefix: 'INV-',
+    nextInvoiceNo: 1,
+    appearance: 'system',
+    isSubscribed: false,
+    subscriptionExpiresAt: null,
+    acceptsCardPayments: false,
+    pushToken: null,
+    calendarFeedUrl: null,
+    bookingSlug: null,
+    isBookingPageEnabled: false,
+    bookingPageIntroduction: '',
+    boardingLicenceNumber: '',
+    workingHours: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startTime: '09:00', endTime: '17:00' })),
+    minimumNoticeHours: 0,
+    offersWalksDuringSits: false,
+    offersGroupSpaces: false,
+  };
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { MAX_ROUTE_POINT_COUNT, MAX_VISIT_PHOTO_COUNT } from '../limits.ts';
+import {
+  dogIdsSchema,
+  idSchema,
+  instantSchema,
+  serviceTypeSchema,
+  syncedRowSchema,
+  textSchema,
+} from './fieldSchemas.ts';
+
+const MAX_ENCODED_POINT_LENGTH = 24;
+
+export const visitSchema = syncedRowSchema.extend({
+  bookingId: idSchema.nullable(),
+  clientId: idSchema,
+  type: serviceTypeSchema,
+  priceListItemId: idSchema.nullable(),
+  dogIds: dogIdsSchema,
+  start: instantSchema,
+  end: instantSchema,
+  routeId: idSchema.nullable(),
+  distanceM: z.int32().nonnegative(),
+  groupId: idSchema.nullable(),
+  photoIds: z.array(idSchema).max(MAX_VISIT_PHOTO_COUNT, `A visit can have up to ${MAX_VISIT_PHOTO_COUNT} photos`),
+  /** The 128-bit token in the walk report's URL. Null while the report is not shared. */
+  reportToken: z.hex().length(32).nullable(),
+});
+
+export const dogNoteSchema = syncedRowSchema.extend({
+  visitId: idSchema,
+  dogId: idSchema,
+  text: textSchema,
+  hasUrinated: z.boolean(),
+  hasDefecated: z.boolean(),
+  wasGivenWater: z.boolean(),
+  wasFed: z.boolean(),
+});
+
+/** The visits of a group walk share one Route. */
+export const routeSchema = syncedRowSchema.extend({
+  pointCount: z.int().min(0).max(MAX_ROUTE_POINT_COUNT),
+  /** Delta-encoded points, in printable ASCII. */
+  encodedPoints: z
+    .string()
+    .max(MAX_ROUTE_POINT_COUNT * MAX_ENCODED_POINT_LENGTH)
+    .regex(/^[ -~]*$/),
+});
+
+/** Describes an image file. The file itself is transferred outside the SyncOp queue. */
+export const photoSchema = syncedRowSchema.extend({
+  widthPx: z.int32().positive(),
+  heightPx: z.int32().positive(),
+});
+
+export type Visit = z.infer<typeof visitSchema>;
+export type DogNote = z.infer<typeof dogNoteSchema>;

@@ -1,0 +1,97 @@
+import { mapValues } from 'es-toolkit';
+import type { ZodError } from 'zod';
+import type { EntityName } from '../model/entities.ts';
+import type { EpochMs } from '../time/londonTime.ts';
+import { payloadSchemas } from './payloadSchemas.ts';
+import {
+  DEFAULT_VALUE_TIME,
+  getChangedFields,
+  getRowKey,
+  type FieldValues,
+  type Rejection,
+  type SyncOp,
+} from './syncOp.ts';
+import { isServerOwnedRow } from './writableSchemas.ts';
+
+export interface VersionedRow {
+  entity: EntityName;
+  id: string;
+  fields: FieldValues;
+  /** The updated time of each field that has been written. */
+  fieldTimes: Record<string, EpochMs>;
+}
+
+interface MergeInput {
+  syncOps: readonly SyncOp[];
+  /** The stored rows that `syncOps` target. */
+  storedRows: readonly VersionedRow[];
+  /** How many leading `syncOps` an earlier push has already delivered. They are validated and not applied again. */
+  repeatedCount: number;
+  serverTime: EpochMs;
+}
+
+interface MergeResult {
+  /** Includes the targets of losing and rejected operations, so that the device pulls the stored values. */
+  rowsToWrite: VersionedRow[];
+  rejections: Rejection[];
+}
+
+type Outcome = { row: VersionedRow } | Pick<Rejection, 'code' | 'message'>;
+
+export function describeIssues(error: ZodError): string {
+  return error.issues
+    .slice(0, 3)
+    .map((issue) => [...issue.path.map(String), issue.message].join(': '))
+    .join('; ');
+}
+
+/** The last write wins, field by field. A tie goes to `changes`, as the later arrival. */
+export function mergeFields(row: VersionedRow, changes: FieldValues, time: EpochMs): VersionedRow {
+  const merged = { ...row, fields: { ...row.fields }, fieldTimes: { ...row.fieldTimes } };
+  for (const [field, value] of Object.entries(changes)) {
+    if (time < (row.fieldTimes[field] ?? DEFAULT_VALUE_TIME)) continue;
+    merged.fields[field] = value;
+    merged.fieldTimes[field] = time;
+  }
+  return merged;
+}
+
+function createRow(syncOp: SyncOp): Outcome {
+  const { entity, recordId, createdAt } = syncOp;
+  const changes = getChangedFields(syncOp);
+  const completeFields = payloadSchemas[entity].create.safeParse(changes);
+  // The server creates the only Walker row of an account, at the first sign-in.
+  if (completeFields.success && entity !== 'walker') {
+    const fieldTimes = mapValues(changes, () => createdAt);
+    return { row: { entity, id: recordId, fields: completeFields.data, fieldTimes } };
+  }
+  const { error } = payloadSchemas[entity].update.safeParse(changes);
+  if (error) return { code: 'invalid_payload', message: describeIssues(error) };
+  return { code: 'row_missing', message: `${entity} ${recordId} does not exist` };
+}
+
+function updateRow(row: VersionedRow, syncOp: SyncOp, isRepeated: boolean): Outcome {
+  if (isServerOwnedRow(row.entity, row.fields)) {
+    return { code: 'row_read_only', message: `${row.entity} ${row.id} is owned by the server` };
+  }
+  const changes = payloadSchemas[row.entity].update.safeParse(getChangedFields(syncOp));
+  if (!changes.success) return { code: 'invalid_payload', message: describeIssues(changes.error) };
+  return { row: isRepeated ? row : mergeFields(row, changes.data, syncOp.createdAt) };
+}
+
+/** Applies `syncOps` in order. A time after `serverTime` is clamped, and an invalid operation is rejected alone. */
+export function mergeSyncOps({ syncOps, storedRows, repeatedCount, serverTime }: MergeInput): MergeResult {
+  const rowsByKey = new Map(storedRows.map((row) => [getRowKey(row.entity, row.id), row]));
+  const rejections: Rejection[] = [];
+
+  for (const [index, receivedOp] of syncOps.entries()) {
+    const syncOp = { ...receivedOp, createdAt: Math.min(receivedOp.createdAt, serverTime) };
+    const rowKey = getRowKey(syncOp.entity, syncOp.recordId);
+    const row = rowsByKey.get(rowKey);
+    const outcome = row ? updateRow(row, syncOp, index < repeatedCount) : createRow(syncOp);
+    if ('row' in outcome) rowsByKey.set(rowKey, outcome.row);
+    else rejections.push({ syncOpId: syncOp.id, hasServerRow: row !== undefined, ...outcome });
+  }
+
+  return { rowsToWrite: [...rowsByKey.values()], rejections };
+}

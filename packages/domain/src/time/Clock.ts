@@ -1,0 +1,5 @@
+import type { EpochMs } from './londonTime.ts';
+
+export interface Clock {
+  getTime(): EpochMs;
+}
