@@ -1,0 +1,58 @@
+import type { PushRequest, PushResponse } from '@dog-walker/domain/api/sync.ts';
+import { describeIssues, mergeSyncOps } from '@dog-walker/domain/sync/mergeSyncOps.ts';
+import { syncOpSchema, type Rejection, type SyncOp } from '@dog-walker/domain/sync/syncOp.ts';
+import { and, eq } from 'drizzle-orm';
+import { devices } from '../../database/tables/accounts.ts';
+import type { ServerDependencies } from '../../ServerDependencies.ts';
+import type { Device } from '../auth/requireSession.ts';
+import { deletePhotoFiles } from '../photos/photoFiles.ts';
+import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
+import { withWalkerLock } from './withWalkerLock.ts';
+
+function parseSyncOps(receivedOps: PushRequest['ops']): { syncOps: SyncOp[]; rejections: Rejection[] } {
+  const syncOps: SyncOp[] = [];
+  const rejections: Rejection[] = [];
+  for (const receivedOp of receivedOps) {
+    const result = syncOpSchema.safeParse(receivedOp);
+    if (result.success) {
+      syncOps.push(result.data);
+    } else {
+      const message = describeIssues(result.error);
+      rejections.push({ syncOpId: receivedOp.id, code: 'invalid_operation', message, hasServerRow: false });
+    }
+  }
+  return { syncOps, rejections };
+}
+
+export async function pushSyncOps(
+  dependencies: ServerDependencies,
+  device: Device,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const { syncOps, rejections: parseRejections } = parseSyncOps(request.ops);
+
+  const { writtenRows, ...response } = await withWalkerLock(dependencies, device.walkerId, async (lock) => {
+    const { syncEpoch } = lock.account;
+    const serverTime = lock.currentTime;
+    // After a restore the operations may target lost rows. The device uploads those rows first, then pushes again.
+    if ((request.syncEpoch ?? syncEpoch) !== syncEpoch)
+      return { syncEpoch, serverTime, rejections: [], writtenRows: [] };
+
+    const { rowsToWrite, rejections } = mergeSyncOps({
+      syncOps,
+      storedRows: await readVersionedRows(lock, syncOps),
+      repeatedCount: syncOps.findIndex((syncOp) => syncOp.id === device.lastSyncOpId) + 1,
+      serverTime,
+    });
+    await writeVersionedRows(lock, rowsToWrite);
+    await lock.transaction
+      .update(devices)
+      .set({ lastSyncOpId: syncOps.at(-1)?.id ?? null })
+      .where(and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id)));
+    return { syncEpoch, serverTime, rejections: [...parseRejections, ...rejections], writtenRows: rowsToWrite };
+  });
+
+  // If this fails, the device repeats the push, and with it the deletion.
+  await deletePhotoFiles(dependencies, device.walkerId, writtenRows);
+  return response;
+}

@@ -1,0 +1,34 @@
+import { errorResponseSchema } from '@dog-walker/domain/api/errorResponse.ts';
+import {
+  pullQuerySchema,
+  pullResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from '@dog-walker/domain/api/sync.ts';
+import { MAX_PUSH_BYTES } from '@dog-walker/domain/limits.ts';
+import type { Server } from '../../http/Server.ts';
+import type { ServerDependencies } from '../../ServerDependencies.ts';
+import { preparePull } from './preparePull.ts';
+import { pushSyncOps } from './pushSyncOps.ts';
+
+const routeSchemas = {
+  push: {
+    summary: 'Apply SyncOps in one transaction. Repeating a push is harmless.',
+    body: pushRequestSchema,
+    response: { 200: pushResponseSchema, default: errorResponseSchema },
+  },
+  pull: {
+    summary: 'Read a page of the rows that changed after a cursor',
+    querystring: pullQuerySchema,
+    response: { 200: pullResponseSchema, default: errorResponseSchema },
+  },
+};
+
+export function registerSyncRoutes(server: Server, dependencies: ServerDependencies): void {
+  const pullPage = preparePull(dependencies);
+
+  server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES }, (request) =>
+    pushSyncOps(dependencies, request.device, request.body),
+  );
+  server.get('/sync/pull', { schema: routeSchemas.pull }, (request) => pullPage(request.device, request.query.since));
+}

@@ -1,0 +1,54 @@
+import type { EntityName } from '@dog-walker/domain/model/entities.ts';
+import type { VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
+import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { syncedTables } from '../../database/syncedTables.ts';
+import { accounts } from '../../database/tables/accounts.ts';
+import type { WalkerLock } from './withWalkerLock.ts';
+
+type StoredRow = FieldValues & Pick<VersionedRow, 'id' | 'fieldTimes'>;
+
+/** Reads the rows of `targets` that exist, with one query for each entity. */
+export async function readVersionedRows(
+  { transaction, account }: WalkerLock,
+  targets: readonly { entity: EntityName; recordId: string }[],
+): Promise<VersionedRow[]> {
+  const versionedRows: VersionedRow[] = [];
+  for (const [entity, entityTargets] of Map.groupBy(targets, (target) => target.entity)) {
+    const ids = entityTargets.map((target) => target.recordId);
+    const { rows } = await transaction.execute<StoredRow>(
+      sql`select * from ${syncedTables[entity]} where "walkerId" = ${account.id} and id = any(${sql.param(ids)})`,
+    );
+    versionedRows.push(...rows.map((row) => ({ entity, id: row.id, fields: row, fieldTimes: row.fieldTimes })));
+  }
+  return versionedRows;
+}
+
+/** Gives each of `rows` the walker's next syncVersion and stores it, with one statement for each entity. */
+export async function writeVersionedRows(lock: WalkerLock, rows: readonly VersionedRow[]): Promise<void> {
+  const { transaction, account } = lock;
+  for (const [entity, entityRows] of Map.groupBy(rows, (row) => row.entity)) {
+    const records = entityRows.map(({ id, fields, fieldTimes }) => ({
+      ...fields,
+      walkerId: account.id,
+      id,
+      fieldTimes,
+      updatedAt: Math.max(0, ...Object.values(fieldTimes)),
+      syncVersion: ++account.latestSyncVersion,
+    }));
+    await transaction.execute(buildUpsert(entity, records));
+  }
+  await transaction
+    .update(accounts)
+    .set({ latestSyncVersion: account.latestSyncVersion })
+    .where(eq(accounts.id, account.id));
+}
+
+/** One JSON parameter carries all of `records`, which avoids a bound value for each field. */
+function buildUpsert(entity: EntityName, records: readonly FieldValues[]): SQL {
+  const table = syncedTables[entity];
+  const assignments = Object.keys(getTableColumns(table)).map((column) => `"${column}" = excluded."${column}"`);
+  return sql`
+    insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
+    on conflict ("walkerId", id) do update set ${sql.raw(assignments.join(', '))}`;
+}

@@ -1,0 +1,24 @@
+import type { ErrorResponse } from '@dog-walker/domain/api/errorResponse.ts';
+import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { HttpError } from './HttpError.ts';
+
+const MAX_MESSAGE_LENGTH = 500;
+
+function convertError(error: FastifyError, request: FastifyRequest): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error.statusCode === 413) {
+    return new HttpError('payload_too_large', `The body is limited to ${request.routeOptions.bodyLimit} bytes`);
+  }
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return new HttpError('invalid_request', error.message.slice(0, MAX_MESSAGE_LENGTH));
+  }
+  request.log.error({ err: error }, 'Request failed');
+  return new HttpError('internal_error', 'Internal server error');
+}
+
+export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const { statusCode, code, message, retryAfterMs } = convertError(error, request);
+  if (retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS));
+  return reply.status(statusCode).send({ code, message, retryAfterMs } satisfies ErrorResponse);
+}
