@@ -1,0 +1,26 @@
+import { radii, spacing } from '@dog-walker/design/tokens.ts';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { createThemedStyles } from '../theme/createThemedStyles.ts';
+
+interface Props extends ViewProps {
+  /** The dark green card that leads a screen. Its content uses the `onHero` colours. */
+  isHero?: boolean;
+}
+
+export function Card({ isHero, style, ...viewProps }: Props): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.card, isHero && styles.hero, style]} {...viewProps} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    padding: spacing.lg,
+    gap: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  hero: { borderRadius: radii.hero, borderWidth: 2, borderColor: colors.hero, backgroundColor: colors.hero },
+}));

@@ -1,0 +1,72 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.ts';
+import { Icon } from './Icon.tsx';
+import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  /** By default a chevron, if the row has `onPress`. */
+  trailing?: ReactNode;
+  /** A control of its own beside the row, which screen readers reach separately. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, leading, trailing, action, onPress }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? 4 : 2;
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant="rowTitle" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" numberOfLines={maxLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {hasLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
+      </View>
+      {!hasLargeText && trailing}
+      {trailing === undefined && !action && onPress && <Icon icon={ChevronRight} color="textMuted" />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: {
+    flex: 1,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+  stackedTrailing: { alignItems: 'flex-start' },
+  action: { paddingRight: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

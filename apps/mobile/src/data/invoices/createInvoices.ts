@@ -1,0 +1,60 @@
+import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
+import { formatInvoiceNumber } from '@dog-walker/domain/billing/invoiceNumber.ts';
+import type { Invoice, LedgerEntry } from '@dog-walker/domain/model/billing.ts';
+import { formatCount } from '@dog-walker/domain/text.ts';
+import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
+import { groupBy, pick, sortBy } from 'es-toolkit';
+import { readRowsById } from '../../database/readRows.ts';
+import type { NewRow } from '../../sync/SyncedWriter.ts';
+import type { CommandContext } from '../executeCommand.ts';
+import { listUninvoicedEntries } from '../ledger/uninvoicedEntries.ts';
+import { getWalker } from '../walker/walkerQueries.ts';
+import { getInvoiceNumbering } from './getInvoiceNumbering.ts';
+
+function buildLine({
+  id,
+  kind,
+  description,
+  serviceDate,
+  quantity,
+  amountPence,
+}: LedgerEntry): Invoice['lines'][number] {
+  return { ledgerEntryId: id, kind, description, serviceDate, quantity, amountPence };
+}
+
+/** Drafts one invoice for each client whose uninvoiced total is positive, or for `clientId` alone. */
+export async function createInvoices(context: CommandContext, clientId?: string): Promise<NewRow<'invoice'>[]> {
+  const { transaction, writer, currentDate } = context;
+  const walker = await getWalker(transaction);
+  const { nextSequenceNumber, suffix } = await getInvoiceNumbering(transaction);
+  const entriesByClientId = groupBy(await listUninvoicedEntries(transaction, clientId), (entry) => entry.clientId);
+  const clientsById = await readRowsById(transaction, 'client', Object.keys(entriesByClientId));
+
+  const newInvoices = sortBy([...clientsById.values()], ['name'])
+    .map((client) => ({ client, lines: (entriesByClientId[client.id] ?? []).map(buildLine) }))
+    .filter(({ lines }) => sumAmountsPence(lines) > 0)
+    .map(({ client, lines }, index) => ({
+      id: context.createId(),
+      clientId: client.id,
+      number: formatInvoiceNumber(walker.invoicePrefix, nextSequenceNumber + index, suffix),
+      sequenceNumber: nextSequenceNumber + index,
+      issueDate: currentDate,
+      dueDate: addDays(currentDate, walker.termsDays),
+      totalPence: sumAmountsPence(lines),
+      createdAt: context.currentTime,
+      sentAt: null,
+      sentVia: null,
+      voidedAt: null,
+      issuer: pick(walker, ['name', 'businessName', 'addressText', 'email', 'phone', 'bankText']),
+      recipient: pick(client, ['name', 'addressText']),
+      lines,
+    }));
+
+  context.describeChange(`${formatCount(newInvoices.length, 'invoice')} drafted`);
+  await writer.createRows('invoice', newInvoices);
+  await writer.updateRows(
+    'ledgerEntry',
+    newInvoices.flatMap((invoice) => invoice.lines.map((line) => ({ id: line.ledgerEntryId, invoiceId: invoice.id }))),
+  );
+  return newInvoices;
+}

@@ -1,0 +1,43 @@
+import { getRandomValues } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import * as SplashScreen from 'expo-splash-screen';
+import { Appearance, Linking } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Services } from '../services/Services.ts';
+import { nativeBackgroundScheduler } from './nativeBackgroundScheduler.ts';
+import { nativeContactPicker } from './nativeContactPicker.ts';
+import { nativeDeviceUnlock } from './nativeDeviceUnlock.ts';
+import { nativeFileStore } from './nativeFileStore.ts';
+import { nativeNetworkMonitor } from './nativeNetworkMonitor.ts';
+import { nativePhotoPicker } from './nativePhotoPicker.ts';
+import { nativeSecureStore } from './nativeSecureStore.ts';
+import { openExpoSqliteConnection } from './openExpoSqliteConnection.ts';
+
+export function createNativeServices(apiUrl: string): Services {
+  void SplashScreen.preventAutoHideAsync();
+  return {
+    apiUrl,
+    deviceName: modelName ?? 'Phone',
+    clock: { getTime: Date.now },
+    fetch: (url, options) => fetch(url, options),
+    // Not expo-crypto's getRandomBytes, which can fall back to Math.random in a development build.
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    reportError: console.error,
+    openSqliteConnection: openExpoSqliteConnection,
+    network: nativeNetworkMonitor,
+    secureStore: nativeSecureStore,
+    fileStore: nativeFileStore,
+    backgroundScheduler: nativeBackgroundScheduler,
+    deviceUnlock: nativeDeviceUnlock,
+    contactPicker: nativeContactPicker,
+    photoPicker: nativePhotoPicker,
+    haptics: { playSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
+    linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
+    systemUi: {
+      setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+      hideSplashScreen: SplashScreen.hide,
+    },
+    SafeAreaProvider,
+  };
+}

@@ -1,0 +1,3 @@
+import { VisitLogScreen } from '../screens/visits/VisitLogScreen.tsx';
+
+export const visitScreens = { VisitLog: VisitLogScreen };

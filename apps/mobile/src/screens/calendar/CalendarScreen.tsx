@@ -1,0 +1,104 @@
+import { addDays, getWeekStartDate, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { getCalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
+import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { layout } from '../../theme/layout.ts';
+import { AllDayBars } from './AllDayBars.tsx';
+import { BookingListSheet } from './BookingListSheet.tsx';
+import { CalendarHeader, type CalendarMode } from './CalendarHeader.tsx';
+import { TimeGrid } from './TimeGrid.tsx';
+import { WeekStrip } from './WeekStrip.tsx';
+
+type CalendarView = {
+  date?: IsoDate;
+  mode?: CalendarMode;
+};
+
+const SWIPE_ACTIVATION_DISTANCE = 24;
+const SWIPE_DISTANCE = 60;
+
+export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undefined>): ReactNode {
+  const navigation = useStackNavigation();
+  const currentTime = useCurrentTime();
+  const currentDate = getLondonDate(currentTime);
+  const { date = currentDate, mode = 'week' } = route.params ?? {};
+  const weekStartDate = getWeekStartDate(date);
+  const query = useScreenQuery(getCalendarWeek, weekStartDate);
+  const [listedBookings, setListedBookings] = useState<readonly BookingDetails[] | null>(null);
+
+  const changeView = (changes: CalendarView): void =>
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { ...route.params, ...changes } });
+  const movePeriod = (direction: number): void =>
+    changeView({ date: addDays(date, direction * (mode === 'week' ? 7 : 1)) });
+  const swipeGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
+    onDeactivate: ({ translationX }) => {
+      if (Math.abs(translationX) > SWIPE_DISTANCE) movePeriod(-Math.sign(translationX));
+    },
+  });
+
+  function openBookings(bookings: readonly BookingDetails[]): void {
+    const [booking] = bookings;
+    setListedBookings(bookings.length > 1 ? bookings : null);
+    if (booking && bookings.length === 1) navigation.navigate('BookingDetail', { bookingKey: getBookingKey(booking) });
+  }
+
+  const week = query.data;
+  if (!week) return <QueryFallbackScreen query={query} />;
+
+  const weekRange = { startDate: weekStartDate, endDate: addDays(weekStartDate, 6) };
+  const visibleRange = mode === 'week' ? weekRange : { startDate: date, endDate: date };
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <CalendarHeader
+          date={date}
+          mode={mode}
+          visibleRange={visibleRange}
+          currentDate={currentDate}
+          onChange={changeView}
+          onMovePeriod={movePeriod}
+        />
+      }
+    >
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+        <View collapsable={false} style={layout.fill}>
+          <WeekStrip
+            dates={listDates(weekRange)}
+            highlightedDate={mode === 'day' ? date : currentDate}
+            currentDate={currentDate}
+            onSelect={(selectedDate) => changeView({ date: selectedDate, mode: 'day' })}
+          />
+          <AllDayBars week={week} visibleRange={visibleRange} onOpenBookings={openBookings} />
+          <TimeGrid
+            dates={listDates(visibleRange)}
+            bookings={week.bookings}
+            currentTime={currentTime}
+            onOpenBookings={openBookings}
+            onBookTime={(slot) => navigation.navigate('NewBooking', slot)}
+          />
+        </View>
+      </GestureDetector>
+      {listedBookings && (
+        <BookingListSheet
+          bookings={listedBookings}
+          currentTime={currentTime}
+          onSelect={(booking) => openBookings([booking])}
+          onDismiss={() => setListedBookings(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,120 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
+import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
+import { formatMinuteOfDay, getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
+import { clamp, range } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Pressable, ScrollView } from 'react-native-gesture-handler';
+import { Text } from '../../components/Text.tsx';
+import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { createThemedStyles } from '../../theme/createThemedStyles.ts';
+import { layout } from '../../theme/layout.ts';
+import { BookingBlock } from './BookingBlock.tsx';
+import { gridMargins } from './gridMargins.ts';
+import { layOutBlocks } from './layOutBlocks.ts';
+
+interface Props {
+  dates: readonly IsoDate[];
+  bookings: readonly BookingDetails[];
+  currentTime: EpochMs;
+  onOpenBookings: (bookings: readonly BookingDetails[]) => void;
+  onBookTime: (slot: { date: IsoDate; time: TimeOfDay }) => void;
+}
+
+const dayMetrics = { hourHeight: 88, slotDurationMin: 30, maxColumnCount: 3 };
+const weekMetrics = { hourHeight: 58, slotDurationMin: 60, maxColumnCount: 1 };
+
+/** The grid covers these hours, and extends to include every booking. */
+const FIRST_HOUR = 8;
+const LAST_HOUR = 20;
+
+export function TimeGrid({ dates, bookings, currentTime, onOpenBookings, onBookTime }: Props): ReactNode {
+  const styles = useStyles();
+  const isWeek = dates.length > 1;
+  const { hourHeight, slotDurationMin, maxColumnCount } = isWeek ? weekMetrics : dayMetrics;
+  const days = dates.map((date) => ({ date, blocks: layOutBlocks(bookings, date, maxColumnCount) }));
+  const allBlocks = days.flatMap((day) => day.blocks);
+  const startHour = Math.min(FIRST_HOUR, ...allBlocks.map((block) => Math.floor(block.startMinute / 60)));
+  const endHour = Math.max(LAST_HOUR, ...allBlocks.map((block) => Math.ceil(block.endMinute / 60)));
+  const getTop = (minuteOfDay: number): number => (minuteOfDay / 60 - startHour) * hourHeight;
+  const slotTimes = range(startHour * 60, endHour * 60, slotDurationMin).map(formatMinuteOfDay);
+  const slotHeight = (hourHeight * slotDurationMin) / 60;
+
+  return (
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+      {range(startHour, endHour).map((hour) => (
+        <View key={hour} aria-hidden style={[styles.hour, { top: spacing.lg + getTop(hour * 60) }]}>
+          <Text variant="caption" color="textMuted" isTabular allowFontScaling={false} style={styles.hourLabel}>
+            {formatMinuteOfDay(hour * 60)}
+          </Text>
+        </View>
+      ))}
+      {days.map(({ date, blocks }, dayIndex) => (
+        <View key={dayIndex} style={layout.fill}>
+          {/* Screen readers reach the free times in the day view, where there are far fewer of them. */}
+          <View aria-hidden={isWeek}>
+            {slotTimes.map((time) => (
+              <Pressable
+                key={time}
+                accessibilityRole="button"
+                accessibilityLabel={`Book ${formatDate(date, 'weekdayDayMonth')} at ${time}`}
+                onPress={() => onBookTime({ date, time })}
+                style={({ pressed }) => [{ height: slotHeight }, pressed && styles.pressedSlot]}
+              />
+            ))}
+          </View>
+          {blocks.map((block) => (
+            <BookingBlock
+              key={block.bookings[0]?.id}
+              block={block}
+              top={getTop(block.startMinute)}
+              height={getTop(block.endMinute) - getTop(block.startMinute)}
+              isCompact={isWeek}
+              onPress={() => onOpenBookings(block.bookings)}
+            />
+          ))}
+          {date === getLondonDate(currentTime) && (
+            <View
+              style={[
+                styles.currentTimeLine,
+                { top: getTop(clamp(getMinuteOfDay(getLondonTime(currentTime)), startHour * 60, endHour * 60)) },
+              ]}
+            />
+          )}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrollView: { flex: 1, borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  content: { ...gridMargins, paddingVertical: spacing.lg, flexDirection: 'row' },
+  hour: {
+    position: 'absolute',
+    left: gridMargins.paddingLeft,
+    right: gridMargins.paddingRight,
+    height: 1,
+    backgroundColor: colors.outline,
+  },
+  hourLabel: {
+    position: 'absolute',
+    left: -gridMargins.paddingLeft,
+    top: -9,
+    width: gridMargins.paddingLeft,
+    height: 18,
+    fontSize: 11,
+    textAlign: 'center',
+  },
+  pressedSlot: { borderRadius: spacing.sm, backgroundColor: colors.primaryContainer },
+  currentTimeLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: colors.error,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,81 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import { formatDogAge } from '@dog-walker/domain/clients/dogAge.ts';
+import type { Dog } from '@dog-walker/domain/model/client.ts';
+import { compact } from 'es-toolkit';
+import Pill from 'lucide-react-native/icons/pill';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge.tsx';
+import { Card } from '../../components/Card.tsx';
+import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { RowGroup } from '../../components/RowGroup.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { Text } from '../../components/Text.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
+import type { ClientProfile } from '../../data/clients/clientQueries.ts';
+import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { layout } from '../../theme/layout.ts';
+
+function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode {
+  const summary = compact([dog.breed, formatDogAge(dog, useCurrentDate())]).join(', ');
+  const isArchived = dog.archivedAt !== null;
+  return (
+    <Touchable onPress={onPress} style={styles.cell}>
+      <Card style={styles.card}>
+        <View style={layout.tightRow}>
+          <DogAvatar dog={dog} size={46} />
+          <View style={layout.fill}>
+            <Text variant="rowTitle" numberOfLines={1}>
+              {dog.name}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {isArchived ? 'No longer walking with you' : summary || 'Add details'}
+            </Text>
+          </View>
+        </View>
+        {!isArchived && dog.medicalNotes + dog.temperament !== '' && (
+          <View style={styles.badges}>
+            {dog.medicalNotes !== '' && <Badge label={dog.medicalNotes} tone="error" icon={Pill} />}
+            {dog.temperament !== '' && <Badge label={dog.temperament} />}
+          </View>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+export function ClientDogs({ client }: { client: ClientProfile }): ReactNode {
+  const navigation = useStackNavigation();
+  const dogs = [...client.dogs, ...client.archivedDogs];
+  const openEditor = (dogId?: string): void => navigation.navigate('DogEditor', { clientId: client.id, dogId });
+  return (
+    <>
+      <SectionHeader title="Dogs" trailing={<TextButton label="Add dog" onPress={openEditor} />} />
+      {dogs.length === 0 ? (
+        <RowGroup>
+          <ListRow
+            title="No dogs yet"
+            subtitle="Add one to start booking walks"
+            leading={<DogAvatar dog={undefined} />}
+            onPress={openEditor}
+          />
+        </RowGroup>
+      ) : (
+        <View style={layout.wrappingRow}>
+          {dogs.map((dog) => (
+            <DogCard key={dog.id} dog={dog} onPress={() => openEditor(dog.id)} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 160 },
+  card: { flexGrow: 1, padding: spacing.md, gap: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+});

@@ -1,0 +1,123 @@
+import { radii, spacing } from '@dog-walker/design/tokens.ts';
+import type { Walker } from '@dog-walker/domain/model/walker.ts';
+import LogOut from 'lucide-react-native/icons/log-out';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import Tags from 'lucide-react-native/icons/tags';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon.tsx';
+import { IconTile } from '../../components/IconTile.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { RowGroup } from '../../components/RowGroup.tsx';
+import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { TabHeader } from '../../components/screen/TabHeader.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { SegmentedControl } from '../../components/SegmentedControl.tsx';
+import { describeSyncStatus } from '../../components/sync/describeSyncStatus.ts';
+import { SignOutSheet } from '../../components/sync/SignOutSheet.tsx';
+import { getSyncSummary } from '../../data/unsyncedChanges/getSyncSummary.ts';
+import { setAppearance } from '../../data/walker/walkerCommands.ts';
+import { getWalker } from '../../data/walker/walkerQueries.ts';
+import { useRuntime } from '../../hooks/AppContext.ts';
+import { useAction } from '../../hooks/useAction.ts';
+import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { createThemedStyles } from '../../theme/createThemedStyles.ts';
+import { layout } from '../../theme/layout.ts';
+
+const appearanceOptions = [
+  { value: 'system', label: 'System' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+] as const;
+
+function SyncStatusRow(): ReactNode {
+  const navigation = useStackNavigation();
+  const currentDate = useCurrentDate();
+  const summary = useScreenQuery(getSyncSummary).data;
+  if (!summary) return null;
+  const { text, icon, tone } = describeSyncStatus(summary, currentDate);
+  return (
+    <ListRow
+      title="Backup"
+      subtitle={text}
+      leading={<IconTile icon={icon} tone={tone} />}
+      onPress={() => navigation.navigate('SyncStatus')}
+    />
+  );
+}
+
+function BusinessLogo(): ReactNode {
+  return (
+    <View style={[layout.centered, useStyles().logo]}>
+      <Icon icon={PawPrint} color="accent" size={26} />
+    </View>
+  );
+}
+
+export function SettingsScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const { runCommand } = useRuntime();
+  const query = useScreenQuery(getWalker);
+  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
+  const appearanceChange = useAction((appearance: Walker['appearance']) => runCommand(setAppearance, appearance));
+  const walker = query.data;
+  if (!walker) return <QueryFallbackScreen query={query} />;
+
+  return (
+    <Screen header={<TabHeader title="Settings" />}>
+      <RowGroup>
+        <ListRow
+          title={walker.businessName}
+          subtitle="Business details, rates and terms"
+          leading={<BusinessLogo />}
+          onPress={() => navigation.navigate('BusinessDetails')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title="Price list"
+          subtitle="Services and extra-dog rates"
+          leading={<IconTile icon={Tags} />}
+          onPress={() => navigation.navigate('PriceList')}
+        />
+        <ListRow
+          title="Time off"
+          subtitle="Your holidays and your clients’"
+          leading={<IconTile icon={TreePalm} />}
+          onPress={() => navigation.navigate('TimeOffList')}
+        />
+      </RowGroup>
+
+      <SectionHeader title="Appearance" />
+      <SegmentedControl
+        label="Appearance"
+        options={appearanceOptions}
+        value={walker.appearance}
+        onChange={appearanceChange.run}
+      />
+
+      <SectionHeader title="Your data" />
+      <RowGroup>
+        <SyncStatusRow />
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title="Sign out"
+          subtitle={walker.email}
+          leading={<IconTile icon={LogOut} tone="error" />}
+          trailing={null}
+          onPress={() => setIsSignOutOpen(true)}
+        />
+      </RowGroup>
+      {isSignOutOpen && <SignOutSheet onDismiss={() => setIsSignOutOpen(false)} />}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  logo: { width: 52, height: 52, marginVertical: spacing.xs, borderRadius: radii.button, backgroundColor: colors.hero },
+}));

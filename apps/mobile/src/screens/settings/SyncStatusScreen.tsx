@@ -1,0 +1,102 @@
+import { formatCount } from '@dog-walker/domain/text.ts';
+import { formatPastInstant } from '@dog-walker/domain/time/formatDate.ts';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Image from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button.tsx';
+import { Card } from '../../components/Card.tsx';
+import { IconTile } from '../../components/IconTile.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { Notice } from '../../components/Notice.tsx';
+import { RowList } from '../../components/RowList.tsx';
+import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { StackHeader } from '../../components/screen/StackHeader.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { describeSyncStatus, syncFailureMessages } from '../../components/sync/describeSyncStatus.ts';
+import { Text } from '../../components/Text.tsx';
+import { getSyncSummary, type SyncSummary } from '../../data/unsyncedChanges/getSyncSummary.ts';
+import { useRuntime } from '../../hooks/AppContext.ts';
+import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useIsOnline } from '../../hooks/useIsOnline.ts';
+import { layout } from '../../theme/layout.ts';
+import { RejectedChangeCard } from './RejectedChangeCard.tsx';
+
+function StatusCard({ summary }: { summary: SyncSummary }): ReactNode {
+  const currentDate = useCurrentDate();
+  const lastFailure = useStore(useRuntime().syncEngine.progress, (progress) => progress.failure);
+  const failure = useIsOnline() ? lastFailure : 'connection';
+  const { text, icon, tone } = describeSyncStatus({ ...summary, lastSyncAt: null }, currentDate);
+  return (
+    <Card>
+      <View style={layout.row}>
+        <IconTile icon={icon} tone={tone} isLarge />
+        <View style={[layout.fill, layout.tightStack]}>
+          <Text variant="title">{text}</Text>
+          {summary.lastSyncAt !== null && (
+            <Text variant="caption" color="textMuted">
+              Last backup {formatPastInstant(summary.lastSyncAt, currentDate)}
+            </Text>
+          )}
+        </View>
+      </View>
+      <Text color="textMuted">
+        Everything is saved on this phone first, then backed up by itself whenever you have signal. Sign in on a new
+        phone to get it all back.
+      </Text>
+      {failure && (
+        <Notice tone="warning" icon={CloudOff} message={`${syncFailureMessages[failure]} We’ll keep trying.`} />
+      )}
+      {summary.queuedPhotoCount > 0 && (
+        <Notice
+          tone="neutral"
+          icon={Image}
+          message={`${formatCount(summary.queuedPhotoCount, 'photo')} waiting to be backed up`}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function SyncStatusScreen(): ReactNode {
+  const { syncEngine, syncScheduler } = useRuntime();
+  const isSyncing = useStore(syncEngine.progress, (progress) => progress.isSyncing);
+  const currentDate = useCurrentDate();
+  const query = useScreenQuery(getSyncSummary);
+  if (!query.data) return <QueryFallbackScreen query={query} />;
+
+  const { pendingChanges, rejectedChanges } = query.data;
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader title="Backup" />}
+      footer={<Button label="Back up now" onPress={() => syncScheduler.requestSync()} isPending={isSyncing} />}
+    >
+      <RowList
+        header={
+          <>
+            <StatusCard summary={query.data} />
+            {rejectedChanges.length > 0 && <SectionHeader title="Couldn’t be backed up" />}
+            {rejectedChanges.map((change) => (
+              <RejectedChangeCard key={change.id} change={change} />
+            ))}
+            {pendingChanges.length > 0 && <SectionHeader title="Waiting to be backed up" />}
+          </>
+        }
+        items={pendingChanges}
+        getKey={(change) => change.id}
+        renderRow={(change) => (
+          <ListRow
+            title={change.description}
+            subtitle={`Saved ${formatPastInstant(change.changedAt, currentDate)}`}
+            leading={<IconTile icon={Clock} tone="neutral" />}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

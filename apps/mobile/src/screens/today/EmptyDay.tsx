@@ -1,0 +1,52 @@
+import { formatCount } from '@dog-walker/domain/text.ts';
+import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { getBookingTitle, getTimeLabels } from '../../components/bookings/describeBookings.ts';
+import { Button } from '../../components/Button.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { RowGroup } from '../../components/RowGroup.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
+import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { ScheduleRowLeading } from './ScheduleRowLeading.tsx';
+
+export function EmptyDay({ nextDayBookings }: { nextDayBookings: readonly BookingDetails[] }): ReactNode {
+  const navigation = useStackNavigation();
+  const [firstBooking, ...laterBookings] = nextDayBookings;
+  return (
+    <>
+      <EmptyState title="No visits today" message="Put your feet up, or add a walk or a sit.">
+        <Button label="Add booking" icon={Plus} onPress={() => navigation.navigate('NewBooking', {})} />
+      </EmptyState>
+      {firstBooking && (
+        <>
+          <SectionHeader title="Tomorrow" />
+          <RowGroup>
+            <ListRow
+              title={getBookingTitle(firstBooking)}
+              subtitle={
+                laterBookings.length > 0
+                  ? `and ${formatCount(laterBookings.length, 'more visit')}`
+                  : firstBooking.client.name
+              }
+              leading={
+                <ScheduleRowLeading
+                  time={getTimeLabels(firstBooking, getLondonDate(firstBooking.start))}
+                  dogs={firstBooking.dogs}
+                />
+              }
+              onPress={() =>
+                navigation.navigate('Tabs', {
+                  screen: 'Calendar',
+                  params: { date: getLondonDate(firstBooking.start), mode: 'day' },
+                })
+              }
+            />
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** A JPEG without metadata, no larger than `MAX_PHOTO_EDGE_PX`. */
+export interface PickedPhoto {
+  bytes: Uint8Array;
+  widthPx: number;
+  heightPx: number;
+}
+
+export interface PhotoPicker {
+  /** Resolves to an empty array when the walker cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PickedPhoto[] | 'denied'>;
+}

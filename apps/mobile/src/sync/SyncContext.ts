@@ -1,0 +1,10 @@
+import type { Database } from '../database/Database.ts';
+import type { ApiClient } from '../services/api/ApiClient.ts';
+import type { CoreServices } from '../services/Services.ts';
+
+export interface SyncContext {
+  services: CoreServices;
+  database: Database;
+  apiClient: ApiClient;
+  createId: () => string;
+}

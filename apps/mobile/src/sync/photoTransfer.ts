@@ -1,0 +1,85 @@
+import { emptyResponseSchema } from '@dog-walker/domain/api/auth.ts';
+import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
+import { and, eq, isNotNull, lt, or } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Reader } from '../database/Database.ts';
+import { findRow } from '../database/readRows.ts';
+import { photoFiles } from '../database/tables/photoFiles.ts';
+import { photos } from '../database/tables/visit.ts';
+import { hasErrorCode } from '../services/api/ApiError.ts';
+import type { SyncContext } from './SyncContext.ts';
+
+const DRAFT_LIFETIME_MS = 90 * DAY_MS;
+const REFUSAL_CODES = ['not_found', 'invalid_request', 'payload_too_large'] as const;
+
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
+
+export async function listQueuedPhotoIds(reader: Reader): Promise<string[]> {
+  const rows = await reader
+    .select()
+    .from(photoFiles)
+    .where(eq(photoFiles.status, 'queued'))
+    .orderBy(photoFiles.createdAt);
+  return rows.map((row) => row.photoId);
+}
+
+/** A photo that the server refuses stays queued, and does not hold up the others. */
+export async function uploadPhoto(context: SyncContext, photoId: string, signal: AbortSignal): Promise<void> {
+  const { services, apiClient, database } = context;
+  const jpegBody = await services.fileStore.readFile(getPhotoFileName(photoId));
+  try {
+    await apiClient.sendRequest({
+      method: 'PUT',
+      path: `/photos/${photoId}`,
+      jpegBody,
+      responseSchema: emptyResponseSchema,
+      signal,
+    });
+  } catch (error) {
+    if (REFUSAL_CODES.some((code) => hasErrorCode(error, code))) return;
+    throw error;
+  }
+  await database.write((transaction) =>
+    transaction.update(photoFiles).set({ status: 'uploaded' }).where(eq(photoFiles.photoId, photoId)),
+  );
+}
+
+export async function downloadPhoto({ services, apiClient, database }: SyncContext, photoId: string): Promise<void> {
+  const bytes = await apiClient.sendRequest({
+    method: 'GET',
+    path: `/photos/${photoId}`,
+    responseSchema: z.instanceof(Uint8Array),
+  });
+  await database.write(async (transaction) => {
+    // The row is gone if the walker signed out during the download.
+    const photo = await findRow(transaction, 'photo', photoId);
+    if (!photo) return;
+    const { widthPx, heightPx } = photo;
+    await services.fileStore.writeFile(getPhotoFileName(photoId), bytes);
+    await transaction
+      .insert(photoFiles)
+      .values({ photoId, status: 'uploaded', widthPx, heightPx, createdAt: services.clock.getTime() })
+      .onConflictDoNothing();
+  });
+}
+
+/** Deletes the files of deleted Photo rows, and of drafts that were never saved. */
+export async function deleteUnusedPhotoFiles({ services, database }: SyncContext): Promise<void> {
+  const isExpiredDraft = and(
+    eq(photoFiles.status, 'draft'),
+    lt(photoFiles.createdAt, services.clock.getTime() - DRAFT_LIFETIME_MS),
+  );
+  const unusedFiles = await database.read((reader) =>
+    reader
+      .select({ photoId: photoFiles.photoId })
+      .from(photoFiles)
+      .leftJoin(photos, eq(photos.id, photoFiles.photoId))
+      .where(or(isNotNull(photos.deletedAt), isExpiredDraft)),
+  );
+  for (const { photoId } of unusedFiles) {
+    await services.fileStore.deleteFile(getPhotoFileName(photoId));
+    await database.write((transaction) => transaction.delete(photoFiles).where(eq(photoFiles.photoId, photoId)));
+  }
+}
