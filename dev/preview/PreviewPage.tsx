@@ -1,0 +1,34 @@
+import { colorsByScheme } from '@dog-walker/design/tokens.ts';
+import { mapKeys } from 'es-toolkit';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ControlPanel } from './ControlPanel.tsx';
+import { urlParameters } from './previewState.ts';
+import './preview.css';
+
+const colorVariables: Record<string, string> = mapKeys(colorsByScheme.light, (_color, role) => `--${role}`);
+
+/** SQLite in the browser allows one tab. A later tab waits until the earlier one closes. */
+function useTabLock(): boolean {
+  const [hasLock, setHasLock] = useState(false);
+  useEffect(() => {
+    void navigator.locks.request('preview', () => new Promise(() => setHasLock(true)));
+  }, []);
+  return hasLock;
+}
+
+export function PreviewPage(): ReactNode {
+  const frameRef = useRef<HTMLIFrameElement>(null);
+  const hasLock = useTabLock();
+  return (
+    <main className="preview" style={colorVariables}>
+      <div className="phone">
+        {hasLock ? (
+          <iframe ref={frameRef} title="Phone" src={`?phone&${urlParameters.toString()}`} />
+        ) : (
+          <p>The preview is open in another tab. Close that tab, or use a private window as a second device.</p>
+        )}
+      </div>
+      <ControlPanel getPhoneWindow={() => frameRef.current?.contentWindow} />
+    </main>
+  );
+}

@@ -1,0 +1,40 @@
+import { createFakeServices } from '@dog-walker/fakes/createFakeServices.ts';
+import type { DeviceConditions } from '@dog-walker/fakes/deviceControls.ts';
+import { fakeViews } from '@dog-walker/fakes/fakeViews.tsx';
+import { registerApp } from '@dog-walker/mobile/app/registerApp.tsx';
+import type { AppRuntime } from '@dog-walker/mobile/data/createAppRuntime.ts';
+import { restoreSession } from '@dog-walker/mobile/data/session/restoreSession.ts';
+import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
+import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
+import { openExpoSqliteConnection } from '@dog-walker/mobile/native/openExpoSqliteConnection.ts';
+import { drawSamplePhoto } from './drawSamplePhoto.ts';
+import { activity, apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
+
+async function openDemoAccount(runtime: AppRuntime): Promise<void> {
+  const response = await fetch(`${apiUrl}/dev/demo-code`, { method: 'POST' });
+  const { email, code } = (await response.json()) as { email: string; code: string };
+  controls.setState({ isOnline: true });
+  await restoreSession(runtime);
+  await runtime.syncEngine.runSync();
+  await signOut(runtime);
+  await signIn(runtime, email, code);
+}
+
+/** Runs the app with fakes. The `time` parameter, an ISO instant, is where its clock starts. */
+export function startPhone(): void {
+  const startTime = urlParameters.get('time');
+  const clockOffsetMs = startTime ? Date.parse(startTime) - Date.now() : 0;
+  const services = createFakeServices({
+    apiUrl,
+    controls,
+    clock: { getTime: () => Date.now() + clockOffsetMs },
+    createStringStore: (name) => createSharedStore(name, {}),
+    openSqliteConnection: openExpoSqliteConnection,
+  });
+  const runtime = registerApp({ ...services, ...fakeViews });
+
+  void drawSamplePhoto().then((photo) => (services.photoPicker.photo = photo));
+  services.linking.history.subscribe(({ openedUrls }) => activity.setState({ description: openedUrls.at(-1) }));
+  addEventListener('openDemoAccount', () => void openDemoAccount(runtime));
+  addEventListener('setConditions', (event) => controls.setState((event as CustomEvent<DeviceConditions>).detail));
+}

@@ -1,0 +1,24 @@
+import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
+import { expect } from '@playwright/test';
+import { test } from '../support/browser/browserTest.ts';
+import { getPreviewUrl, openPreview } from '../support/browser/browserTest.ts';
+
+test('one click opens the demo account', async ({ page, server }) => {
+  await seedDemoAccount(server);
+  const phone = await openPreview(page, server);
+  await phone.expectText('Sign in with email');
+
+  await page.getByRole('button', { name: 'Open the demo account' }).click();
+
+  await phone.expectText('Biscuit & Pepper');
+});
+
+test('a second tab says that the preview is already open', async ({ page, context, server }) => {
+  const phone = await openPreview(page, server);
+  await phone.expectText('Sign in with email');
+
+  const secondTab = await context.newPage();
+  await secondTab.goto(getPreviewUrl(server));
+
+  await expect(secondTab.getByText('The preview is open in another tab')).toBeVisible();
+});

@@ -1,0 +1,87 @@
+import { deleteClient } from '@dog-walker/mobile/data/clients/deleteClient.ts';
+import { range } from 'es-toolkit';
+import { syncDevices } from '../support/devices.ts';
+import { addClient } from '../support/records.ts';
+import { test } from './screenshotTest.ts';
+
+test('demo clients', async ({ phone, page }) => {
+  await phone.openDemoAccount();
+  await phone.openTab('Clients');
+  await phone.captureScreen('clients-list');
+  await page.getByRole('searchbox').fill('zebra');
+  await phone.captureScreen('clients-no-matches');
+  await phone.press('Clear search');
+
+  await phone.press(/Hannah Clarke/);
+  await phone.captureScreen('clients-detail');
+  await phone.press('Show entry instructions');
+  await phone.captureScreen('clients-detail-revealed');
+  await phone.press('Edit entry instructions');
+  await phone.captureScreen('clients-entry-editor');
+  await phone.press('Close');
+
+  await phone.press(/^Pepper/);
+  await phone.captureScreen('clients-dog-editor');
+  await phone.press('Add photo');
+  await phone.captureScreen('clients-dog-photo-sheet');
+  await phone.press('Take a photo');
+  await phone.expectText('Change photo');
+  await phone.press('Close');
+  await phone.captureScreen('clients-dog-discard');
+  await phone.press('Keep editing');
+  await phone.press('No longer walking Pepper?');
+  await phone.captureScreen('clients-dog-archive');
+  await phone.press('Not now');
+  await phone.press('Save dog');
+
+  await phone.expectText('Recent visits');
+  await phone.scrollToEnd();
+  await phone.captureScreen('clients-detail-end');
+  await phone.press('Delete client');
+  await phone.captureScreen('clients-delete');
+  await phone.press('Delete client');
+  await phone.press('1 deleted client');
+  await phone.captureScreen('clients-deleted-list');
+});
+
+test('first client', async ({ phone }) => {
+  await phone.openAccount();
+  await phone.openTab('Clients');
+  await phone.captureScreen('clients-empty');
+  await phone.press('Add client');
+  await phone.fillField('Phone', '123');
+  await phone.press('Save client');
+  await phone.captureScreen('clients-new-errors');
+  await phone.press('Choose from contacts');
+  await phone.captureScreen('clients-new');
+  await phone.fillField('Opening balance', '45');
+  await phone.scrollToEnd();
+  await phone.captureScreen('clients-new-end');
+  await phone.press('Save client');
+  await phone.press('Open');
+  await phone.captureScreen('clients-detail-no-dogs');
+});
+
+test('long names and the cap', async ({ phone }) => {
+  const name = 'Alexandra Montgomery-Featherstonehaugh';
+  const otherDevice = await phone.openAccount(async (device) => {
+    await addClient(device, {
+      name,
+      dogNames: ['Sir Barksalot the Third', 'Lady Wigglebottom', 'Bartholomew'],
+      openingBalancePence: -124_500,
+    });
+    for (const index of range(9)) await addClient(device, { name: `Client ${index + 1}` });
+  });
+  await phone.openTab('Clients');
+  await phone.captureScreen('clients-long-names');
+  await phone.press(new RegExp(name));
+  await phone.captureScreen('clients-detail-long-names');
+
+  const client = (await otherDevice.listRows('client')).find((row) => row.name === name);
+  await otherDevice.runCommand(deleteClient, client.id);
+  await syncDevices(otherDevice);
+  await phone.setConditions({ isOnline: false });
+  await phone.setConditions({ isOnline: true });
+  await phone.expectText('no longer here');
+  await phone.captureScreen('clients-detail-deleted-elsewhere');
+});

@@ -1,0 +1,3 @@
+module.exports = function tearDownTestRun() {
+  return globalThis.dropTemplateDatabase();
+};
