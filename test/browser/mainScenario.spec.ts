@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
-import { test } from '../support/browser/browserTest.ts';
-import { openPreview } from '../support/browser/browserTest.ts';
+import { openPreview, test } from '../support/browser/browserTest.ts';
 
 test('a walk that is logged and invoiced offline reaches a second device', async ({ page, browser, server }) => {
   const phone = await openPreview(page, server);

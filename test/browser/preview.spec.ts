@@ -1,7 +1,6 @@
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
 import { expect } from '@playwright/test';
-import { test } from '../support/browser/browserTest.ts';
-import { getPreviewUrl, openPreview } from '../support/browser/browserTest.ts';
+import { getPreviewUrl, openPreview, test } from '../support/browser/browserTest.ts';
 
 test('one click opens the demo account', async ({ page, server }) => {
   await seedDemoAccount(server);

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
 import { fakeViews } from '@dog-walker/fakes/fakeViews.tsx';
 import { App } from '@dog-walker/mobile/app/App.tsx';
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
-import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native/pure';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 configure({ asyncUtilTimeout: 20 * SECOND_MS });
@@ -38,11 +38,17 @@ export async function renderApp(device) {
   await render(<App runtime={device} services={{ ...device.services, ...fakeViews }} />);
 }
 
+/** Lets the commands and queries that an event started finish and render. */
+function settleApp() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, 5)));
+}
+
 /** A second passes first, so that two steps of a test never count as a double tap. */
 export async function press(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   currentDevice.clock.advanceTime(SECOND_MS);
   await fireEvent.press(control);
+  await settleApp();
 }
 
 export function openTab(name) {

@@ -26,6 +26,8 @@ export async function startTestServer() {
     storageDirectory,
     host: '127.0.0.1',
     port: 0,
+    // Tests call the handlers of scheduled jobs themselves, at the time that `clock` shows.
+    jobQueueOptions: { schedule: false, supervise: false },
     clock,
     logger,
   });

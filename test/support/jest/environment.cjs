@@ -2,8 +2,8 @@ const NativeEnvironment = require(require('jest-expo/jest-preset').testEnvironme
 
 /** jest-expo's environment, with what must run in Node itself: the server and a real `fetch`. */
 module.exports = class AppEnvironment extends NativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(config, context) {
+    super(config, context);
     this.global.nodeGlobals = {
       fetch,
       AbortController,

@@ -1,0 +1,30 @@
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOfflineDevice } from '../support/devices.ts';
+import { addClient } from '../support/records.ts';
+import { openTab, press, renderApp } from '../support/renderApp.tsx';
+
+function countCalendarBlocks() {
+  return screen.queryAllByRole('button', { name: /, Biscuit$/ }).length;
+}
+
+test('acceptance 3: an alternate-week series from 6 January has none in the next week and 3 in the one after', async () => {
+  const device = await createOfflineDevice({ time: Date.parse('2025-01-06T08:00:00Z') });
+  await addClient(device);
+  await renderApp(device);
+  await openTab('Calendar');
+  await press('New booking');
+  await press('Every 2 weeks', 'radio');
+  await press('Wednesday', 'checkbox');
+  await press('Friday', 'checkbox');
+  await press(/^Save booking/);
+  await waitFor(() => expect(countCalendarBlocks()).toBe(3));
+
+  await press('Next week');
+  await screen.findByText('13–19 Jan');
+  expect(countCalendarBlocks()).toBe(0);
+
+  await press('Next week');
+  await screen.findByText('20–26 Jan');
+  expect(countCalendarBlocks()).toBe(3);
+});
