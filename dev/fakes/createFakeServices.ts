@@ -1,18 +1,26 @@
 import type { Clock } from '@dog-walker/domain/time/Clock.ts';
-import type { CoreServices } from '@dog-walker/mobile/services/Services.ts';
+import type { CoreServices } from '@dog-walker/mobile/services/CoreServices.ts';
+import type { SubscriptionServiceFactory } from '@dog-walker/mobile/services/SubscriptionService.ts';
 import type { DeviceControls } from './deviceControls.ts';
 import { FakeBackgroundScheduler } from './FakeBackgroundScheduler.ts';
 import { FakeContactPicker } from './FakeContactPicker.ts';
 import { FakeDeviceUnlock } from './FakeDeviceUnlock.ts';
+import { FakeDocumentPicker } from './FakeDocumentPicker.ts';
 import { FakeFileStore } from './FakeFileStore.ts';
 import { FakeHaptics } from './FakeHaptics.ts';
 import { FakeLinking } from './FakeLinking.ts';
+import { FakeLocationService } from './FakeLocationService.ts';
+import { FakeMailComposer } from './FakeMailComposer.ts';
 import { FakeNetwork } from './FakeNetwork.ts';
+import { FakeNotifications } from './FakeNotifications.ts';
 import { FakePhotoPicker } from './FakePhotoPicker.ts';
+import { FakePrinter } from './FakePrinter.ts';
 import { FakeSecureStore, type StringStore } from './FakeSecureStore.ts';
+import { FakeSharing } from './FakeSharing.ts';
+import { FakeSubscriptionService } from './FakeSubscriptionService.ts';
 import { FakeSystemUi } from './FakeSystemUi.ts';
 
-interface FakeServiceOptions extends Pick<CoreServices, 'apiUrl' | 'openSqliteConnection'> {
+export interface FakeServiceOptions extends Pick<CoreServices, 'apiUrl' | 'openSqliteConnection'> {
   clock: Clock;
   controls: DeviceControls;
   createStringStore: (name: string) => StringStore;
@@ -29,6 +37,13 @@ export interface FakeServices extends CoreServices {
   linking: FakeLinking;
   photoPicker: FakePhotoPicker;
   systemUi: FakeSystemUi;
+  notifications: FakeNotifications;
+  sharing: FakeSharing;
+  location: FakeLocationService;
+  printer: FakePrinter;
+  mailComposer: FakeMailComposer;
+  documentPicker: FakeDocumentPicker;
+  createSubscriptionService: SubscriptionServiceFactory;
 }
 
 export function createFakeServices({ controls, createStringStore, ...options }: FakeServiceOptions): FakeServices {
@@ -49,5 +64,13 @@ export function createFakeServices({ controls, createStringStore, ...options }: 
     linking: new FakeLinking(),
     photoPicker: new FakePhotoPicker(controls),
     systemUi: new FakeSystemUi(),
+    notifications: new FakeNotifications(controls),
+    sharing: new FakeSharing(),
+    location: new FakeLocationService(controls, options.clock),
+    printer: new FakePrinter(),
+    mailComposer: new FakeMailComposer(controls),
+    documentPicker: new FakeDocumentPicker(),
+    createSubscriptionService: (apiClient) =>
+      new FakeSubscriptionService(apiClient, controls, createStringStore('appStore')),
   };
 }

@@ -7,6 +7,11 @@ export interface DeviceConditions {
   unlockResult: UnlockResult;
   isCameraAllowed: boolean;
   areContactsAllowed: boolean;
+  areNotificationsAllowed: boolean;
+  hasMailAccount: boolean;
+  /** `denied` refuses each prompt; `blocked` allows no further prompt. */
+  location: 'allowed' | 'notAsked' | 'approximate' | 'denied' | 'blocked' | 'servicesOff' | 'noFix';
+  purchaseResult: 'purchased' | 'cancelled' | 'pending' | 'failed';
 }
 
 export type DeviceControls = StoreApi<DeviceConditions>;
@@ -16,4 +21,8 @@ export const defaultDeviceConditions: DeviceConditions = {
   unlockResult: 'unlocked',
   isCameraAllowed: true,
   areContactsAllowed: true,
+  areNotificationsAllowed: true,
+  hasMailAccount: true,
+  location: 'allowed',
+  purchaseResult: 'purchased',
 };

@@ -1,4 +1,4 @@
 import { FakeSafeAreaProvider } from './FakeSafeAreaProvider.tsx';
 
 /** The services that are components. */
-export const fakeViews = { SafeAreaProvider: FakeSafeAreaProvider };
+export const fakeViews = { SafeAreaProvider: FakeSafeAreaProvider, RouteMap: null };

@@ -32,7 +32,7 @@ function ConditionChoice<Name extends keyof DeviceConditions>({ label, name, opt
 }
 
 export function ControlPanel({ getPhoneWindow }: { getPhoneWindow: () => Window | null | undefined }): ReactNode {
-  const { description } = useStore(activity);
+  const { description, url } = useStore(activity);
   return (
     <aside className="panel">
       <h1>{PRODUCT_NAME}</h1>
@@ -54,12 +54,39 @@ export function ControlPanel({ getPhoneWindow }: { getPhoneWindow: () => Window 
         name="unlockResult"
         options={{ Succeeds: 'unlocked', Fails: 'failed', 'No screen lock': 'noScreenLock' }}
       />
-      <ConditionChoice label="Camera" name="isCameraAllowed" options={{ Allowed: true, Denied: false }} />
-      <ConditionChoice label="Contacts" name="areContactsAllowed" options={{ Allowed: true, Denied: false }} />
+      <ConditionChoice
+        label="Location"
+        name="location"
+        options={{
+          Allowed: 'allowed',
+          'Not asked': 'notAsked',
+          Approximate: 'approximate',
+          Denied: 'denied',
+          Blocked: 'blocked',
+          'Switched off': 'servicesOff',
+          'No fix': 'noFix',
+        }}
+      />
+      <details>
+        <summary>More conditions</summary>
+        <ConditionChoice
+          label="Purchase"
+          name="purchaseResult"
+          options={{ Completes: 'purchased', Cancelled: 'cancelled', Pending: 'pending', Declined: 'failed' }}
+        />
+        <ConditionChoice label="Mail account" name="hasMailAccount" options={{ 'Set up': true, None: false }} />
+        <ConditionChoice
+          label="Notifications"
+          name="areNotificationsAllowed"
+          options={{ Allowed: true, Denied: false }}
+        />
+        <ConditionChoice label="Camera" name="isCameraAllowed" options={{ Allowed: true, Denied: false }} />
+        <ConditionChoice label="Contacts" name="areContactsAllowed" options={{ Allowed: true, Denied: false }} />
+      </details>
       {description !== '' && (
         <p className="activity">
-          The phone last opened{' '}
-          <a href={description} target="_blank" rel="noreferrer">
+          From the phone:{' '}
+          <a href={url} target="_blank" rel="noreferrer">
             {description}
           </a>
         </p>

@@ -17,4 +17,4 @@ export function createSharedStore<State>(name: string, initialState: State): Sto
 export const controls = createSharedStore('controls', defaultDeviceConditions);
 
 /** The last thing that the app passed to the system, which a browser cannot show as a phone would. */
-export const activity = createSharedStore('activity', { description: '' });
+export const activity = createSharedStore('activity', { description: '', url: '' });

@@ -7,8 +7,8 @@ import { restoreSession } from '@dog-walker/mobile/data/session/restoreSession.t
 import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
 import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
 import { openExpoSqliteConnection } from '@dog-walker/mobile/native/openExpoSqliteConnection.ts';
-import { drawSamplePhoto } from './drawSamplePhoto.ts';
-import { activity, apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
+import { connectFakes } from './connectFakes.ts';
+import { apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
 
 async function openDemoAccount(runtime: AppRuntime): Promise<void> {
   const response = await fetch(`${apiUrl}/dev/demo-code`, { method: 'POST' });
@@ -33,8 +33,7 @@ export function startPhone(): void {
   });
   const runtime = registerApp({ ...services, ...fakeViews });
 
-  void drawSamplePhoto().then((photo) => (services.photoPicker.photo = photo));
-  services.linking.history.subscribe(({ openedUrls }) => activity.setState({ description: openedUrls.at(-1) }));
+  connectFakes(services);
   addEventListener('openDemoAccount', () => void openDemoAccount(runtime));
   addEventListener('setConditions', (event) => controls.setState((event as CustomEvent<DeviceConditions>).detail));
 }

@@ -1,3 +1,4 @@
+import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { createLogger } from '@dog-walker/server/createLogger.ts';
 import { retry } from 'es-toolkit';
@@ -8,6 +9,11 @@ import { seedDemoAccount } from './demo/seedDemoAccount.ts';
 import { readPorts } from './readPorts.ts';
 import { startDevServer } from './startDevServer.ts';
 import { startMetro } from './startMetro.ts';
+
+function findLanAddress(): string | undefined {
+  const addresses = Object.values(networkInterfaces()).flat();
+  return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address;
+}
 
 async function startEverything(target: 'preview' | 'phone'): Promise<void> {
   const ports = await readPorts();
@@ -24,6 +30,7 @@ async function startEverything(target: 'preview' | 'phone'): Promise<void> {
     smtpPort: ports.SMTP_PORT,
     storageDirectory: join(import.meta.dirname, '../../storage'),
     host: target === 'phone' ? '0.0.0.0' : '127.0.0.1',
+    publicHost: target === 'phone' ? findLanAddress() : undefined,
     port: ports.API_PORT,
     clock: { getTime: Date.now },
     logger: createLogger('warn'),

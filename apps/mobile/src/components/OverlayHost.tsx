@@ -1,40 +1,16 @@
-import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useOverlays } from '../hooks/AppContext.ts';
-import type { Toast } from '../hooks/createOverlays.ts';
-import { useAction } from '../hooks/useAction.ts';
 import { layout } from '../theme/layout.ts';
 import { Button } from './Button.tsx';
 import { Sheet } from './Sheet.tsx';
 import { Text } from './Text.tsx';
 
-function ToastBar({ toast: { message, action }, onDismiss }: { toast: Toast; onDismiss: () => void }): ReactNode {
-  const toastAction = useAction(() => action?.run());
-  return (
-    <Portal>
-      <Snackbar
-        visible
-        duration={action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
-        action={action && { label: action.label, onPress: () => toastAction.run() }}
-        onDismiss={onDismiss}
-        wrapperStyle={styles.toastPosition}
-        style={styles.toast}
-      >
-        {message}
-      </Snackbar>
-    </Portal>
-  );
-}
-
-/** Displays the current toast and confirmation above `children`. */
+/** Displays the current confirmation above `children`, and hides them from screen readers behind any sheet. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { state } = useOverlays();
-  const { toast, confirmation, openSheetCount } = useStore(state);
-  // The action of a toast may already have shown the next one.
-  const dismissToast = (): void => state.setState((current) => (current.toast === toast ? { toast: null } : current));
+  const { confirmation, openSheetCount } = useStore(state);
 
   return (
     <>
@@ -63,13 +39,6 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           <Text color="textMuted">{confirmation.message}</Text>
         </Sheet>
       )}
-      {toast && <ToastBar key={toast.key} toast={toast} onDismiss={dismissToast} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Above the tab bar or a screen's main action.
-  toastPosition: { bottom: 68 },
-  toast: { marginHorizontal: spacing.lg, borderRadius: radii.field },
-});

@@ -2,7 +2,7 @@ import { v4 as createRandomUuid } from 'uuid';
 import { Database } from '../database/Database.ts';
 import { ApiClient } from '../services/api/ApiClient.ts';
 import { CredentialStore } from '../services/api/CredentialStore.ts';
-import type { CoreServices } from '../services/Services.ts';
+import type { CoreServices } from '../services/CoreServices.ts';
 import type { SyncContext } from '../sync/SyncContext.ts';
 import { SyncEngine } from '../sync/SyncEngine.ts';
 import { SyncScheduler } from '../sync/SyncScheduler.ts';

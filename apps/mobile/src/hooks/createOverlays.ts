@@ -21,7 +21,7 @@ interface OverlayState {
   openSheetCount: number;
 }
 
-/** The toast and the confirmation that `OverlayHost` displays. */
+/** The toast that `ToastOutlet` displays and the confirmation that `OverlayHost` displays. */
 export interface Overlays {
   state: StoreApi<OverlayState>;
   showToast: (toast: Toast) => void;

@@ -5,13 +5,21 @@ import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Linking } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../services/Services.ts';
+import { createNativeNotifications } from './createNativeNotifications.ts';
+import { createNativeSubscriptionService } from './createNativeSubscriptionService.ts';
+import { getNativeRouteMap } from './getNativeRouteMap.tsx';
 import { nativeBackgroundScheduler } from './nativeBackgroundScheduler.ts';
 import { nativeContactPicker } from './nativeContactPicker.ts';
 import { nativeDeviceUnlock } from './nativeDeviceUnlock.ts';
+import { nativeDocumentPicker } from './nativeDocumentPicker.ts';
 import { nativeFileStore } from './nativeFileStore.ts';
+import { nativeLocationService } from './nativeLocationService.ts';
+import { nativeMailComposer } from './nativeMailComposer.ts';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor.ts';
 import { nativePhotoPicker } from './nativePhotoPicker.ts';
+import { nativePrinter } from './nativePrinter.ts';
 import { nativeSecureStore } from './nativeSecureStore.ts';
+import { nativeSharing } from './nativeSharing.ts';
 import { openExpoSqliteConnection } from './openExpoSqliteConnection.ts';
 
 export function createNativeServices(apiUrl: string): Services {
@@ -38,6 +46,14 @@ export function createNativeServices(apiUrl: string): Services {
       setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
       hideSplashScreen: SplashScreen.hide,
     },
+    notifications: createNativeNotifications(),
+    sharing: nativeSharing,
+    location: nativeLocationService,
+    printer: nativePrinter,
+    mailComposer: nativeMailComposer,
+    documentPicker: nativeDocumentPicker,
+    createSubscriptionService: createNativeSubscriptionService,
+    RouteMap: getNativeRouteMap(),
     SafeAreaProvider,
   };
 }

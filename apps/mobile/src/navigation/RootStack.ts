@@ -6,7 +6,9 @@ import { FirstDownloadScreen } from '../screens/onboarding/FirstDownloadScreen.t
 import { SignInCodeScreen } from '../screens/onboarding/SignInCodeScreen.tsx';
 import { SignInEmailScreen } from '../screens/onboarding/SignInEmailScreen.tsx';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen.tsx';
+import { accountScreens } from './accountScreens.ts';
 import { AppPhaseContext, type AppPhase } from './AppPhaseContext.ts';
+import { billingScreens } from './billingScreens.ts';
 import { clientScreens } from './clientScreens.ts';
 import { scheduleScreens } from './scheduleScreens.ts';
 import { settingsScreens } from './settingsScreens.ts';
@@ -37,6 +39,8 @@ export const RootStack = createNativeStackNavigator({
         ...scheduleScreens,
         ...visitScreens,
         ...subscriptionScreens,
+        ...billingScreens,
+        ...accountScreens,
         ...settingsScreens,
       },
     },

@@ -1,31 +1,20 @@
-import type { Clock } from '@dog-walker/domain/time/Clock.ts';
 import type { ComponentType, ReactNode } from 'react';
 import type { BackgroundScheduler } from './BackgroundScheduler.ts';
 import type { ContactPicker } from './ContactPicker.ts';
+import type { CoreServices } from './CoreServices.ts';
 import type { DeviceUnlock } from './DeviceUnlock.ts';
-import type { FileStore } from './FileStore.ts';
+import type { DocumentPicker } from './DocumentPicker.ts';
 import type { Haptics } from './Haptics.ts';
 import type { Linking } from './Linking.ts';
-import type { NetworkMonitor } from './NetworkMonitor.ts';
+import type { LocationService } from './LocationService.ts';
+import type { MailComposer } from './MailComposer.ts';
+import type { Notifications } from './Notifications.ts';
 import type { PhotoPicker } from './PhotoPicker.ts';
-import type { SecureStore } from './SecureStore.ts';
-import type { SqliteConnection } from './SqliteConnection.ts';
+import type { Printer } from './Printer.ts';
+import type { RouteMapProps } from './RouteMapProps.ts';
+import type { Sharing } from './Sharing.ts';
+import type { SubscriptionServiceFactory } from './SubscriptionService.ts';
 import type { SystemUi } from './SystemUi.ts';
-
-/** What storage, commands and sync need. It is enough to run the app without screens, in Node too. */
-export interface CoreServices {
-  apiUrl: string;
-  deviceName: string;
-  clock: Clock;
-  network: NetworkMonitor;
-  secureStore: SecureStore;
-  fileStore: FileStore;
-  fetch: (url: string, options: RequestInit) => Promise<Response>;
-  getRandomBytes: (byteCount: number) => Uint8Array;
-  openSqliteConnection: () => Promise<SqliteConnection>;
-  /** Receives unexpected errors that the app has recovered from. */
-  reportError: (error: unknown) => void;
-}
 
 /** Everything that an entry point passes to the app. */
 export interface Services extends CoreServices {
@@ -36,5 +25,14 @@ export interface Services extends CoreServices {
   linking: Linking;
   contactPicker: ContactPicker;
   photoPicker: PhotoPicker;
+  notifications: Notifications;
+  sharing: Sharing;
+  location: LocationService;
+  printer: Printer;
+  mailComposer: MailComposer;
+  documentPicker: DocumentPicker;
+  createSubscriptionService: SubscriptionServiceFactory;
+  /** Null when no Google Maps API key is configured. */
+  RouteMap: ComponentType<RouteMapProps> | null;
   SafeAreaProvider: ComponentType<{ children: ReactNode }>;
 }

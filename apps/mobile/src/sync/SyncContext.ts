@@ -1,6 +1,6 @@
 import type { Database } from '../database/Database.ts';
 import type { ApiClient } from '../services/api/ApiClient.ts';
-import type { CoreServices } from '../services/Services.ts';
+import type { CoreServices } from '../services/CoreServices.ts';
 
 export interface SyncContext {
   services: CoreServices;

@@ -1,5 +1,10 @@
 export interface Email {
   to: string;
+  /** The display name of the sender. By default the product's name. */
+  fromName?: string;
+  replyTo?: string;
+  /** A stable id lets a mail client recognise a message that a retry sent twice. */
+  messageId?: string;
   subject: string;
   html: string;
   text: string;

@@ -12,8 +12,8 @@ export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async sendEmail(email) {
-      await transport.sendMail({ ...email, from: { name: PRODUCT_NAME, address: fromAddress } });
+    async sendEmail({ fromName = PRODUCT_NAME, ...email }) {
+      await transport.sendMail({ ...email, from: { name: fromName, address: fromAddress } });
     },
   };
 }

@@ -17,5 +17,5 @@ export function calculateAgeMonths(
 export function formatDogAge(dog: DogAge, currentDate: IsoDate): string {
   const ageMonths = calculateAgeMonths(dog, currentDate);
   if (ageMonths === null) return '';
-  return ageMonths < 12 ? formatCount(ageMonths, 'month') : formatCount(Math.floor(ageMonths / 12), 'year');
+  return ageMonths < 12 ? formatCount(ageMonths, 'month') : String(Math.floor(ageMonths / 12));
 }

@@ -7,13 +7,14 @@ import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { Icon } from '../Icon.tsx';
 import { DogAvatar } from './DogAvatar.tsx';
 
-/** The first of `dogs`, marked when any of them has medical notes. */
+/** One of `dogs`. A dog with medical notes has priority, and is marked. */
 export function HouseholdAvatar({ dogs, size }: { dogs: readonly Dog[]; size?: number }): ReactNode {
   const styles = useStyles();
+  const alertDog = dogs.find((dog) => dog.medicalNotes !== '');
   return (
     <View>
-      <DogAvatar dog={dogs[0]} size={size} />
-      {dogs.some((dog) => dog.medicalNotes !== '') && (
+      <DogAvatar dog={alertDog ?? dogs[0]} size={size} />
+      {alertDog && (
         <View role="img" aria-label="Medical alert" style={styles.marker}>
           <Icon icon={Pill} color="onError" size={10} />
         </View>

@@ -16,6 +16,7 @@ import { Badge } from '../../components/Badge.tsx';
 import { formatBookingTime, getBookingTitle, getStatusBadge } from '../../components/bookings/describeBookings.ts';
 import { Card } from '../../components/Card.tsx';
 import { EntryInstructionsRow } from '../../components/clients/EntryInstructionsRow.tsx';
+import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -84,17 +85,7 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
       <View style={layout.row}>
         <Badge {...getStatusBadge(booking, currentTime)} />
       </View>
-      {booking.dogs.map((dog) => (
-        <DogCareCard key={dog.id} dog={dog} />
-      ))}
-      {booking.notes !== '' && (
-        <>
-          <SectionHeader title="Notes" />
-          <Card>
-            <Text>{booking.notes}</Text>
-          </Card>
-        </>
-      )}
+      <MedicalAlerts dogs={booking.dogs} />
       <RowGroup>
         <EntryInstructionsRow client={client} />
         <ListRow
@@ -108,6 +99,19 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
           }
           onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
         />
+      </RowGroup>
+      {booking.notes !== '' && (
+        <>
+          <SectionHeader title="Notes" />
+          <Card>
+            <Text>{booking.notes}</Text>
+          </Card>
+        </>
+      )}
+      {booking.dogs.map((dog) => (
+        <DogCareCard key={dog.id} dog={dog} />
+      ))}
+      <RowGroup>
         {recurrence && (
           <ListRow title="Repeats" subtitle={describeRecurrence(recurrence)} leading={<IconTile icon={Repeat} />} />
         )}

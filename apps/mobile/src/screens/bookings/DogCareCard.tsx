@@ -2,14 +2,12 @@ import { formatDogAge } from '@dog-walker/domain/clients/dogAge.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { compact } from 'es-toolkit';
 import Bone from 'lucide-react-native/icons/bone';
-import Pill from 'lucide-react-native/icons/pill';
 import Smile from 'lucide-react-native/icons/smile';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.tsx';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
-import { Notice } from '../../components/Notice.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { layout } from '../../theme/layout.ts';
@@ -35,7 +33,6 @@ export function DogCareCard({ dog }: { dog: Dog }): ReactNode {
           )}
         </View>
       </View>
-      {dog.medicalNotes !== '' && <Notice tone="error" icon={Pill} message={dog.medicalNotes} />}
       {facts.map(({ label, icon, text }) => (
         <View key={label} accessible aria-label={`${label}: ${text}`} style={layout.tightRow}>
           <Icon icon={icon} color="textMuted" size={17} />

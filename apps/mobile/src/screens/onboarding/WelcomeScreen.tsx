@@ -61,7 +61,10 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: illustrationColors.ground },
   content: { flexGrow: 1 },
   illustration: { flexGrow: 5, minHeight: 220 },
+  // Overlaps the anti-aliased edge of the illustration.
   introduction: {
+    marginTop: -2,
+    backgroundColor: illustrationColors.ground,
     flexGrow: 1,
     paddingHorizontal: spacing.xxl,
     paddingTop: spacing.sm,

@@ -27,6 +27,8 @@ import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
+import { AutopilotSection } from './AutopilotSection.tsx';
+import { CardPaymentsRow } from './CardPaymentsRow.tsx';
 
 const appearanceOptions = [
   { value: 'system', label: 'System' },
@@ -90,7 +92,9 @@ export function SettingsScreen(): ReactNode {
           leading={<IconTile icon={TreePalm} />}
           onPress={() => navigation.navigate('TimeOffList')}
         />
+        <CardPaymentsRow walker={walker} />
       </RowGroup>
+      <AutopilotSection walker={walker} />
 
       <SectionHeader title="Appearance" />
       <SegmentedControl

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BookingRequestNotice } from '../../components/bookings/BookingRequestNotice.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
@@ -75,6 +76,7 @@ export function TodayScreen(): ReactNode {
         />
       )}
       {nextGroup && !selectedIds && <NextVisitCard group={nextGroup} currentTime={currentTime} />}
+      <BookingRequestNotice />
       {day.unloggedCount > 0 && (
         <Notice
           tone="warning"

@@ -1,5 +1,5 @@
 import { refreshResponseSchema } from '@dog-walker/domain/api/auth.ts';
-import type { CoreServices } from '../Services.ts';
+import type { CoreServices } from '../CoreServices.ts';
 import { ApiError, hasErrorCode } from './ApiError.ts';
 import type { Credentials, CredentialStore } from './CredentialStore.ts';
 import { sendRequest, type ApiRequest } from './sendRequest.ts';

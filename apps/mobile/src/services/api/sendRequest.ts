@@ -1,6 +1,6 @@
 import { errorResponseSchema } from '@dog-walker/domain/api/errorResponse.ts';
 import type { z } from 'zod';
-import type { CoreServices } from '../Services.ts';
+import type { CoreServices } from '../CoreServices.ts';
 import { ApiError } from './ApiError.ts';
 
 export interface ApiRequest<Result> {

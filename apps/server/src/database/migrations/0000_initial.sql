@@ -16,6 +16,7 @@ CREATE TABLE "devices" (
 	"refreshTokenHash" text,
 	"sessionTokenHash" text,
 	"sessionIssuedAt" bigint NOT NULL,
+	"pushToken" text,
 	"lastSyncOpId" uuid,
 	"createdAt" bigint NOT NULL,
 	CONSTRAINT "devices_walkerId_id_pk" PRIMARY KEY("walkerId","id"),

@@ -25,6 +25,7 @@ export const devices = pgTable(
     refreshTokenHash: text().unique(),
     sessionTokenHash: text().unique(),
     sessionIssuedAt: epochMs().notNull(),
+    pushToken: text(),
     /** The last operation of the latest push, which identifies a repeat of that push. */
     lastSyncOpId: uuid(),
     createdAt: epochMs().notNull(),

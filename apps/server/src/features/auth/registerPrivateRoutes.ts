@@ -10,7 +10,7 @@ export type Device = typeof devices.$inferSelect;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** The caller. Set only in the scope that `requireSession` guards. */
+    /** The caller. Set only for the routes of `registerPrivateRoutes`. */
     device: Device;
   }
 }
@@ -18,7 +18,7 @@ declare module 'fastify' {
 const SESSION_LIFETIME_MS = HOUR_MS;
 
 /** Makes every route of `scope` refuse a request without a valid session token, before its body is read. */
-export function requireSession(scope: Server, { database, clock }: ServerDependencies): void {
+function requireSession(scope: Server, { database, clock }: ServerDependencies): void {
   const deviceQuery = database
     .select()
     .from(devices)
@@ -37,5 +37,17 @@ export function requireSession(scope: Server, { database, clock }: ServerDepende
       throw new HttpError('session_invalid', 'The session token is missing, expired or revoked');
     }
     request.device = device;
+  });
+}
+
+/** Registers routes that need a session. */
+export function registerPrivateRoutes(
+  server: Server,
+  dependencies: ServerDependencies,
+  registrars: ((scope: Server, dependencies: ServerDependencies) => void)[],
+): void {
+  server.register(async (scope: Server) => {
+    requireSession(scope, dependencies);
+    for (const registerRoutes of registrars) registerRoutes(scope, dependencies);
   });
 }

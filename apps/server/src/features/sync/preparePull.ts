@@ -5,7 +5,7 @@ import { syncedTables } from '../../database/syncedTables.ts';
 import { accounts } from '../../database/tables/accounts.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
-import type { Device } from '../auth/requireSession.ts';
+import type { Device } from '../auth/registerPrivateRoutes.ts';
 
 /** A page is a range of versions. No two rows of a walker share a version, so this also bounds its row count. */
 const PAGE_VERSION_COUNT = 1000;

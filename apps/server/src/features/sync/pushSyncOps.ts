@@ -4,7 +4,7 @@ import { syncOpSchema, type Rejection, type SyncOp } from '@dog-walker/domain/sy
 import { and, eq } from 'drizzle-orm';
 import { devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
-import type { Device } from '../auth/requireSession.ts';
+import type { Device } from '../auth/registerPrivateRoutes.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
 import { withWalkerLock } from './withWalkerLock.ts';

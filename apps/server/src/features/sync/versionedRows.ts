@@ -1,5 +1,5 @@
-import type { EntityName } from '@dog-walker/domain/model/entities.ts';
-import type { VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
+import type { EntityName, EntityRow } from '@dog-walker/domain/model/entities.ts';
+import { mergeFields, type VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { syncedTables } from '../../database/syncedTables.ts';
@@ -42,6 +42,31 @@ export async function writeVersionedRows(lock: WalkerLock, rows: readonly Versio
     .update(accounts)
     .set({ latestSyncVersion: account.latestSyncVersion })
     .where(eq(accounts.id, account.id));
+}
+
+/** Stores a row that originates on the server. */
+export async function createServerRow<Name extends EntityName>(
+  lock: WalkerLock,
+  entity: Name,
+  row: Omit<EntityRow<Name>, 'updatedAt' | 'deletedAt'> & { id: string },
+): Promise<void> {
+  await writeVersionedRows(lock, [
+    mergeFields({ entity, id: row.id, fields: {}, fieldTimes: {} }, row, lock.currentTime),
+  ]);
+}
+
+/** Changes fields of a stored row, server-owned ones included. Does nothing if the row does not exist. */
+export async function updateServerRow<Name extends EntityName>(
+  lock: WalkerLock,
+  entity: Name,
+  recordId: string,
+  changes: Partial<EntityRow<Name>>,
+): Promise<void> {
+  const [row] = await readVersionedRows(lock, [{ entity, recordId }]);
+  if (!row) return;
+  // Never before a stored time, which another instance with a faster clock may have written.
+  const time = Math.max(lock.currentTime, ...Object.values(row.fieldTimes));
+  await writeVersionedRows(lock, [mergeFields(row, changes, time)]);
 }
 
 /** One JSON parameter carries all of `records`, which avoids a bound value for each field. */

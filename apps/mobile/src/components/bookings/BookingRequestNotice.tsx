@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function BookingRequestNotice(): null {
+  return null;
+}

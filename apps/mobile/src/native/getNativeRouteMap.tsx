@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function getNativeRouteMap(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { DocumentPicker } from '../services/DocumentPicker.ts';
+
+export const nativeDocumentPicker: DocumentPicker = {};

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { LocationService } from '../services/LocationService.ts';
+
+export const nativeLocationService: LocationService = {};

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { MailComposer } from '../services/MailComposer.ts';
+
+export const nativeMailComposer: MailComposer = {};

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { Printer } from '../services/Printer.ts';
+
+export const nativePrinter: Printer = {};

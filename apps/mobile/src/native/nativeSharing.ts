@@ -1,0 +1,15 @@
+import { setStringAsync } from 'expo-clipboard';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { Sharing } from '../services/Sharing.ts';
+import { writeCacheFile } from './writeCacheFile.ts';
+
+export const nativeSharing: Sharing = {
+  shareText: async (text) => (await Share.share({ message: text })).action === Share.sharedAction,
+  async shareFile(file) {
+    await shareAsync(await writeCacheFile(file), { mimeType: file.mimeType });
+  },
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+};

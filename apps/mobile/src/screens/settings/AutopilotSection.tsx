@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AutopilotSection(_props: { walker: unknown }): null {
+  return null;
+}

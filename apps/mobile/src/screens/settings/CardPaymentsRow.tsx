@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CardPaymentsRow(_props: { walker: unknown }): null {
+  return null;
+}

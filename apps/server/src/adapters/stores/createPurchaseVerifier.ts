@@ -1,0 +1,4 @@
+// SCAFFOLD
+export async function createPurchaseVerifier(_configuration: unknown): Promise<object> {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createPaymentProvider(_configuration: unknown): null {
+  return null;
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerAccountRoutes(..._a: unknown[]): void {}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerAutopilotRoutes(..._a: unknown[]): void {}

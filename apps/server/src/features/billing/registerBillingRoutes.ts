@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerBillingRoutes(..._a: unknown[]): void {}

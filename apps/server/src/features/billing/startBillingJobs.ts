@@ -1,0 +1,2 @@
+// SCAFFOLD
+export async function startBillingJobs(..._a: unknown[]): Promise<void> {}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerReportRoutes(..._a: unknown[]): void {}

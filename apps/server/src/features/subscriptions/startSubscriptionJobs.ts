@@ -1,0 +1,2 @@
+// SCAFFOLD
+export async function startSubscriptionJobs(..._a: unknown[]): Promise<void> {}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export class FakeDocumentPicker {
+  constructor(..._a: unknown[]) {}
+}

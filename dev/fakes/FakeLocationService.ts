@@ -1,0 +1,5 @@
+// SCAFFOLD
+export class FakeLocationService {
+  constructor(..._a: unknown[]) {}
+  startReplay(): void {}
+}

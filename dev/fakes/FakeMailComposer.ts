@@ -1,0 +1,4 @@
+// SCAFFOLD
+export class FakeMailComposer {
+  constructor(..._a: unknown[]) {}
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export class FakePrinter {
+  constructor(..._a: unknown[]) {}
+}

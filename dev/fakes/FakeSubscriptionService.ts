@@ -1,0 +1,4 @@
+// SCAFFOLD
+export class FakeSubscriptionService {
+  constructor(..._a: unknown[]) {}
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function connectDocumentPicker(_services: unknown): void {}

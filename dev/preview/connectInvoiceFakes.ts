@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function connectInvoiceFakes(_services: unknown): void {}

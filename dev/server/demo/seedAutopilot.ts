@@ -1,0 +1,2 @@
+// SCAFFOLD
+export async function seedAutopilot(..._a: unknown[]): Promise<void> {}
