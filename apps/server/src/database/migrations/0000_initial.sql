@@ -4,6 +4,7 @@ CREATE TABLE "accounts" (
 	"wrappedDataKey" text NOT NULL,
 	"syncEpoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"latestSyncVersion" bigint DEFAULT 0 NOT NULL,
+	"remindersPausedUntil" bigint,
 	"createdAt" bigint NOT NULL,
 	CONSTRAINT "accounts_email_unique" UNIQUE("email")
 );

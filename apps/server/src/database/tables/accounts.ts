@@ -8,6 +8,8 @@ export const accounts = pgTable('accounts', {
   wrappedDataKey: text().notNull(),
   syncEpoch: uuid().notNull().defaultRandom(),
   latestSyncVersion: bigint({ mode: 'number' }).notNull().default(0),
+  /** Set after a restore, until devices have had time to upload the payments that it lost. */
+  remindersPausedUntil: epochMs(),
   createdAt: epochMs().notNull(),
 });
 
