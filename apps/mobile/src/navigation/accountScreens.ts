@@ -1,2 +1,5 @@
-// SCAFFOLD
-export const accountScreens = {};
+import { IncomeScreen } from '../screens/income/IncomeScreen.tsx';
+
+export const accountScreens = {
+  Income: IncomeScreen,
+};
