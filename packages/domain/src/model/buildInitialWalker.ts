@@ -34,6 +34,7 @@ export function buildInitialWalker(accountId: string, email: string): Walker {
     boardingLicenceNumber: '',
     workingHours: [1, 2, 3, 4, 5].map((weekday) => ({ weekday, startTime: '09:00', endTime: '17:00' })),
     minimumNoticeHours: 0,
+    offersSits: true,
     offersWalksDuringSits: false,
     offersGroupSpaces: false,
   };

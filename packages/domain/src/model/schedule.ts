@@ -62,6 +62,10 @@ export const bookingSchema = syncedRowSchema.extend({
   notes: textSchema,
   status: z.enum(['scheduled', 'completed', 'skipped', 'cancelled']),
   source: z.enum(['app', 'bookingPage']),
+  /**
+   * A pending request has the status `skipped`, so it holds no slot. Either answer changes both fields, so opposite
+   * answers from two devices merge into one of them.
+   */
   requestState: z.enum(['none', 'pending', 'accepted', 'declined']),
   requester: requesterSchema.nullable(),
 });
@@ -75,4 +79,5 @@ export const timeOffSchema = syncedRowSchema.extend({
 
 export type Series = z.infer<typeof seriesSchema>;
 export type Booking = z.infer<typeof bookingSchema>;
+export type Requester = z.infer<typeof requesterSchema>;
 export type TimeOff = z.infer<typeof timeOffSchema>;

@@ -47,6 +47,7 @@ export const walkerSchema = syncedRowSchema.extend({
     .array(z.object({ weekday: weekdaySchema, startTime: timeOfDaySchema, endTime: timeOfDaySchema }))
     .max(7),
   minimumNoticeHours: z.int().min(0).max(336),
+  offersSits: z.boolean(),
   offersWalksDuringSits: z.boolean(),
   offersGroupSpaces: z.boolean(),
 });

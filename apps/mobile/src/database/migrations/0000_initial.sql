@@ -135,6 +135,7 @@ CREATE TABLE `bookings` (
 CREATE INDEX `bookings_by_end` ON `bookings` (`end`,`start`);--> statement-breakpoint
 CREATE INDEX `bookings_by_occurrence_date` ON `bookings` (`occurrenceDate`,`seriesId`,`deletedAt`);--> statement-breakpoint
 CREATE INDEX `bookings_by_client_id` ON `bookings` (`clientId`,`start`);--> statement-breakpoint
+CREATE INDEX `bookings_by_request_state` ON `bookings` (`requestState`,`start`);--> statement-breakpoint
 CREATE TABLE `series` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -291,6 +292,7 @@ CREATE TABLE `walkers` (
 	`boardingLicenceNumber` text NOT NULL,
 	`workingHours` text NOT NULL,
 	`minimumNoticeHours` integer NOT NULL,
+	`offersSits` integer NOT NULL,
 	`offersWalksDuringSits` integer NOT NULL,
 	`offersGroupSpaces` integer NOT NULL
 );

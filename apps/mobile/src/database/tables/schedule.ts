@@ -49,6 +49,7 @@ export const bookings = sqliteTable(
     index('bookings_by_end').on(table.end, table.start),
     index('bookings_by_occurrence_date').on(table.occurrenceDate, table.seriesId, table.deletedAt),
     index('bookings_by_client_id').on(table.clientId, table.start),
+    index('bookings_by_request_state').on(table.requestState, table.start),
   ],
 );
 

@@ -32,6 +32,7 @@ export const walkers = sqliteTable('walkers', {
   boardingLicenceNumber: text().notNull(),
   workingHours: text({ mode: 'json' }).$type<Walker['workingHours']>().notNull(),
   minimumNoticeHours: integer().notNull(),
+  offersSits: integer({ mode: 'boolean' }).notNull(),
   offersWalksDuringSits: integer({ mode: 'boolean' }).notNull(),
   offersGroupSpaces: integer({ mode: 'boolean' }).notNull(),
 });

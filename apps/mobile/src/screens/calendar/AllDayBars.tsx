@@ -1,11 +1,12 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import { countNights } from '@dog-walker/domain/schedule/countNights.ts';
 import { assignColumns } from '@dog-walker/domain/schedule/overlaps.ts';
-import { formatCount, getFirstName } from '@dog-walker/domain/text.ts';
+import { formatCount, getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import { countDaysBetween, isDateInRange, type DateRange } from '@dog-walker/domain/time/calendarDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import { sortBy } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
+import Inbox from 'lucide-react-native/icons/inbox';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Moon from 'lucide-react-native/icons/moon';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -17,6 +18,7 @@ import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
+import type { BookingRequest } from '../../data/requests/requestQueries.ts';
 import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
@@ -28,6 +30,7 @@ interface Props {
   week: CalendarWeek;
   visibleRange: DateRange;
   onOpenBookings: (bookings: readonly BookingDetails[]) => void;
+  onOpenRequests: (requests: readonly BookingRequest[]) => void;
 }
 
 interface Bar extends DateRange {
@@ -35,12 +38,13 @@ interface Bar extends DateRange {
   label: string;
   icon: LucideIcon;
   tone: Tone;
+  isDashed?: boolean;
   onPress: () => void;
 }
 
 const ROW_HEIGHT = 32;
 
-function listBars({ week, visibleRange, onOpenBookings }: Props, openTimeOff: () => void): Bar[] {
+function listBars({ week, visibleRange, onOpenBookings, onOpenRequests }: Props, openTimeOff: () => void): Bar[] {
   const sitBars = week.bookings
     .filter((booking) => booking.type === 'sit')
     .map((sit): Bar => ({
@@ -52,12 +56,24 @@ function listBars({ week, visibleRange, onOpenBookings }: Props, openTimeOff: ()
       tone: 'sit',
       onPress: () => onOpenBookings([sit]),
     }));
+  const requestBars = week.pendingRequests
+    .filter((request) => request.type === 'sit')
+    .map((request): Bar => ({
+      key: request.id,
+      startDate: getLondonDate(request.start),
+      endDate: getLondonDate(request.end),
+      label: `${joinNames(request.requester.dogNames)} · request`,
+      icon: Inbox,
+      tone: 'warning',
+      isDashed: true,
+      onPress: () => onOpenRequests([request]),
+    }));
   const timeOffBars = week.timeOff.map(({ id, startDate, endDate, clientName }): Bar => {
     const bar = { key: id, startDate, endDate, onPress: openTimeOff };
     if (clientName) return { ...bar, label: `${getFirstName(clientName)} away`, icon: Luggage, tone: 'neutral' };
     return { ...bar, label: 'Time off', icon: TreePalm, tone: 'warning' };
   });
-  const bars = [...sitBars, ...timeOffBars];
+  const bars = [...sitBars, ...requestBars, ...timeOffBars];
 
   const inactiveBookings = week.inactiveBookings.filter((booking) =>
     isDateInRange(getLondonDate(booking.start), visibleRange),
@@ -76,7 +92,7 @@ function listBars({ week, visibleRange, onOpenBookings }: Props, openTimeOff: ()
   return bars;
 }
 
-/** Sits and time off, as bars across their days. */
+/** Sits, requests for sits and time off, as bars across their days. */
 export function AllDayBars(props: Props): ReactNode {
   const { startDate, endDate } = props.visibleRange;
   const navigation = useStackNavigation();
@@ -95,7 +111,7 @@ export function AllDayBars(props: Props): ReactNode {
     <ScrollView alwaysBounceVertical={false} style={styles.container} contentContainerStyle={gridMargins}>
       {assignColumns(sortBy(visibleBars, ['start'])).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map(({ key, label, icon, tone, start, end, onPress }) => (
+          {row.map(({ key, label, icon, tone, isDashed, start, end, onPress }) => (
             <Touchable
               key={key}
               onPress={onPress}
@@ -105,7 +121,13 @@ export function AllDayBars(props: Props): ReactNode {
                 { left: `${(start / dayCount) * 100}%`, width: `${((end - start) / dayCount) * 100}%` },
               ]}
             >
-              <View style={[styles.bar, { backgroundColor: colors[tones[tone].container] }]}>
+              <View
+                style={[
+                  styles.bar,
+                  isDashed && styles.dashedBar,
+                  { backgroundColor: colors[tones[tone].container], borderColor: colors[tones[tone].content] },
+                ]}
+              >
                 <Icon icon={icon} color={tones[tone].content} size={13} />
                 <Text
                   variant="badge"
@@ -138,4 +160,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     overflow: 'hidden',
   },
+  dashedBar: { borderWidth: 1, borderStyle: 'dashed' },
 });

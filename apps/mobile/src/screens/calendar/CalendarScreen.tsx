@@ -1,15 +1,18 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
 import { addDays, getWeekStartDate, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { BookingRequestNotice } from '../../components/bookings/BookingRequestNotice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { getCalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useOpenRequests } from '../../hooks/useOpenRequests.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 import { AllDayBars } from './AllDayBars.tsx';
@@ -33,6 +36,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
   const { date = currentDate, mode = 'week' } = route.params ?? {};
   const weekStartDate = getWeekStartDate(date);
   const query = useScreenQuery(getCalendarWeek, weekStartDate);
+  const openRequests = useOpenRequests();
   const [listedBookings, setListedBookings] = useState<readonly BookingDetails[] | null>(null);
 
   const changeView = (changes: CalendarView): void =>
@@ -73,6 +77,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
         />
       }
     >
+      <BookingRequestNotice style={styles.notice} />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={layout.fill}>
           <WeekStrip
@@ -81,12 +86,18 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             currentDate={currentDate}
             onSelect={(selectedDate) => changeView({ date: selectedDate, mode: 'day' })}
           />
-          <AllDayBars week={week} visibleRange={visibleRange} onOpenBookings={openBookings} />
+          <AllDayBars
+            week={week}
+            visibleRange={visibleRange}
+            onOpenBookings={openBookings}
+            onOpenRequests={openRequests}
+          />
           <TimeGrid
             dates={listDates(visibleRange)}
-            bookings={week.bookings}
+            week={week}
             currentTime={currentTime}
             onOpenBookings={openBookings}
+            onOpenRequests={openRequests}
             onBookTime={(slot) => navigation.navigate('NewBooking', slot)}
           />
         </View>
@@ -102,3 +113,5 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });

@@ -9,17 +9,21 @@ import { View } from 'react-native';
 import { Pressable, ScrollView } from 'react-native-gesture-handler';
 import { Text } from '../../components/Text.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import type { BookingRequest } from '../../data/requests/requestQueries.ts';
+import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
 import { BookingBlock } from './BookingBlock.tsx';
 import { gridMargins } from './gridMargins.ts';
-import { layOutBlocks } from './layOutBlocks.ts';
+import { layOutBlocks, type BlockPosition } from './layOutBlocks.ts';
+import { RequestBlock } from './RequestBlock.tsx';
 
 interface Props {
   dates: readonly IsoDate[];
-  bookings: readonly BookingDetails[];
+  week: CalendarWeek;
   currentTime: EpochMs;
   onOpenBookings: (bookings: readonly BookingDetails[]) => void;
+  onOpenRequests: (requests: readonly BookingRequest[]) => void;
   onBookTime: (slot: { date: IsoDate; time: TimeOfDay }) => void;
 }
 
@@ -30,15 +34,19 @@ const weekMetrics = { hourHeight: 58, slotDurationMin: 60, maxColumnCount: 1 };
 const FIRST_HOUR = 8;
 const LAST_HOUR = 20;
 
-export function TimeGrid({ dates, bookings, currentTime, onOpenBookings, onBookTime }: Props): ReactNode {
+export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenRequests, onBookTime }: Props): ReactNode {
   const styles = useStyles();
   const isWeek = dates.length > 1;
   const { hourHeight, slotDurationMin, maxColumnCount } = isWeek ? weekMetrics : dayMetrics;
-  const days = dates.map((date) => ({ date, blocks: layOutBlocks(bookings, date, maxColumnCount) }));
-  const allBlocks = days.flatMap((day) => day.blocks);
+  const days = dates.map((date) => ({ date, ...layOutBlocks(week, date, maxColumnCount) }));
+  const allBlocks = days.flatMap((day) => [...day.bookingBlocks, ...day.requestBlocks]);
   const startHour = Math.min(FIRST_HOUR, ...allBlocks.map((block) => Math.floor(block.startMinute / 60)));
   const endHour = Math.max(LAST_HOUR, ...allBlocks.map((block) => Math.ceil(block.endMinute / 60)));
   const getTop = (minuteOfDay: number): number => (minuteOfDay / 60 - startHour) * hourHeight;
+  const getBounds = ({ startMinute, endMinute }: BlockPosition): { top: number; height: number } => ({
+    top: getTop(startMinute),
+    height: getTop(endMinute) - getTop(startMinute),
+  });
   const slotTimes = range(startHour * 60, endHour * 60, slotDurationMin).map(formatMinuteOfDay);
   const slotHeight = (hourHeight * slotDurationMin) / 60;
 
@@ -51,7 +59,7 @@ export function TimeGrid({ dates, bookings, currentTime, onOpenBookings, onBookT
           </Text>
         </View>
       ))}
-      {days.map(({ date, blocks }, dayIndex) => (
+      {days.map(({ date, bookingBlocks, requestBlocks }, dayIndex) => (
         <View key={dayIndex} style={layout.fill}>
           {/* Screen readers reach the free times in the day view, where there are far fewer of them. */}
           <View aria-hidden={isWeek}>
@@ -65,14 +73,22 @@ export function TimeGrid({ dates, bookings, currentTime, onOpenBookings, onBookT
               />
             ))}
           </View>
-          {blocks.map((block) => (
+          {bookingBlocks.map((block) => (
             <BookingBlock
               key={block.bookings[0]?.id}
               block={block}
-              top={getTop(block.startMinute)}
-              height={getTop(block.endMinute) - getTop(block.startMinute)}
+              {...getBounds(block)}
               isCompact={isWeek}
               onPress={() => onOpenBookings(block.bookings)}
+            />
+          ))}
+          {requestBlocks.map((block) => (
+            <RequestBlock
+              key={block.requests[0]?.id}
+              block={block}
+              {...getBounds(block)}
+              isCompact={isWeek}
+              onPress={() => onOpenRequests(block.requests)}
             />
           ))}
           {date === getLondonDate(currentTime) && (

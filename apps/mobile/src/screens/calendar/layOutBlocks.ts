@@ -1,17 +1,27 @@
+import type { Booking } from '@dog-walker/domain/model/schedule.ts';
 import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
-import { assignColumns, listOverlapClusters } from '@dog-walker/domain/schedule/overlaps.ts';
+import { assignColumns, hasOverlap, listOverlapClusters } from '@dog-walker/domain/schedule/overlaps.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import { getDurationMin, getLondonDate, getLondonTime, type Interval } from '@dog-walker/domain/time/londonTime.ts';
 import { getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import type { BookingRequest } from '../../data/requests/requestQueries.ts';
+import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 
-export interface CalendarBlock extends Interval {
-  bookings: BookingDetails[];
+export interface BlockPosition extends Interval {
   startMinute: number;
   endMinute: number;
   columnIndex: number;
   columnCount: number;
+}
+
+export interface PositionedBookings extends BlockPosition {
+  bookings: BookingDetails[];
+}
+
+export interface PositionedRequests extends BlockPosition {
+  requests: BookingRequest[];
 }
 
 const MINUTES_PER_DAY = 1440;
@@ -19,38 +29,42 @@ const MINUTES_PER_DAY = 1440;
 /** A shorter booking is drawn at this length, so that its label fits. */
 const MIN_BLOCK_DURATION_MS = 30 * MINUTE_MS;
 
-function buildBlock(
-  { start, end }: Interval,
-  bookings: BookingDetails[],
-  columnIndex = 0,
-  columnCount = 1,
-): CalendarBlock {
-  const startMinute = getMinuteOfDay(getLondonTime(start));
-  const endMinute = Math.min(MINUTES_PER_DAY, startMinute + getDurationMin({ start, end }));
-  return { start, end, bookings, startMinute, endMinute, columnIndex, columnCount };
+function extendToMinimum<Item extends Interval>(item: Item): Item {
+  return { ...item, end: Math.max(item.end, item.start + MIN_BLOCK_DURATION_MS) };
 }
 
-/** Positions the walks of `date`. Overlapping ones stand side by side, or merge if they need over `maxColumnCount` columns. */
+function getPosition({ start, end }: Interval, columnIndex: number, columnCount: number): BlockPosition {
+  const startMinute = getMinuteOfDay(getLondonTime(start));
+  const endMinute = Math.min(MINUTES_PER_DAY, startMinute + getDurationMin({ start, end }));
+  return { start, end, startMinute, endMinute, columnIndex, columnCount };
+}
+
+/**
+ * Positions the walks of `date`. Overlapping ones stand side by side, or merge if they need over `maxColumnCount`
+ * columns. Overlapping requests always merge, and take one further column.
+ */
 export function layOutBlocks(
-  bookings: readonly BookingDetails[],
+  { bookings, pendingRequests }: CalendarWeek,
   date: IsoDate,
   maxColumnCount: number,
-): CalendarBlock[] {
-  const walks = bookings.filter((booking) => booking.type === 'walk' && getLondonDate(booking.start) === date);
-  const groups = groupBookings(walks).map((group) => ({
-    ...group,
-    end: Math.max(group.end, group.start + MIN_BLOCK_DURATION_MS),
-  }));
+): { bookingBlocks: PositionedBookings[]; requestBlocks: PositionedRequests[] } {
+  const isWalkOnDate = (booking: Booking): boolean => booking.type === 'walk' && getLondonDate(booking.start) === date;
+  const groups = groupBookings(bookings.filter(isWalkOnDate)).map(extendToMinimum);
+  const requestClusters = listOverlapClusters(pendingRequests.filter(isWalkOnDate).map(extendToMinimum));
 
-  return listOverlapClusters(groups).flatMap((cluster) => {
-    const columns = assignColumns(cluster.items);
-    if (columns.length > maxColumnCount)
-      return buildBlock(
-        cluster,
-        cluster.items.flatMap((group) => group.bookings),
-      );
+  const bookingBlocks = listOverlapClusters(groups).flatMap((cluster) => {
+    const separateColumns = assignColumns(cluster.items);
+    const mergedGroup = { ...cluster, bookings: cluster.items.flatMap((group) => group.bookings) };
+    const columns = separateColumns.length > maxColumnCount ? [[mergedGroup]] : separateColumns;
+    const columnCount = columns.length + (requestClusters.some((requests) => hasOverlap(requests, cluster)) ? 1 : 0);
     return columns.flatMap((column, index) =>
-      column.map((group) => buildBlock(group, group.bookings, index, columns.length)),
+      column.map((group) => ({ ...getPosition(group, index, columnCount), bookings: group.bookings })),
     );
   });
+  const requestBlocks = requestClusters.map((cluster) => {
+    const overlappingBlocks = bookingBlocks.filter((block) => hasOverlap(block, cluster));
+    const columnCount = Math.max(1, ...overlappingBlocks.map((block) => block.columnCount));
+    return { ...getPosition(cluster, columnCount - 1, columnCount), requests: cluster.items };
+  });
+  return { bookingBlocks, requestBlocks };
 }

@@ -39,6 +39,33 @@ CREATE TABLE "sign_in_codes" (
 	"expiresAt" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"walkerId" uuid NOT NULL,
+	"tokenHash" text NOT NULL,
+	CONSTRAINT "calendar_feeds_walkerId_pk" PRIMARY KEY("walkerId"),
+	CONSTRAINT "calendar_feeds_tokenHash_unique" UNIQUE("tokenHash")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"walkerId" uuid NOT NULL,
+	"store" text NOT NULL,
+	"reference" text NOT NULL,
+	"isActive" boolean NOT NULL,
+	"willRenew" boolean NOT NULL,
+	"expiresAt" bigint,
+	"nextCheckAt" bigint,
+	CONSTRAINT "purchases_store_reference_pk" PRIMARY KEY("store","reference")
+);
+--> statement-breakpoint
+CREATE TABLE "request_emails" (
+	"walkerId" uuid NOT NULL,
+	"bookingId" uuid NOT NULL,
+	"emailedState" text DEFAULT 'pending' NOT NULL,
+	"attemptCount" integer DEFAULT 0 NOT NULL,
+	"nextAttemptAt" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "request_emails_walkerId_bookingId_pk" PRIMARY KEY("walkerId","bookingId")
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"walkerId" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -333,6 +360,7 @@ CREATE TABLE "walkers" (
 	"boardingLicenceNumber" text NOT NULL,
 	"workingHours" jsonb NOT NULL,
 	"minimumNoticeHours" integer NOT NULL,
+	"offersSits" boolean NOT NULL,
 	"offersWalksDuringSits" boolean NOT NULL,
 	"offersGroupSpaces" boolean NOT NULL,
 	CONSTRAINT "walkers_walkerId_id_pk" PRIMARY KEY("walkerId","id"),
@@ -340,6 +368,9 @@ CREATE TABLE "walkers" (
 );
 --> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "request_emails" ADD CONSTRAINT "request_emails_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +387,8 @@ ALTER TABLE "visits" ADD CONSTRAINT "visits_walkerId_accounts_id_fk" FOREIGN KEY
 ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "walkers" ADD CONSTRAINT "walkers_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expiresAt_index" ON "sign_in_codes" USING btree ("expiresAt");--> statement-breakpoint
+CREATE INDEX "purchases_walkerId_index" ON "purchases" USING btree ("walkerId");--> statement-breakpoint
+CREATE INDEX "purchases_nextCheckAt_index" ON "purchases" USING btree ("nextCheckAt");--> statement-breakpoint
 CREATE INDEX "invoices_walkerId_syncVersion_index" ON "invoices" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "ledger_entries_walkerId_syncVersion_index" ON "ledger_entries" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "payments_walkerId_syncVersion_index" ON "payments" USING btree ("walkerId","syncVersion");--> statement-breakpoint
@@ -363,6 +396,8 @@ CREATE INDEX "clients_walkerId_syncVersion_index" ON "clients" USING btree ("wal
 CREATE INDEX "dogs_walkerId_syncVersion_index" ON "dogs" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "emergency_contacts_walkerId_syncVersion_index" ON "emergency_contacts" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "bookings_walkerId_syncVersion_index" ON "bookings" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "bookings_walkerId_end_index" ON "bookings" USING btree ("walkerId","end");--> statement-breakpoint
+CREATE INDEX "bookings_walkerId_occurrenceDate_index" ON "bookings" USING btree ("walkerId","occurrenceDate");--> statement-breakpoint
 CREATE INDEX "series_walkerId_syncVersion_index" ON "series" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "time_off_walkerId_syncVersion_index" ON "time_off" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "dog_notes_walkerId_syncVersion_index" ON "dog_notes" USING btree ("walkerId","syncVersion");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import type { Booking, Series } from '@dog-walker/domain/model/schedule.ts';
-import { date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns.ts';
 import { buildSyncedKeys, syncedColumns } from '../syncedColumns.ts';
 
@@ -46,7 +46,11 @@ export const bookings = pgTable(
     requestState: text().$type<Booking['requestState']>().notNull(),
     requester: jsonb().$type<Booking['requester']>(),
   },
-  buildSyncedKeys,
+  (table) => [
+    ...buildSyncedKeys(table),
+    index().on(table.walkerId, table.end),
+    index().on(table.walkerId, table.occurrenceDate),
+  ],
 );
 
 export const timeOff = pgTable(

@@ -35,6 +35,7 @@ export const walkers = pgTable(
     boardingLicenceNumber: text().notNull(),
     workingHours: jsonb().$type<Walker['workingHours']>().notNull(),
     minimumNoticeHours: integer().notNull(),
+    offersSits: boolean().notNull(),
     offersWalksDuringSits: boolean().notNull(),
     offersGroupSpaces: boolean().notNull(),
   },

@@ -1,0 +1,64 @@
+import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
+import { joinNames } from '@dog-walker/domain/text.ts';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState.tsx';
+import { IconTile } from '../../components/IconTile.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { LoadingIndicator } from '../../components/LoadingIndicator.tsx';
+import { RowList } from '../../components/RowList.tsx';
+import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { StackHeader } from '../../components/screen/StackHeader.tsx';
+import { listPendingRequests } from '../../data/requests/requestQueries.ts';
+import { useRuntime } from '../../hooks/AppContext.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useIsOnline } from '../../hooks/useIsOnline.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+
+function NoRequests(): ReactNode {
+  const isOnline = useIsOnline();
+  // A notification opens this screen before its request has been pulled.
+  const isSyncing = useStore(useRuntime().syncEngine.progress, (progress) => progress.isSyncing);
+  if (isSyncing && isOnline) return <LoadingIndicator />;
+  return (
+    <EmptyState
+      title="No requests to answer"
+      message={
+        isOnline
+          ? 'When an owner asks for a walk or a sit on your booking page, it lands here.'
+          : 'You’re offline. New requests arrive when you have a signal again.'
+      }
+    />
+  );
+}
+
+export function BookingRequestsScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const query = useScreenQuery(listPendingRequests);
+  const requests = query.data;
+  if (!requests) return <QueryFallbackScreen query={query} />;
+
+  return (
+    <Screen header={<StackHeader title="Booking requests" />} isScrollable={requests.length === 0}>
+      {requests.length === 0 ? (
+        <NoRequests />
+      ) : (
+        <RowList
+          items={requests}
+          getKey={(request) => request.id}
+          renderRow={(request) => (
+            <ListRow
+              title={`${joinNames(request.requester.dogNames)} · ${request.requester.name}`}
+              subtitle={describeSlot(request)}
+              leading={request.type === 'sit' ? <IconTile icon={Moon} tone="sit" /> : <IconTile icon={Footprints} />}
+              onPress={() => navigation.navigate('BookingRequest', { bookingId: request.id })}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}
