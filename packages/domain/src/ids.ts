@@ -33,3 +33,12 @@ export function deriveDogNoteId(visitId: string, dogId: string): string {
 export function deriveLedgerEntryId(sourceId: string, dogId: string): string {
   return deriveId('ledgerEntry', sourceId, dogId);
 }
+
+/** The id of the payment that "Mark paid" records. */
+export function deriveFullPaymentId(invoiceId: string, paymentIndex: number): string {
+  return deriveId('fullPayment', invoiceId, String(paymentIndex));
+}
+
+export function deriveCardPaymentId(providerPaymentId: string): string {
+  return deriveId('cardPayment', providerPaymentId);
+}

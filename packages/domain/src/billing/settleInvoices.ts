@@ -10,6 +10,7 @@ interface PayableInvoice extends Pick<
 }
 
 export interface Settlement {
+  /** Negative on the invoice that recovers a refund which exceeded the credit. */
   creditAppliedPence: number;
   amountDuePence: number;
 }
@@ -17,7 +18,7 @@ export interface Settlement {
 interface SettledAccount<Payable> {
   /** In the order in which credit settles them. */
   invoices: (Payable & Settlement)[];
-  /** What no invoice has used. Negative when refunds exceed the credit. */
+  /** What no invoice has used. Negative when refunds exceed the credit and no invoice is unpaid. */
   creditPence: number;
 }
 
@@ -29,9 +30,14 @@ function getDirectlySettledPence(invoice: PayableInvoice): number {
   return clamp(invoice.paidPence, 0, getPayablePence(invoice));
 }
 
+function getUnpaidPence(invoice: PayableInvoice): number {
+  return getPayablePence(invoice) - getDirectlySettledPence(invoice);
+}
+
 /**
  * Allocates `totalPaidPence`, the sum of one client's payments, to that client's `invoices`. Payments settle their own
- * invoice first. The rest is credit, which settles sent invoices, oldest first, and then drafts.
+ * invoice first. The rest is credit, which settles sent invoices, oldest first, and then drafts. Refunds in excess of
+ * the credit are added to the last unpaid invoice, because no ledger entry would ever bill them.
  */
 export function settleInvoices<Payable extends PayableInvoice>(
   invoices: readonly Payable[],
@@ -44,10 +50,12 @@ export function settleInvoices<Payable extends PayableInvoice>(
     'number',
   ]);
   let creditPence = totalPaidPence - sumBy(invoices, getDirectlySettledPence);
+  const lastUnpaidInvoice = orderedInvoices.findLast((invoice) => getUnpaidPence(invoice) > 0);
 
   const settledInvoices = orderedInvoices.map((invoice) => {
-    const unpaidPence = getPayablePence(invoice) - getDirectlySettledPence(invoice);
-    const creditAppliedPence = clamp(creditPence, 0, unpaidPence);
+    const unpaidPence = getUnpaidPence(invoice);
+    const applicablePence = invoice === lastUnpaidInvoice ? creditPence : Math.max(0, creditPence);
+    const creditAppliedPence = Math.min(applicablePence, unpaidPence);
     creditPence -= creditAppliedPence;
     return { ...invoice, creditAppliedPence, amountDuePence: unpaidPence - creditAppliedPence };
   });

@@ -44,10 +44,13 @@ export const invoiceSchema = syncedRowSchema.extend({
   totalPence: penceSchema,
   createdAt: instantSchema,
   sentAt: instantSchema.nullable(),
+  /** Null while unsent, and for an invoice that the walker delivered outside the app. */
   sentVia: z.enum(['email', 'whatsapp']).nullable(),
   voidedAt: instantSchema.nullable(),
   payLinkUrl: z.url().nullable(),
   lastReminderAt: instantSchema.nullable(),
+  /** The status of the email that the server sends for "Send all". Null before it is requested and once it is sent. */
+  emailStatus: z.enum(['queued', 'failed']).nullable(),
   issuer: z.object({
     name: shortTextSchema,
     businessName: shortTextSchema,
@@ -77,4 +80,5 @@ export const paymentSchema = syncedRowSchema.extend({
 
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 export type Invoice = z.infer<typeof invoiceSchema>;
+export type InvoiceLine = z.infer<typeof invoiceLineSchema>;
 export type Payment = z.infer<typeof paymentSchema>;

@@ -31,7 +31,7 @@ export const writableSchemas = {
   route: entitySchemas.route.omit(metadataFields),
   photo: entitySchemas.photo.omit(metadataFields),
   ledgerEntry: entitySchemas.ledgerEntry.omit(metadataFields),
-  invoice: entitySchemas.invoice.omit({ ...metadataFields, payLinkUrl: true, lastReminderAt: true }),
+  invoice: entitySchemas.invoice.omit({ ...metadataFields, payLinkUrl: true, lastReminderAt: true, emailStatus: true }),
   payment: entitySchemas.payment
     .omit(metadataFields)
     .extend({ method: entitySchemas.payment.shape.method.exclude(['card']) }),

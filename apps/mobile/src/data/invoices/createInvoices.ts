@@ -1,6 +1,6 @@
 import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
 import { formatInvoiceNumber } from '@dog-walker/domain/billing/invoiceNumber.ts';
-import type { Invoice, LedgerEntry } from '@dog-walker/domain/model/billing.ts';
+import type { InvoiceLine, LedgerEntry } from '@dog-walker/domain/model/billing.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
 import { groupBy, pick, sortBy } from 'es-toolkit';
@@ -11,14 +11,7 @@ import { listUninvoicedEntries } from '../ledger/uninvoicedEntries.ts';
 import { getWalker } from '../walker/walkerQueries.ts';
 import { getInvoiceNumbering } from './getInvoiceNumbering.ts';
 
-function buildLine({
-  id,
-  kind,
-  description,
-  serviceDate,
-  quantity,
-  amountPence,
-}: LedgerEntry): Invoice['lines'][number] {
+function buildLine({ id, kind, description, serviceDate, quantity, amountPence }: LedgerEntry): InvoiceLine {
   return { ledgerEntryId: id, kind, description, serviceDate, quantity, amountPence };
 }
 

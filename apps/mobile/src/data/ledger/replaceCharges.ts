@@ -4,8 +4,8 @@ import type { LedgerEntry } from '@dog-walker/domain/model/billing.ts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
 import { invoices, ledgerEntries } from '../../database/tables/billing.ts';
-import { CommandError } from '../CommandError.ts';
 import type { CommandContext } from '../executeCommand.ts';
+import { createInvoicedEntryError } from './createInvoicedEntryError.ts';
 
 type ChargeSource = Pick<LedgerEntry, 'clientId' | 'kind' | 'serviceDate'> &
   ({ bookingId: string; visitId: string | null } | { bookingId: null; visitId: string });
@@ -28,7 +28,7 @@ export async function replaceCharges(
     .where(and(eq(sourceColumn, sourceId), isNull(ledgerEntries.deletedAt)));
 
   const invoiceNumber = storedEntries.find((entry) => entry.invoiceNumber)?.invoiceNumber;
-  if (invoiceNumber) throw new CommandError(`This is on invoice ${invoiceNumber}. Void that invoice first.`);
+  if (invoiceNumber) throw createInvoicedEntryError(invoiceNumber);
 
   const entries = charges.map((charge) => ({
     ...source,

@@ -14,6 +14,7 @@ CREATE TABLE `invoices` (
 	`voidedAt` integer,
 	`payLinkUrl` text,
 	`lastReminderAt` integer,
+	`emailStatus` text,
 	`issuer` text NOT NULL,
 	`recipient` text NOT NULL,
 	`lines` text NOT NULL
@@ -22,6 +23,7 @@ CREATE TABLE `invoices` (
 CREATE INDEX `invoices_by_client_id` ON `invoices` (`clientId`);--> statement-breakpoint
 CREATE INDEX `invoices_by_sequence_number` ON `invoices` (`sequenceNumber`);--> statement-breakpoint
 CREATE INDEX `invoices_by_voided_at` ON `invoices` (`voidedAt`,`id`,`totalPence`,`clientId`);--> statement-breakpoint
+CREATE INDEX `invoices_by_sent_at` ON `invoices` (`sentAt`,`voidedAt`);--> statement-breakpoint
 CREATE TABLE `ledger_entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -55,7 +57,7 @@ CREATE TABLE `payments` (
 );
 --> statement-breakpoint
 CREATE INDEX `payments_by_client_id` ON `payments` (`clientId`,`deletedAt`,`amountPence`);--> statement-breakpoint
-CREATE INDEX `payments_by_invoice_id` ON `payments` (`invoiceId`,`deletedAt`,`amountPence`);--> statement-breakpoint
+CREATE INDEX `payments_by_invoice_id` ON `payments` (`invoiceId`,`deletedAt`,`amountPence`,`method`);--> statement-breakpoint
 CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

@@ -41,6 +41,7 @@ export const invoices = sqliteTable(
     voidedAt: integer(),
     payLinkUrl: text(),
     lastReminderAt: integer(),
+    emailStatus: text().$type<Invoice['emailStatus']>(),
     issuer: text({ mode: 'json' }).$type<Invoice['issuer']>().notNull(),
     recipient: text({ mode: 'json' }).$type<Invoice['recipient']>().notNull(),
     lines: text({ mode: 'json' }).$type<Invoice['lines']>().notNull(),
@@ -49,6 +50,7 @@ export const invoices = sqliteTable(
     index('invoices_by_client_id').on(table.clientId),
     index('invoices_by_sequence_number').on(table.sequenceNumber),
     index('invoices_by_voided_at').on(table.voidedAt, table.id, table.totalPence, table.clientId),
+    index('invoices_by_sent_at').on(table.sentAt, table.voidedAt),
   ],
 );
 
@@ -65,6 +67,6 @@ export const payments = sqliteTable(
   },
   (table) => [
     index('payments_by_client_id').on(table.clientId, table.deletedAt, table.amountPence),
-    index('payments_by_invoice_id').on(table.invoiceId, table.deletedAt, table.amountPence),
+    index('payments_by_invoice_id').on(table.invoiceId, table.deletedAt, table.amountPence, table.method),
   ],
 );

@@ -66,6 +66,15 @@ CREATE TABLE "request_emails" (
 	CONSTRAINT "request_emails_walkerId_bookingId_pk" PRIMARY KEY("walkerId","bookingId")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_emails" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"walkerId" uuid NOT NULL,
+	"invoiceId" uuid NOT NULL,
+	"queuedAt" bigint NOT NULL,
+	"attemptCount" integer DEFAULT 0 NOT NULL,
+	"nextAttemptAt" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "invoices" (
 	"walkerId" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -85,6 +94,7 @@ CREATE TABLE "invoices" (
 	"voidedAt" bigint,
 	"payLinkUrl" text,
 	"lastReminderAt" bigint,
+	"emailStatus" text,
 	"issuer" jsonb NOT NULL,
 	"recipient" jsonb NOT NULL,
 	"lines" jsonb NOT NULL,
@@ -109,6 +119,13 @@ CREATE TABLE "ledger_entries" (
 	"amountPence" integer NOT NULL,
 	"invoiceId" uuid,
 	CONSTRAINT "ledger_entries_walkerId_id_pk" PRIMARY KEY("walkerId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payment_accounts" (
+	"walkerId" uuid PRIMARY KEY NOT NULL,
+	"providerAccountId" text NOT NULL,
+	"isEnabled" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "payment_accounts_providerAccountId_unique" UNIQUE("providerAccountId")
 );
 --> statement-breakpoint
 CREATE TABLE "payments" (
@@ -371,8 +388,10 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_walkerId_accounts_id_fk" FOREIGN K
 ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_emails" ADD CONSTRAINT "request_emails_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_emails" ADD CONSTRAINT "invoice_emails_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_accounts" ADD CONSTRAINT "payment_accounts_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dogs" ADD CONSTRAINT "dogs_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -389,9 +408,15 @@ ALTER TABLE "walkers" ADD CONSTRAINT "walkers_walkerId_accounts_id_fk" FOREIGN K
 CREATE INDEX "sign_in_codes_expiresAt_index" ON "sign_in_codes" USING btree ("expiresAt");--> statement-breakpoint
 CREATE INDEX "purchases_walkerId_index" ON "purchases" USING btree ("walkerId");--> statement-breakpoint
 CREATE INDEX "purchases_nextCheckAt_index" ON "purchases" USING btree ("nextCheckAt");--> statement-breakpoint
+CREATE INDEX "invoice_emails_walkerId_queuedAt_index" ON "invoice_emails" USING btree ("walkerId","queuedAt");--> statement-breakpoint
+CREATE INDEX "invoice_emails_nextAttemptAt_index" ON "invoice_emails" USING btree ("nextAttemptAt");--> statement-breakpoint
 CREATE INDEX "invoices_walkerId_syncVersion_index" ON "invoices" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "invoices_walkerId_clientId_index" ON "invoices" USING btree ("walkerId","clientId");--> statement-breakpoint
+CREATE INDEX "invoices_pay_token_index" ON "invoices" USING btree (right("payLinkUrl", 32));--> statement-breakpoint
 CREATE INDEX "ledger_entries_walkerId_syncVersion_index" ON "ledger_entries" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "ledger_entries_walkerId_invoiceId_index" ON "ledger_entries" USING btree ("walkerId","invoiceId");--> statement-breakpoint
 CREATE INDEX "payments_walkerId_syncVersion_index" ON "payments" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "payments_walkerId_clientId_invoiceId_index" ON "payments" USING btree ("walkerId","clientId","invoiceId");--> statement-breakpoint
 CREATE INDEX "clients_walkerId_syncVersion_index" ON "clients" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "dogs_walkerId_syncVersion_index" ON "dogs" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "emergency_contacts_walkerId_syncVersion_index" ON "emergency_contacts" USING btree ("walkerId","syncVersion");--> statement-breakpoint

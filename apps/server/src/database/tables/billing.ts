@@ -1,7 +1,17 @@
 import type { Invoice, LedgerEntry, Payment } from '@dog-walker/domain/model/billing.ts';
-import { date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql, type Column, type SQL } from 'drizzle-orm';
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns.ts';
 import { buildSyncedKeys, syncedColumns } from '../syncedColumns.ts';
+import { accounts } from './accounts.ts';
+
+/** 128 bits in hexadecimal. */
+export const PAY_TOKEN_LENGTH = 32;
+
+/** The pay token is the end of `payLinkUrl`. A query must use this expression to match the index. */
+export function extractPayToken(payLinkUrl: Column): SQL {
+  return sql`right(${payLinkUrl}, ${sql.raw(String(PAY_TOKEN_LENGTH))})`;
+}
 
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -18,7 +28,7 @@ export const ledgerEntries = pgTable(
     amountPence: integer().notNull(),
     invoiceId: uuid(),
   },
-  buildSyncedKeys,
+  (table) => [...buildSyncedKeys(table), index().on(table.walkerId, table.invoiceId)],
 );
 
 export const invoices = pgTable(
@@ -37,11 +47,16 @@ export const invoices = pgTable(
     voidedAt: epochMs(),
     payLinkUrl: text(),
     lastReminderAt: epochMs(),
+    emailStatus: text().$type<Invoice['emailStatus']>(),
     issuer: jsonb().$type<Invoice['issuer']>().notNull(),
     recipient: jsonb().$type<Invoice['recipient']>().notNull(),
     lines: jsonb().$type<Invoice['lines']>().notNull(),
   },
-  buildSyncedKeys,
+  (table) => [
+    ...buildSyncedKeys(table),
+    index().on(table.walkerId, table.clientId),
+    index('invoices_pay_token_index').on(extractPayToken(table.payLinkUrl)),
+  ],
 );
 
 export const payments = pgTable(
@@ -55,5 +70,32 @@ export const payments = pgTable(
     method: text().$type<Payment['method']>().notNull(),
     createdAt: epochMs().notNull(),
   },
-  buildSyncedKeys,
+  (table) => [...buildSyncedKeys(table), index().on(table.walkerId, table.clientId, table.invoiceId)],
 );
+
+/** The outbox of "Send all". A finished row is kept for a day, because it counts towards the daily limit. */
+export const invoiceEmails = pgTable(
+  'invoice_emails',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    walkerId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    invoiceId: uuid().notNull(),
+    queuedAt: epochMs().notNull(),
+    attemptCount: integer().notNull().default(0),
+    /** Null once the email has been sent, cancelled or has failed for the last time. */
+    nextAttemptAt: epochMs(),
+  },
+  (table) => [index().on(table.walkerId, table.queuedAt), index().on(table.nextAttemptAt)],
+);
+
+/** A walker's own account with the payment provider, which receives their card payments. */
+export const paymentAccounts = pgTable('payment_accounts', {
+  walkerId: uuid()
+    .primaryKey()
+    .references(() => accounts.id, { onDelete: 'cascade' }),
+  providerAccountId: text().notNull().unique(),
+  /** The walker's switch in Settings. */
+  isEnabled: boolean().notNull().default(true),
+});

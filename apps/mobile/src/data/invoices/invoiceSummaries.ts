@@ -1,0 +1,61 @@
+import { getInvoiceState, type InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
+import type { Invoice } from '@dog-walker/domain/model/billing.ts';
+import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Reader } from '../../database/Database.ts';
+import { invoices } from '../../database/tables/billing.ts';
+import { clients } from '../../database/tables/client.ts';
+
+const { id, clientId, number, sequenceNumber, issueDate, dueDate, totalPence, sentAt, voidedAt, emailStatus } =
+  invoices;
+
+/** Every column that a list needs, without the snapshots. */
+export const summaryColumns = {
+  id,
+  clientId,
+  number,
+  sequenceNumber,
+  issueDate,
+  dueDate,
+  totalPence,
+  sentAt,
+  voidedAt,
+  emailStatus,
+};
+
+export interface InvoiceSummary extends Pick<Invoice, keyof typeof summaryColumns> {
+  amountDuePence: number;
+  state: InvoiceState;
+}
+
+export interface InvoiceListItem extends InvoiceSummary {
+  clientName: string;
+}
+
+interface ListOptions {
+  condition: SQL | undefined;
+  /** The result of `listUnpaidInvoices`. Every other invoice has no amount due. */
+  unpaidInvoices: readonly InvoiceSummary[];
+  currentDate: IsoDate;
+  maxCount?: number;
+}
+
+/** The invoices that match `condition`, newest first. */
+export async function readInvoiceListItems(
+  reader: Reader,
+  { condition, unpaidInvoices, currentDate, maxCount = Number.MAX_SAFE_INTEGER }: ListOptions,
+): Promise<InvoiceListItem[]> {
+  const amountsDuePence = new Map(unpaidInvoices.map((invoice) => [invoice.id, invoice.amountDuePence]));
+  const rows = await reader
+    // An invoice can be downloaded before its client.
+    .select({ ...summaryColumns, clientName: sql<string>`coalesce(${clients.name}, ${invoices.recipient} ->> 'name')` })
+    .from(invoices)
+    .leftJoin(clients, eq(clients.id, clientId))
+    .where(condition)
+    .orderBy(desc(sequenceNumber))
+    .limit(maxCount);
+  return rows.map((row) => {
+    const amountDuePence = amountsDuePence.get(row.id) ?? 0;
+    return { ...row, amountDuePence, state: getInvoiceState(row, amountDuePence, currentDate) };
+  });
+}
