@@ -19,17 +19,23 @@ function describeApiError({ code, retryAfterMs }: ApiError): string {
   return `Too many tries for now. Try again in ${waitText}.`;
 }
 
+function isStorageFullError(error: unknown): boolean {
+  return /disk is full|no space left|isn.t enough space/i.test(String(error));
+}
+
 /** What to tell the walker when an action throws `error`. */
 export function describeError(error: unknown): string {
   if (error instanceof CommandError) return error.message;
   if (error instanceof ApiError) return describeApiError(error);
   if (error instanceof ZodError) return `That couldn’t be saved. ${error.issues[0]?.message}.`;
-  if (/disk is full|no space left/i.test(String(error))) {
+  if (isStorageFullError(error)) {
     return 'Your phone’s storage is full, so nothing was saved. Free up some space and try again.';
   }
   return 'Something went wrong and nothing was changed. Try again.';
 }
 
 export function isExpectedError(error: unknown): boolean {
-  return error instanceof CommandError || error instanceof ApiError || error instanceof ZodError;
+  return (
+    error instanceof CommandError || error instanceof ApiError || error instanceof ZodError || isStorageFullError(error)
+  );
 }

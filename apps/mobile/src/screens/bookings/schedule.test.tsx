@@ -1,0 +1,129 @@
+import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
+import { describeSchedule } from '@dog-walker/test/describeSchedule.ts';
+import { createOfflineDevice } from '@dog-walker/test/devices.ts';
+import { addBooking, addClient, listBookingsOn } from '@dog-walker/test/records.ts';
+import { changeAppState, fillField, openTab, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { describe, expect, test } from '@jest/globals';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+async function renderWithBooking(values = {}) {
+  const device = await createOfflineDevice();
+  await addBooking(device, await addClient(device), values);
+  await renderApp(device);
+  return device;
+}
+
+describe('Today', () => {
+  test('skips a booking through the swipe’s accessibility action, with Undo', async () => {
+    await renderWithBooking();
+    const row = await screen.findByRole('button', { name: /^11:00, Biscuit/ });
+
+    await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Skip' } });
+    await screen.findByText('Skipped');
+    await press('Undo');
+
+    expect(await screen.findByText('Next')).toBeOnTheScreen();
+  });
+
+  test('skips a selected group', async () => {
+    const device = await renderWithBooking();
+    await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }));
+
+    await press('Select');
+    await press(/^11:00, 2 dogs/);
+    await press('Skip');
+
+    expect(await describeSchedule(device, '2027-01-13')).toEqual(['01-13 11:00 skipped', '01-13 11:00 skipped']);
+  });
+
+  test('moves to the new day on resume, and lists yesterday’s booking as not logged', async () => {
+    const device = await renderWithBooking();
+    await screen.findByText('Wednesday 13 January');
+
+    device.clock.advanceTime(DAY_MS);
+    await changeAppState('active');
+
+    expect(await screen.findByText('Thursday 14 January')).toBeOnTheScreen();
+    expect(await screen.findByText('1 visit not logged yet')).toBeOnTheScreen();
+  });
+
+  test('moves to the new day at midnight', async () => {
+    const device = await createOfflineDevice({ time: Date.parse('2027-01-13T23:59:59.500Z') });
+    await renderApp(device);
+    await screen.findByText('Wednesday 13 January');
+
+    device.clock.advanceTime(500);
+
+    expect(await screen.findByText('Thursday 14 January')).toBeOnTheScreen();
+  });
+});
+
+describe('the Booking editor', () => {
+  test('previews the dates of alternate Mondays from a Wednesday', async () => {
+    await renderWithBooking();
+
+    await press('New booking');
+    await press('Every 2 weeks', 'radio');
+    await press('Monday', 'checkbox');
+    await press('Wednesday', 'checkbox');
+
+    expect(screen.getByText('25 Jan, then 8, 22 Feb, 8 Mar')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['This one', [2000, null]],
+    ['This and future', [2000, 2000]],
+  ])('applies an edit to "%s"', async (scope, expectedRates) => {
+    const device = await renderWithBooking({ intervalWeeks: 1 });
+
+    await press(/^11:00, Biscuit/);
+    await press('Edit booking');
+    await fillField('Rate, per dog', '20');
+    await press(/^Save booking/);
+    await press(new RegExp(scope));
+
+    expect((await listBookingsOn(device, '2027-01-13', '2027-01-20')).map((booking) => booking.ratePence)).toEqual(
+      expectedRates,
+    );
+  });
+
+  test('offers a service from the price list at its rate', async () => {
+    await renderWithBooking();
+    await openTab('Settings');
+    await press(/^Price list/);
+    await press('Add a service');
+    await fillField('Name', 'Pop-in');
+    await fillField('Length in minutes', '20');
+    await fillField('Rate, per dog', '9.50');
+    await press('Save service');
+    await press('Back');
+
+    await openTab('Today');
+    await press('New booking');
+    await press('Pop-in', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Save booking · £9.50' })).toBeOnTheScreen();
+  });
+});
+
+test('a tap on a free time in the Calendar books that time', async () => {
+  const device = await renderWithBooking();
+
+  await openTab('Calendar');
+  await press('Friday 15 January');
+  await press('Book Fri 15 Jan at 14:30');
+  await press(/^Save booking/);
+
+  expect(await describeSchedule(device, '2027-01-15')).toEqual(['01-15 14:30']);
+});
+
+test('time off is one form', async () => {
+  const device = await renderWithBooking({ intervalWeeks: 1 });
+
+  await openTab('Settings');
+  await press(/^Time off/);
+  await press('Add time off');
+  await press('Save time off');
+
+  expect(await describeSchedule(device, '2027-01-13', '2027-01-27')).toEqual(['01-13 11:00', '01-27 11:00']);
+});

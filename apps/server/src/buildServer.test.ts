@@ -1,0 +1,32 @@
+import { callApi } from '@dog-walker/test/apiRequests.ts';
+import { test } from '@dog-walker/test/serverTest.ts';
+import { sql } from 'drizzle-orm';
+import { expect } from 'vitest';
+
+test('the health route reports a reachable database', async ({ server }) => {
+  expect(await callApi(server, '/health')).toMatchObject({ status: 200, body: { status: 'ok' } });
+});
+
+test('the OpenAPI document describes a route from its schema', async ({ server }) => {
+  const { paths } = (await callApi(server, '/openapi.json')).body;
+
+  expect(paths['/auth/request'].post.requestBody.content['application/json'].schema.required).toEqual(['email']);
+});
+
+test('the log has the route of a request and not its URL', async ({ server }) => {
+  await callApi(server, '/photos/secret-token');
+
+  expect(server.logLines.map((line) => JSON.parse(line).req?.route)).toContain('/photos/:photoId');
+  expect(server.logLines.join('')).not.toContain('secret-token');
+});
+
+test('the log omits the bound values of a failed query', async ({ server }) => {
+  const { database, logger } = server.dependencies;
+
+  await database
+    .execute(sql`select ${'bound-secret'} from missing_table`)
+    .catch((error) => logger.error({ err: error }, 'Failed'));
+
+  expect(server.logLines.at(-1)).toContain('missing_table');
+  expect(server.logLines.at(-1)).not.toContain('bound-secret');
+});
