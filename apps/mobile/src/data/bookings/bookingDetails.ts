@@ -1,9 +1,9 @@
 import type { ChargeInput } from '@dog-walker/domain/billing/calculateCharges.ts';
-import type { Client, Dog } from '@dog-walker/domain/model/client.ts';
 import type { Booking } from '@dog-walker/domain/model/schedule.ts';
-import type { PriceListItem, Walker } from '@dog-walker/domain/model/walker.ts';
+import type { Walker } from '@dog-walker/domain/model/walker.ts';
+import { joinBookingDetails, type JoinedBooking } from '@dog-walker/domain/schedule/joinBookingDetails.ts';
 import { and, isNull } from 'drizzle-orm';
-import { compact, pick, sortBy } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { isOneOf } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { readRowsById } from '../../database/readRows.ts';
@@ -12,13 +12,7 @@ import { visits } from '../../database/tables/visit.ts';
 /** Identifies a booking whether or not it has a row. */
 export type BookingKey = Pick<Booking, 'id' | 'seriesId' | 'occurrenceDate'>;
 
-export interface BookingDetails extends Booking {
-  client: Client;
-  dogs: Dog[];
-  /** A deleted item still prices the bookings that chose it. */
-  priceListItem: PriceListItem | null;
-  visitId: string | null;
-}
+export type BookingDetails = JoinedBooking;
 
 export function getBookingKey(booking: BookingKey): BookingKey {
   return pick(booking, ['id', 'seriesId', 'occurrenceDate']);
@@ -39,10 +33,7 @@ async function getVisitIdsByBookingId(
   return new Map(rows.map((visit) => [visit.bookingId, visit.id]));
 }
 
-/**
- * Joins `bookings` to their related rows, in time order. A booking with a visit is completed, whatever its stored
- * status. Leaves out requests without a client, and the bookings of a deleted client that were not completed.
- */
+/** Reads the rows that `bookings` reference, and applies `joinBookingDetails`. */
 export async function addBookingDetails(reader: Reader, bookings: readonly Booking[]): Promise<BookingDetails[]> {
   if (bookings.length === 0) return [];
   const clientsById = await readRowsById(reader, 'client', compact(bookings.map((booking) => booking.clientId)));
@@ -56,18 +47,10 @@ export async function addBookingDetails(reader: Reader, bookings: readonly Booki
     'priceListItem',
     compact(bookings.map((booking) => booking.priceListItemId)),
   );
-  const visitIds = await getVisitIdsByBookingId(
+  const visitIdsByBookingId = await getVisitIdsByBookingId(
     reader,
     bookings.map((booking) => booking.id),
   );
 
-  const details = bookings.flatMap((booking): BookingDetails[] => {
-    const client = clientsById.get(booking.clientId ?? '');
-    const visitId = visitIds.get(booking.id) ?? null;
-    if (!client || (client.deletedAt !== null && !visitId)) return [];
-    const dogs = compact(booking.dogIds.map((dogId) => dogsById.get(dogId)));
-    const priceListItem = itemsById.get(booking.priceListItemId ?? '') ?? null;
-    return [{ ...booking, status: visitId ? 'completed' : booking.status, client, dogs, priceListItem, visitId }];
-  });
-  return sortBy(details, ['start', (booking) => booking.client.name]);
+  return joinBookingDetails(bookings, { clientsById, dogsById, itemsById, visitIdsByBookingId });
 }

@@ -1,6 +1,7 @@
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
 import type { Client, EmergencyContact } from '@dog-walker/domain/model/client.ts';
 import { differenceBy } from 'es-toolkit';
+import type { Reader } from '../../database/Database.ts';
 import { CommandError } from '../CommandError.ts';
 import { createDog, type NewDog } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
@@ -22,7 +23,7 @@ export interface NewClient extends ClientChanges {
   openingBalancePence?: number;
 }
 
-const defaultClientFields = {
+export const defaultClientFields = {
   email: null,
   phone: null,
   addressText: '',
@@ -64,14 +65,18 @@ function createOpeningBalance(context: CommandContext, clientId: string, amountP
   ]);
 }
 
+export async function assertBelowClientCap(reader: Reader): Promise<void> {
+  if ((await getClientCap(reader)).remainingCount === 0) {
+    throw new CommandError(`You’ve filled your ${FREE_CLIENT_LIMIT} free client places. Autopilot removes the limit.`);
+  }
+}
+
 export async function createClient(
   context: CommandContext,
   newClient: NewClient,
 ): Promise<{ clientId: string; dogIds: string[] }> {
   const { dogs = [], emergencyContacts = [], openingBalancePence = 0, ...fields } = newClient;
-  if ((await getClientCap(context.transaction)).remainingCount === 0) {
-    throw new CommandError(`You’ve filled your ${FREE_CLIENT_LIMIT} free client places. Autopilot removes the limit.`);
-  }
+  await assertBelowClientCap(context.transaction);
 
   context.describeChange(`New client: ${fields.name}`);
   const clientId = context.createId();

@@ -8,7 +8,7 @@ export interface NewDog extends Partial<DogDetails> {
   name: string;
 }
 
-const defaultDogFields = {
+export const defaultDogFields = {
   birthDate: null,
   ageYears: null,
   breed: '',

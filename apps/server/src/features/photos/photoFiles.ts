@@ -72,3 +72,7 @@ export async function deletePhotoFiles(
     if (entity === 'photo' && fields.deletedAt !== null) await fileStorage.delete(getStorageKey(walkerId, id));
   }
 }
+
+export function hasPhotoFile({ fileStorage }: ServerDependencies, walkerId: string, photoId: string): Promise<boolean> {
+  return fileStorage.exists(getStorageKey(walkerId, photoId));
+}
