@@ -8,14 +8,12 @@ import {
   verifyResponseSchema,
 } from '@dog-walker/domain/api/auth.ts';
 import { errorResponseSchema } from '@dog-walker/domain/api/errorResponse.ts';
-import { DAY_MS, MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
-import { createRateLimiter } from '../../http/createRateLimiter.ts';
 import { HttpError } from '../../http/HttpError.ts';
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
-import { buildSignInEmail } from './buildSignInEmail.ts';
+import { wasAccountDeleted } from '../account/deleteAccount.ts';
+import { createEmailVerifier } from './createEmailVerifier.ts';
 import { renewSession, signOutDevice } from './sessions.ts';
-import { consumeSignInCode, createSignInCode } from './signInCodes.ts';
 import { signInDevice } from './signInDevice.ts';
 
 const routeSchemas = {
@@ -42,28 +40,19 @@ const routeSchemas = {
 };
 
 export function registerAuthRoutes(server: Server, dependencies: ServerDependencies): void {
-  const windowMs = 15 * MINUTE_MS;
-  const codesPerIp = createRateLimiter(dependencies, { name: 'codesPerIp', maxCount: 30, windowMs });
-  const codesPerEmail = createRateLimiter(dependencies, { name: 'codesPerEmail', maxCount: 5, windowMs });
-  const dailyCodes = createRateLimiter(dependencies, { name: 'dailyCodesPerEmail', maxCount: 20, windowMs: DAY_MS });
-  const attemptsPerIp = createRateLimiter(dependencies, { name: 'attemptsPerIp', maxCount: 60, windowMs });
+  const verifier = createEmailVerifier(dependencies, 'signIn');
 
   server.post('/auth/request', { schema: routeSchemas.request }, async (request) => {
-    const { email } = request.body;
-    await codesPerIp.countRequest(request.ip);
-    await codesPerEmail.countRequest(email);
-    await dailyCodes.countRequest(email);
-    const code = await createSignInCode(dependencies, email);
-    await dependencies.mailer.sendEmail(buildSignInEmail(email, code)).catch((error: unknown) => {
-      request.log.error({ err: error }, 'Sending the sign-in code failed');
-      throw new HttpError('email_not_sent', 'The mail server did not accept the message');
-    });
+    await verifier.sendCode(request, request.body.email);
     return {};
   });
 
   server.post('/auth/verify', { schema: routeSchemas.verify }, async (request) => {
-    await attemptsPerIp.countRequest(request.ip);
-    await consumeSignInCode(dependencies, request.body.email, request.body.code);
+    // Such a device still has the deleted rows, and would upload them. Wiping it gives it a new deviceId.
+    if (await wasAccountDeleted(dependencies, request.body)) {
+      throw new HttpError('device_revoked', 'deviceId belongs to a deleted account');
+    }
+    await verifier.verifyCode(request, request.body.email, request.body.code);
     return signInDevice(dependencies, request.body);
   });
 

@@ -1,0 +1,64 @@
+import type { DeletionStatusRequest } from '@dog-walker/domain/api/account.ts';
+import { eq, like, or } from 'drizzle-orm';
+import { accounts, devices, rateLimits } from '../../database/tables/accounts.ts';
+import { deviceTombstones } from '../../database/tables/deviceTombstones.ts';
+import type { ServerDependencies } from '../../ServerDependencies.ts';
+import { deleteEmailCodes } from '../auth/signInCodes.ts';
+import { withWalkerLock } from '../sync/withWalkerLock.ts';
+
+/** The largest page that pg-boss allows. */
+const MAX_FOUND_JOB_COUNT = 100_000;
+
+function calculateTombstoneDigest(
+  { masterKey }: ServerDependencies,
+  { email, deviceId }: DeletionStatusRequest,
+): string {
+  return masterKey.calculateDigest('deviceTombstone', email, deviceId);
+}
+
+/** Whether the device belonged to an account of `email` when that account was deleted. */
+export async function wasAccountDeleted(
+  dependencies: ServerDependencies,
+  device: DeletionStatusRequest,
+): Promise<boolean> {
+  const digest = calculateTombstoneDigest(dependencies, device);
+  return (await dependencies.database.$count(deviceTombstones, eq(deviceTombstones.digest, digest))) > 0;
+}
+
+/** Deletes the jobs, finished ones included, whose data has `walkerId`. */
+async function deleteJobs({ jobQueue }: ServerDependencies, walkerId: string): Promise<void> {
+  for (const { name } of await jobQueue.getQueues()) {
+    const jobs = await jobQueue.findJobs(name, { data: { walkerId }, limit: MAX_FOUND_JOB_COUNT });
+    const jobIds = jobs.map((job) => job.id);
+    if (jobIds.length > 0) await jobQueue.deleteJob(name, jobIds);
+  }
+}
+
+async function deleteRateLimits({ database, masterKey }: ServerDependencies, keys: readonly string[]): Promise<void> {
+  const conditions = keys.map((key) => like(rateLimits.key, `%:${masterKey.calculateDigest('rateLimit', key)}`));
+  await database.delete(rateLimits).where(or(...conditions));
+}
+
+/** Deletes every row and file of the account of `email`. Returns false if there is no such account. */
+export async function deleteAccount(dependencies: ServerDependencies, email: string): Promise<boolean> {
+  const { database, fileStorage } = dependencies;
+  const [account] = await database.select({ id: accounts.id }).from(accounts).where(eq(accounts.email, email));
+  if (!account) return false;
+
+  await deleteJobs(dependencies, account.id);
+  await deleteEmailCodes(dependencies, email);
+  await deleteRateLimits(dependencies, [email, account.id]);
+  await withWalkerLock(dependencies, account.id, async ({ transaction }) => {
+    for (const { id: deviceId } of await transaction.select().from(devices).where(eq(devices.walkerId, account.id))) {
+      const digest = calculateTombstoneDigest(dependencies, { email, deviceId });
+      await transaction.insert(deviceTombstones).values({ digest }).onConflictDoNothing();
+    }
+    // Every other table of the walker cascades from this row.
+    await transaction.delete(accounts).where(eq(accounts.id, account.id));
+    // Before the commit, so that a storage failure leaves an account that can be deleted again.
+    await fileStorage.deleteAll(`${account.id}/`);
+  });
+  // An upload that finished just before the commit still saw its Photo row, and kept its file.
+  await fileStorage.deleteAll(`${account.id}/`);
+  return true;
+}
