@@ -1,4 +1,25 @@
-// SCAFFOLD
-export class FakeDocumentPicker {
-  constructor(..._a: unknown[]) {}
+import type { DocumentPicker, PickedDocument } from '@dog-walker/mobile/services/DocumentPicker.ts';
+
+interface ChosenFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export class FakeDocumentPicker implements DocumentPicker {
+  /** Stands for the walker's choice. By default they cancel. */
+  chooseFile: () => Promise<ChosenFile | null> = async () => null;
+  /** The temporary copies that have not been deleted. */
+  copyCount = 0;
+
+  async pickDocument(): Promise<PickedDocument | null> {
+    const file = await this.chooseFile();
+    if (!file) return null;
+    this.copyCount++;
+    return {
+      name: file.name,
+      byteCount: file.bytes.length,
+      readBytes: async () => file.bytes,
+      deleteCopy: () => void this.copyCount--,
+    };
+  }
 }

@@ -1,9 +1,11 @@
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
 import type { Client, EmergencyContact } from '@dog-walker/domain/model/client.ts';
+import { formatCount } from '@dog-walker/domain/text.ts';
 import { differenceBy } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
+import type { NewRow } from '../../sync/SyncedWriter.ts';
 import { CommandError } from '../CommandError.ts';
-import { createDog, type NewDog } from '../dogs/dogCommands.ts';
+import { buildDogRow, saveDogRows, type NewDog } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { getRow } from '../getRow.ts';
 import { findClientProfile, getClientCap } from './clientQueries.ts';
@@ -23,6 +25,13 @@ export interface NewClient extends ClientChanges {
   openingBalancePence?: number;
 }
 
+interface ClientRows {
+  client: NewRow<'client'>;
+  dogs: NewRow<'dog'>[];
+  emergencyContacts: NewRow<'emergencyContact'>[];
+  ledgerEntries: NewRow<'ledgerEntry'>[];
+}
+
 export const defaultClientFields = {
   email: null,
   phone: null,
@@ -36,59 +45,82 @@ export const defaultClientFields = {
   erasedAt: null,
 };
 
-function saveEmergencyContacts(
-  { writer }: CommandContext,
-  clientId: string,
-  contacts: readonly ContactDetails[],
-): Promise<void> {
-  return writer.createRows(
-    'emergencyContact',
-    contacts.map((contact) => ({ ...contact, clientId })),
+function buildOpeningBalance(context: CommandContext, clientId: string, amountPence: number): NewRow<'ledgerEntry'> {
+  return {
+    id: context.createId(),
+    clientId,
+    visitId: null,
+    bookingId: null,
+    dogId: null,
+    kind: 'openingBalance',
+    description: 'Brought forward',
+    serviceDate: context.currentDate,
+    quantity: 1,
+    amountPence,
+    invoiceId: null,
+  };
+}
+
+function buildClientRows(context: CommandContext, newClient: NewClient): ClientRows {
+  const { dogs = [], emergencyContacts = [], openingBalancePence = 0, ...fields } = newClient;
+  const clientId = context.createId();
+  return {
+    client: { ...defaultClientFields, ...fields, id: clientId, createdAt: context.currentTime },
+    dogs: dogs.map((dog) => buildDogRow(context, clientId, dog)),
+    emergencyContacts: emergencyContacts.map((contact) => ({ ...contact, clientId })),
+    ledgerEntries: openingBalancePence === 0 ? [] : [buildOpeningBalance(context, clientId, openingBalancePence)],
+  };
+}
+
+/** Throws a CommandError unless the cap has room for `newClientCount` more clients. */
+export async function assertBelowClientCap(reader: Reader, newClientCount = 1): Promise<void> {
+  const { remainingCount } = await getClientCap(reader);
+  if (newClientCount <= remainingCount) return;
+  const cause =
+    remainingCount === 0
+      ? `You’ve filled your ${FREE_CLIENT_LIMIT} free client places.`
+      : `You have ${formatCount(remainingCount, 'free client place')} left.`;
+  throw new CommandError(`${cause} Autopilot removes the limit.`);
+}
+
+/** One write for each table, however many clients there are. */
+async function saveClientRows(context: CommandContext, rowSets: readonly ClientRows[]): Promise<void> {
+  const { transaction, writer } = context;
+  await assertBelowClientCap(transaction, rowSets.length);
+  await writer.createRows(
+    'client',
+    rowSets.map((rows) => rows.client),
   );
-}
-
-function createOpeningBalance(context: CommandContext, clientId: string, amountPence: number): Promise<void> {
-  return context.writer.createRows('ledgerEntry', [
-    {
-      id: context.createId(),
-      clientId,
-      visitId: null,
-      bookingId: null,
-      dogId: null,
-      kind: 'openingBalance',
-      description: 'Brought forward',
-      serviceDate: context.currentDate,
-      quantity: 1,
-      amountPence,
-      invoiceId: null,
-    },
-  ]);
-}
-
-export async function assertBelowClientCap(reader: Reader): Promise<void> {
-  if ((await getClientCap(reader)).remainingCount === 0) {
-    throw new CommandError(`You’ve filled your ${FREE_CLIENT_LIMIT} free client places. Autopilot removes the limit.`);
-  }
+  await writer.createRows(
+    'emergencyContact',
+    rowSets.flatMap((rows) => rows.emergencyContacts),
+  );
+  await writer.createRows(
+    'ledgerEntry',
+    rowSets.flatMap((rows) => rows.ledgerEntries),
+  );
+  await saveDogRows(
+    context,
+    rowSets.flatMap((rows) => rows.dogs),
+  );
 }
 
 export async function createClient(
   context: CommandContext,
   newClient: NewClient,
 ): Promise<{ clientId: string; dogIds: string[] }> {
-  const { dogs = [], emergencyContacts = [], openingBalancePence = 0, ...fields } = newClient;
-  await assertBelowClientCap(context.transaction);
+  context.describeChange(`New client: ${newClient.name}`);
+  const rows = buildClientRows(context, newClient);
+  await saveClientRows(context, [rows]);
+  return { clientId: rows.client.id, dogIds: rows.dogs.map((dog) => dog.id) };
+}
 
-  context.describeChange(`New client: ${fields.name}`);
-  const clientId = context.createId();
-  await context.writer.createRows('client', [
-    { ...defaultClientFields, ...fields, id: clientId, createdAt: context.currentTime },
-  ]);
-  await saveEmergencyContacts(context, clientId, emergencyContacts);
-  if (openingBalancePence !== 0) await createOpeningBalance(context, clientId, openingBalancePence);
-
-  const dogIds: string[] = [];
-  for (const dog of dogs) dogIds.push(await createDog(context, clientId, dog));
-  return { clientId, dogIds };
+export async function createClients(context: CommandContext, newClients: readonly NewClient[]): Promise<void> {
+  context.describeChange(formatCount(newClients.length, 'new client'));
+  await saveClientRows(
+    context,
+    newClients.map((newClient) => buildClientRows(context, newClient)),
+  );
 }
 
 export async function updateClient(context: CommandContext, clientId: string, changes: ClientChanges): Promise<void> {
@@ -103,5 +135,8 @@ export async function updateClient(context: CommandContext, clientId: string, ch
     'emergencyContact',
     differenceBy(storedContacts, emergencyContacts, (contact) => contact.id),
   );
-  await saveEmergencyContacts(context, clientId, emergencyContacts);
+  await context.writer.createRows(
+    'emergencyContact',
+    emergencyContacts.map((contact) => ({ ...contact, clientId })),
+  );
 }

@@ -1,5 +1,6 @@
 import type { DogDetails } from '@dog-walker/domain/forms/dogForm.ts';
 import { parsePhotoId } from '@dog-walker/domain/photoUri.ts';
+import type { NewRow } from '../../sync/SyncedWriter.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { getRow } from '../getRow.ts';
 import { saveDraftPhotos } from '../photos/photoCommands.ts';
@@ -32,18 +33,20 @@ export async function replaceDogPhoto(
   if (newPhotoId) await saveDraftPhotos(context, [newPhotoId]);
 }
 
+export function buildDogRow(context: CommandContext, clientId: string, newDog: NewDog): NewRow<'dog'> {
+  return { ...defaultDogFields, ...newDog, id: context.createId(), clientId, ageRecordedDate: context.currentDate };
+}
+
+export async function saveDogRows(context: CommandContext, dogs: readonly NewRow<'dog'>[]): Promise<void> {
+  for (const dog of dogs) await replaceDogPhoto(context, null, dog.photoUri);
+  await context.writer.createRows('dog', dogs);
+}
+
 /** Returns the id of the new dog. */
 export async function createDog(context: CommandContext, clientId: string, newDog: NewDog): Promise<string> {
   context.describeChange(`New dog: ${newDog.name}`);
-  const dog = {
-    ...defaultDogFields,
-    ...newDog,
-    id: context.createId(),
-    clientId,
-    ageRecordedDate: context.currentDate,
-  };
-  await replaceDogPhoto(context, null, dog.photoUri);
-  await context.writer.createRows('dog', [dog]);
+  const dog = buildDogRow(context, clientId, newDog);
+  await saveDogRows(context, [dog]);
   return dog.id;
 }
 
