@@ -201,6 +201,10 @@ CREATE TABLE "emergency_contacts" (
 	CONSTRAINT "emergency_contacts_walkerId_id_pk" PRIMARY KEY("walkerId","id")
 );
 --> statement-breakpoint
+CREATE TABLE "device_tombstones" (
+	"digest" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"walkerId" uuid NOT NULL,
 	"id" uuid NOT NULL,
