@@ -28,6 +28,8 @@ export interface ImportedClient extends ClientFields {
   entryInstructions: string;
   /** Negative when the client is in credit. */
   openingBalancePence: number | null;
+  /** The file marks them as a former client. */
+  isInactive: boolean;
   dogs: ImportedDog[];
   emergencyContacts: Pick<EmergencyContact, 'name' | 'phone' | 'relation'>[];
   /** Values that were left out or could be read in two ways. The client can be imported regardless. */

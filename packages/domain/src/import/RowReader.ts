@@ -25,7 +25,10 @@ export class RowReader {
   }
 
   addProblem(field: ImportField, cause: string): void {
-    this.problems.push({ rowNumber: this.#rowNumber, message: `${importFields[field].label}: ${cause}` });
+    const message = `${importFields[field].label}: ${cause}`;
+    // A cell that several dogs share is read once for each.
+    if (this.problems.some((problem) => problem.message === message)) return;
+    this.problems.push({ rowNumber: this.#rowNumber, message });
   }
 
   /** One cell for each column of `field`, empty ones included. */

@@ -97,6 +97,7 @@ export function readClientRow(row: CsvRow, { headings, mapping, dateOrder }: Tab
     ...readVet(reader),
     emergencyContacts: readEmergencyContacts(reader),
     entryInstructions: readEntryInstructions(reader, entryHeadings),
+    isInactive: /^(?:yes|y|true|1|x|inactive)$/i.test(reader.readText('isInactive')),
     problems: reader.problems,
   };
 }

@@ -5,17 +5,29 @@ import { omit } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { clients } from '../../database/tables/client.ts';
 import { createClients, type NewClient } from '../clients/clientCommands.ts';
+import { getClientCap } from '../clients/clientQueries.ts';
 import { encryptEntryInstructions } from '../clients/entryInstructions.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
 
-export function listClientIdentities(reader: Reader): Promise<ClientIdentity[]> {
+export interface ImportTarget {
+  existingClients: ClientIdentity[];
+  /** How many more clients the cap allows. */
+  remainingCount: number;
+}
+
+function listClientIdentities(reader: Reader): Promise<ClientIdentity[]> {
   const { name, email, phone, addressText } = clients;
   return reader.select({ name, email, phone, addressText }).from(clients).where(isNull(clients.deletedAt));
 }
 
+export async function getImportTarget(reader: Reader): Promise<ImportTarget> {
+  const { remainingCount } = await getClientCap(reader);
+  return { existingClients: await listClientIdentities(reader), remainingCount };
+}
+
 function buildNewClient(runtime: AppRuntime, client: ImportedClient): NewClient {
   return {
-    ...omit(client, ['rowNumber', 'reference', 'problems']),
+    ...omit(client, ['rowNumber', 'reference', 'isInactive', 'problems']),
     entryInstructions: encryptEntryInstructions(runtime, client.entryInstructions),
     openingBalancePence: client.openingBalancePence ?? 0,
     dogs: client.dogs.map((dog) => omit(dog, ['reference'])),

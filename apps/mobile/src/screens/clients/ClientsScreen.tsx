@@ -2,6 +2,7 @@ import { spacing } from '@dog-walker/design/tokens.ts';
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
 import { searchClients } from '@dog-walker/domain/clients/searchClients.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
@@ -91,6 +92,11 @@ export function ClientsScreen(): ReactNode {
       <Screen header={header}>
         <EmptyState title="No clients yet" message="Add an owner and their dog, by hand or from your contacts.">
           <Button label="Add your first client" icon={Plus} onPress={addClient} />
+          <TextButton
+            label="Import from a spreadsheet"
+            icon={FileUp}
+            onPress={() => navigation.navigate('ImportClients')}
+          />
         </EmptyState>
         {deletedClientsLink}
       </Screen>

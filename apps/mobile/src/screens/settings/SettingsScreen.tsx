@@ -1,9 +1,12 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { Walker } from '@dog-walker/domain/model/walker.ts';
+import Download from 'lucide-react-native/icons/download';
 import LogOut from 'lucide-react-native/icons/log-out';
 import PawPrint from 'lucide-react-native/icons/paw-print';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import Tags from 'lucide-react-native/icons/tags';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon.tsx';
@@ -107,6 +110,28 @@ export function SettingsScreen(): ReactNode {
       <SectionHeader title="Your data" />
       <RowGroup>
         <SyncStatusRow />
+        <ListRow
+          title="Import and export"
+          subtitle="Spreadsheets of clients, visits and money"
+          leading={<IconTile icon={Download} />}
+          onPress={() => navigation.navigate('ImportAndExport')}
+        />
+      </RowGroup>
+
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <ListRow
+          title="Signed-in devices"
+          subtitle="Sign out a lost phone"
+          leading={<IconTile icon={Smartphone} />}
+          onPress={() => navigation.navigate('Devices')}
+        />
+        <ListRow
+          title="Delete account"
+          subtitle="Remove all your records for good"
+          leading={<IconTile icon={UserX} tone="neutral" />}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </RowGroup>
       <RowGroup>
         <ListRow

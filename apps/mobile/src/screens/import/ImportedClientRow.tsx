@@ -1,0 +1,82 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import type { ImportedClient } from '@dog-walker/domain/import/ImportedClient.ts';
+import { formatPence } from '@dog-walker/domain/money.ts';
+import { formatPhoneNumber } from '@dog-walker/domain/phoneNumber.ts';
+import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
+import { compact } from 'es-toolkit';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import PawPrint from 'lucide-react-native/icons/paw-print';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '../../components/Badge.tsx';
+import { Icon } from '../../components/Icon.tsx';
+import { Text } from '../../components/Text.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
+import { formatDogNames } from '../../data/bookings/describeBooking.ts';
+import { layout } from '../../theme/layout.ts';
+
+interface Props {
+  client: ImportedClient;
+  isNew: boolean;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+function listBadges(client: ImportedClient): BadgeProps[] {
+  const { dogs, walkRatePence, problems } = client;
+  const balancePence = client.openingBalancePence ?? 0;
+  return compact<BadgeProps | false>([
+    dogs.length > 0 && { label: formatDogNames(dogs), tone: 'primary', icon: PawPrint },
+    walkRatePence !== null && { label: `${formatPence(walkRatePence)} a walk` },
+    balancePence > 0 && { label: `Owes ${formatPence(balancePence)}` },
+    balancePence < 0 && { label: `${formatPence(-balancePence)} credit` },
+    client.entryInstructions !== '' && { label: 'Entry code', icon: KeyRound },
+    client.isInactive && { label: 'Inactive' },
+    problems.length > 0 && { label: formatCount(problems.length, 'problem'), tone: 'warning', icon: TriangleAlert },
+  ]);
+}
+
+export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props): ReactNode {
+  const contactText = compact([
+    formatPhoneNumber(client.phone ?? ''),
+    client.email ?? getStreet(client.addressText),
+  ]).join(' · ');
+  const badges = isNew ? listBadges(client) : [{ label: 'Already your client' }];
+  const selectionIcon = isSelected ? CircleCheck : Circle;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={compact([client.name, contactText, ...badges.map((badge) => badge.label)]).join(', ')}
+      disabled={!isNew}
+      onPress={onToggle}
+      style={[layout.row, styles.row]}
+    >
+      <Icon icon={isNew ? selectionIcon : CircleMinus} color={isSelected ? 'primary' : 'textMuted'} size={26} />
+      <View style={layout.fill}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {client.name}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {contactText || 'No contact details'}
+        </Text>
+        {badges.length > 0 && (
+          <View style={[layout.wrappingRow, styles.badges]}>
+            {badges.map((badge, index) => (
+              <Badge key={index} {...badge} />
+            ))}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  badges: { marginTop: 6, gap: spacing.xs },
+});

@@ -1,0 +1,163 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
+import { callApi } from '../support/apiRequests.ts';
+import { createSignedInDevice, WALKER_EMAIL } from '../support/devices.ts';
+import { addBooking, addClient } from '../support/records.ts';
+import { test } from './screenshotTest.ts';
+
+const OWNER_NAMES = ['Priya Shah', 'Marta Nowak', 'Tom Okafor', 'Alexandra Featherstonehaugh-Cholmondeley'];
+
+const CLIENT_CSV = `My clients 2027
+Owner,Mobile,Email,Dogs,Price,Owes,Key safe,Usual days
+Hannah Clarke,7700900101,hannah@example.com,Biscuit & Pepper,£15,30,4821,Mon Wed
+Siân Evans,07700 900102,sian at example,Rolo,12.50,-10,,Tue
+Priya Shah,07700 900103,,Mabel,,,,
+,07700 900104,,Ziggy,,,,
+Bartholomew Featherstonehaugh-Cholmondeley,,bartholomew.featherstonehaugh@example.com,"Sir Wigglesworth, Lady Marmalade, Captain Crumpet",ask,,,
+${['Amy', 'Ben', 'Cal', 'Dev', 'Eve'].map((name) => `${name} Hill,,,Bo,,,,`).join('\n')}`;
+
+async function chooseFile({ phone, page }, name, text) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await phone.press('Choose a CSV file');
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function addIncome(device) {
+  for (const [clientIndex, name] of OWNER_NAMES.entries()) {
+    const household = await addClient(device, { name });
+    await addBooking(device, household, { date: '2027-01-20' });
+    await device.runCommand(async ({ writer, createId, describeChange }) => {
+      describeChange('Payments');
+      const payments = Array.from({ length: 50 }, (_, weekIndex) => ({
+        id: createId(),
+        clientId: household.clientId,
+        invoiceId: null,
+        amountPence: 1500 * (9 - clientIndex + (weekIndex % 5) - Math.floor(weekIndex / 10)),
+        paymentDate: addDays('2027-01-12', -7 * weekIndex - clientIndex),
+        method: clientIndex === 2 ? 'cash' : 'bankTransfer',
+        createdAt: 0,
+      }));
+      await writer.createRows('payment', payments);
+    });
+  }
+}
+
+async function openSettingsRow(phone, name) {
+  await phone.openTab('Settings');
+  await phone.press(name);
+}
+
+test('income', async ({ phone }) => {
+  await phone.openAccount(addIncome);
+  await openSettingsRow(phone, /^Import and export/);
+  await phone.press(/^Figures for your accountant/);
+  await phone.captureScreen('income');
+  await phone.press('Previous tax year');
+  await phone.captureScreen('income-previous-year');
+  await phone.press('Next tax year');
+  for (const breakdown of ['month', 'client', 'method']) {
+    await phone.press(`By ${breakdown}`, 'radio');
+    await phone.scrollToEnd();
+    await phone.captureScreen(`income-by-${breakdown}`);
+  }
+  await phone.press('Share with your accountant');
+  await phone.captureScreen('income-share');
+});
+
+test('export', async ({ phone }) => {
+  await phone.openAccount();
+  await phone.openTab('Clients');
+  await phone.captureScreen('import-offer');
+  await phone.openTab('Settings');
+  await phone.expectText('Your data');
+  await phone.scrollToEnd();
+  await phone.captureScreen('account-settings');
+  await phone.press(/^Import and export/);
+  await phone.captureScreen('export');
+  await phone.press(/^Figures for your accountant/);
+  await phone.captureScreen('income-empty');
+  await phone.press('Back');
+  await phone.setConditions({ unlockResult: 'failed' });
+  await phone.press('Include entry instructions', 'switch');
+  await phone.press('Export everything');
+  await phone.captureScreen('export-not-unlocked');
+});
+
+test('import', async ({ phone, page }) => {
+  await phone.openAccount(async (device) => {
+    for (const name of OWNER_NAMES) await addClient(device, { name });
+  });
+  await openSettingsRow(phone, /^Import and export/);
+  await phone.press(/^Import clients/);
+  await phone.captureScreen('import');
+  await chooseFile({ phone, page }, 'Clients.xlsx', 'PK');
+  await phone.captureScreen('import-workbook');
+  await chooseFile({ phone, page }, 'list.csv', 'Hannah Clarke,Biscuit,07700 900101');
+  await phone.captureScreen('import-no-headings');
+  await phone.press('Change file');
+
+  await chooseFile({ phone, page }, 'My clients.csv', CLIENT_CSV);
+  await phone.captureScreen('import-preview');
+  await phone.press('3 problems', 'radio');
+  await phone.captureScreen('import-problems');
+  await phone.press('Columns', 'radio');
+  await phone.captureScreen('import-columns');
+  await phone.press(/^Mobile/);
+  await phone.captureScreen('import-column-meaning');
+  await phone.press('Close');
+  await phone.press('Add 6 clients');
+  await phone.captureScreen('import-done');
+});
+
+test('devices', async ({ phone, server }) => {
+  await phone.openAccount();
+  const code = await server.createSignInCode(WALKER_EMAIL);
+  const deviceName = 'Samantha’s Galaxy Tab S10 Ultra in the kitchen';
+  await callApi(server, '/auth/verify', { body: { email: WALKER_EMAIL, code, deviceId: randomUUID(), deviceName } });
+
+  await phone.setConditions({ isOnline: false });
+  await openSettingsRow(phone, /^Signed-in devices/);
+  await phone.captureScreen('account-devices-offline');
+  await phone.setConditions({ isOnline: true });
+  await phone.press('Try again');
+  await phone.captureScreen('account-devices');
+  await phone.root.getByRole('button', { name: 'Sign out this device' }).first().click();
+  await phone.captureScreen('account-devices-sign-out');
+  await phone.press('Sign it out');
+  await phone.fillField('Next invoice number', '46');
+  await phone.captureScreen('account-take-over');
+  await phone.press('Take over numbering');
+  await phone.expectText('This phone');
+  await phone.captureScreen('account-take-over-done');
+});
+
+test('deletion in the app', async ({ phone, server }) => {
+  await phone.openAccount();
+  await openSettingsRow(phone, /^Delete account/);
+  await phone.captureScreen('account-delete');
+  await phone.setConditions({ isOnline: false });
+  await phone.captureScreen('account-delete-offline');
+  await phone.setConditions({ isOnline: true });
+  await phone.press('Email me a code');
+  await phone.fillField('Code from the email', '123456');
+  server.clock.advanceTime(11 * 60_000);
+  await phone.press('Delete my account');
+  await phone.captureScreen('account-delete-code');
+});
+
+test('deletion on the web', async ({ phone, page, server }) => {
+  await createSignedInDevice(server);
+  await page.goto(`${server.url}/delete-account`);
+  await phone.captureScreen('account-web');
+  await phone.fillField('The email address you sign in with', WALKER_EMAIL);
+  await phone.press('Email me a code');
+  await phone.fillField('Code from the email', '12');
+  await phone.press('Delete my account');
+  await phone.captureScreen('account-web-code');
+  await phone.fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
+  await phone.press('Delete my account');
+  await phone.captureScreen('account-web-done');
+  await page.goto('about:blank');
+  await page.setContent(server.mailbox.messages.at(-1).html);
+  await phone.captureScreen('account-email');
+});
