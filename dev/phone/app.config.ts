@@ -1,12 +1,9 @@
-import productionConfig from '@dog-walker/mobile/app.config.ts';
-import type { ExpoConfig } from 'expo/config';
+import { buildConfig } from '@dog-walker/mobile/app.config.ts';
 
-/** Its own identifiers let the development build be installed beside the released app. */
-const config: ExpoConfig = {
-  ...productionConfig,
-  name: `${productionConfig.name} Dev`,
-  ios: { ...productionConfig.ios, bundleIdentifier: `${productionConfig.ios?.bundleIdentifier}.dev` },
-  android: { ...productionConfig.android, package: `${productionConfig.android?.package}.dev` },
-};
-
-export default config;
+// Its own identifier lets the development build be installed beside the released app.
+export default buildConfig({
+  name: 'Dog Walker Dev',
+  applicationId: 'uk.dogwalker.app.dev',
+  assetDirectory: '../../apps/mobile/assets',
+  allowsLocalHttp: true,
+});

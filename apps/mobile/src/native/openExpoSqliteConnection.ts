@@ -12,7 +12,8 @@ export async function openExpoSqliteConnection(): Promise<SqliteConnection> {
         const result = await statement.executeForRawResultAsync(parameters);
         return await result.getAllAsync();
       } finally {
-        await statement.finalizeAsync();
+        // Finalising a statement that failed fails too, which must not replace the original error.
+        await Promise.allSettled([statement.finalizeAsync()]);
       }
     },
   };

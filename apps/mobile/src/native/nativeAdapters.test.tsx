@@ -1,0 +1,247 @@
+import { describe, expect, jest, test } from '@jest/globals';
+import * as BackgroundTask from 'expo-background-task';
+import * as Contacts from 'expo-contacts';
+import * as FileSystem from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import * as LocalAuthentication from 'expo-local-authentication';
+import * as Network from 'expo-network';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
+import * as SQLite from 'expo-sqlite';
+import { Platform, Share } from 'react-native';
+import { createNativeNotifications } from './createNativeNotifications.ts';
+import { nativeBackgroundScheduler } from './nativeBackgroundScheduler.ts';
+import { nativeContactPicker } from './nativeContactPicker.ts';
+import { nativeDeviceUnlock } from './nativeDeviceUnlock.ts';
+import { nativeFileStore } from './nativeFileStore.ts';
+import { nativeNetworkMonitor } from './nativeNetworkMonitor.ts';
+import { nativePhotoPicker } from './nativePhotoPicker.ts';
+import { nativeSecureStore } from './nativeSecureStore.ts';
+import { nativeSharing } from './nativeSharing.ts';
+import { openExpoSqliteConnection } from './openExpoSqliteConnection.ts';
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-clipboard', () => ({}));
+jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { presentPicker: jest.fn() } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { NONE: 0 },
+  getEnrolledLevelAsync: jest.fn(),
+  authenticateAsync: jest.fn(),
+}));
+jest.mock('expo-network', () => ({ getNetworkStateAsync: jest.fn(), addNetworkStateListener: jest.fn() }));
+jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1, setItemAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+test.each([
+  [0, false, 'noScreenLock'],
+  [1, true, 'unlocked'],
+  [3, false, 'failed'],
+])('the device unlock at security level %i with success %s is %s', async (level, success, expected) => {
+  LocalAuthentication.getEnrolledLevelAsync.mockResolvedValue(level);
+  LocalAuthentication.authenticateAsync.mockResolvedValue({ success });
+
+  expect(await nativeDeviceUnlock.requestUnlock('Show')).toBe(expected);
+});
+
+test('secure items are readable after the first unlock and stay on the device', async () => {
+  await nativeSecureStore.setItem('key', 'value');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', { keychainAccessible: 1 });
+});
+
+test('the network monitor reports the initial state', async () => {
+  Network.getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+
+  expect(await new Promise((resolve) => nativeNetworkMonitor.subscribe(resolve))).toBe(false);
+});
+
+test('the background task reports a failed sync to the system', async () => {
+  nativeBackgroundScheduler.registerSyncTask(async () => false);
+
+  const [, runTask] = jest.requireMock('expo-task-manager').defineTask.mock.lastCall;
+
+  expect(await runTask()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
+});
+
+test('a failed SQLite statement is finalised, and its own error is the one thrown', async () => {
+  const finalizeAsync = jest.fn().mockRejectedValue(new Error('finalize failed'));
+  const statement = {
+    executeForRawResultAsync: jest.fn().mockRejectedValue(new Error('database or disk is full')),
+    finalizeAsync,
+  };
+  SQLite.openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+  const connection = await openExpoSqliteConnection();
+
+  await expect(connection.query('commit', [])).rejects.toThrow('disk is full');
+
+  expect(finalizeAsync).toHaveBeenCalled();
+});
+
+describe('the contact picker', () => {
+  test.each([
+    [false, 'denied'],
+    [true, 'cancelled'],
+  ])('without a contact and with granted %s reports %s', async (granted, expected) => {
+    Contacts.requestPermissionsAsync.mockResolvedValue({ granted });
+    Contacts.Contact.presentPicker.mockResolvedValue(null);
+
+    expect(await nativeContactPicker.pickContact()).toBe(expected);
+  });
+
+  test('prefers the mobile number and leaves missing fields empty', async () => {
+    Contacts.requestPermissionsAsync.mockResolvedValue({ granted: true });
+    Contacts.Contact.presentPicker.mockResolvedValue({
+      getFullName: async () => 'Zoë Marsh',
+      getPhones: async () => [
+        { label: 'home', number: '0117 496 0123' },
+        { label: 'Mobile', number: '07700 900456' },
+      ],
+      getEmails: async () => [],
+      getAddresses: async () => [],
+    });
+
+    expect(await nativeContactPicker.pickContact()).toEqual({
+      name: 'Zoë Marsh',
+      phone: '07700 900456',
+      email: '',
+      addressText: '',
+    });
+  });
+});
+
+describe('the photo picker', () => {
+  test('reports a denied camera', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+    expect(await nativePhotoPicker.pickPhotos('camera', 1)).toBe('denied');
+  });
+
+  test('returns no photo when it is cancelled', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await nativePhotoPicker.pickPhotos('library', 1)).toEqual([]);
+  });
+
+  test('resizes the longer edge to 1,600 pixels', async () => {
+    const savedFile = new FileSystem.File(FileSystem.Paths.cache, 'resized.jpg');
+    savedFile.create({ intermediates: true });
+    const image = { saveAsync: async () => ({ uri: savedFile.uri, width: 1200, height: 1600 }), release: jest.fn() };
+    const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
+    ImageManipulator.manipulate.mockReturnValue(context);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+      assets: [{ uri: 'file:///photo.heic', width: 3000, height: 4000 }],
+    });
+
+    await nativePhotoPicker.pickPhotos('library', 1);
+
+    expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
+  });
+});
+
+describe('the file store', () => {
+  test('reads back what it wrote', async () => {
+    await nativeFileStore.writeFile('photo.jpg', new Uint8Array([1, 2]));
+
+    expect([...(await nativeFileStore.readFile('photo.jpg'))]).toEqual([1, 2]);
+  });
+
+  test('has no file after deleting all', async () => {
+    await nativeFileStore.writeFile('photo.jpg', new Uint8Array([1, 2]));
+
+    await nativeFileStore.deleteAllFiles();
+
+    expect(await nativeFileStore.findFileUri('photo.jpg')).toBeNull();
+  });
+});
+
+describe('sharing', () => {
+  test('passes a file under its name', async () => {
+    await nativeSharing.shareFile({ name: 'INV-0001.pdf', mimeType: 'application/pdf', bytes: new Uint8Array([1]) });
+
+    expect(Sharing.shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-0001\.pdf$/), {
+      mimeType: 'application/pdf',
+    });
+  });
+
+  test('reports a dismissed share sheet', async () => {
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.dismissedAction });
+
+    expect(await nativeSharing.shareText('Hello')).toBe(false);
+  });
+});
+
+describe('notifications', () => {
+  test('create their channels on Android only', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+    await createNativeNotifications().requestPermission();
+
+    const channelIds = Notifications.setNotificationChannelAsync.mock.calls.map(([channelId]) => channelId);
+    expect(channelIds).toEqual(
+      Platform.select({ android: ['invoice_paid', 'booking_requested', 'walk_overrun'], ios: [] }),
+    );
+  });
+
+  test('do not prompt after a permanent denial', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+    expect(await createNativeNotifications().requestPermission()).toBe(false);
+  });
+
+  test('have no push token without permission', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false });
+
+    expect(await createNativeNotifications().getPushToken()).toBeNull();
+  });
+
+  test('are scheduled under their type, which replaces an earlier one', async () => {
+    await createNativeNotifications().scheduleNotification(
+      { title: 'Still walking?', body: '', data: { type: 'walk_overrun' } },
+      5000,
+    );
+
+    expect(Notifications.scheduleNotificationAsync.mock.lastCall).toMatchObject([
+      { identifier: 'walk_overrun', trigger: { type: 'date', date: 5000 } },
+    ]);
+  });
+
+  test.each([
+    [{ type: 'walk_overrun' }, 1],
+    [{ type: 'from_a_newer_server' }, 0],
+  ])('report the launch notification %j %i times', (data, expectedCount) => {
+    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } });
+    const onOpen = jest.fn();
+
+    createNativeNotifications().subscribe({ onOpen, onReceive: jest.fn() });
+
+    expect(onOpen).toHaveBeenCalledTimes(expectedCount);
+  });
+});
