@@ -37,7 +37,7 @@ export interface DevServer {
   close: () => Promise<void>;
 }
 
-const DEVELOPMENT_MASTER_KEY = '0'.repeat(64);
+export const DEVELOPMENT_MASTER_KEY = '0'.repeat(64);
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
 /** The real server with fakes for outside services. `npm run dev` and the tests both run it. */

@@ -40,6 +40,8 @@ async function startServer(): Promise<void> {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err }) => {
     if (err) logger.fatal({ err }, 'Uncaught error');
+    // A connection that finishes its request after this point would otherwise stay open and delay the shutdown.
+    server.server.keepAliveTimeout = 1;
     await server.close();
     await dependencies.jobQueue.stop();
     await database.$client.end();

@@ -2,6 +2,7 @@ import { emptyResponseSchema, verifyResponseSchema, type VerifyRequest } from '@
 import { deviceIdentity, syncState } from '../../database/tables/sync.ts';
 import { sendRequest } from '../../services/api/sendRequest.ts';
 import { findSyncState } from '../../sync/syncState.ts';
+import { wipeDeletedAccount } from '../account/wipeDeletedAccount.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
 import { getDeviceId } from './getDeviceId.ts';
 import { wipeLocalData } from './wipeLocalData.ts';
@@ -18,6 +19,7 @@ export async function requestSignInCode({ services }: AppRuntime, email: string)
 /** After a revocation the database still has data. The same walker resumes with it; another walker's sign-in wipes it. */
 export async function signIn(runtime: AppRuntime, email: string, code: string): Promise<void> {
   const { services, database, credentialStore } = runtime;
+  await wipeDeletedAccount(runtime, email);
   const deviceId = await getDeviceId(runtime);
   const { invoiceNumberSuffix, ...credentials } = await sendRequest(services, {
     method: 'POST',

@@ -12,6 +12,7 @@ import { Notice } from '../../components/Notice.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { useWipeDeletedAccount } from '../../hooks/useWipeDeletedAccount.ts';
 import { findSyncState } from '../../sync/syncState.ts';
 import { layout } from '../../theme/layout.ts';
 
@@ -20,6 +21,7 @@ export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < 380;
   const revokedEmail = useScreenQuery(findSyncState).data?.email;
+  useWipeDeletedAccount(revokedEmail);
 
   return (
     <ScrollView
