@@ -1,2 +1,17 @@
-// SCAFFOLD
-export function registerAutopilotRoutes(..._a: unknown[]): void {}
+import type { Server } from '../../http/Server.ts';
+import type { ServerDependencies } from '../../ServerDependencies.ts';
+import { registerPrivateRoutes } from '../auth/registerPrivateRoutes.ts';
+import { registerAnswerEmailHook } from '../bookingPage/registerAnswerEmailHook.ts';
+import { registerBookingPageRoutes } from '../bookingPage/registerBookingPageRoutes.ts';
+import { registerSlugRoutes } from '../bookingPage/registerSlugRoutes.ts';
+import { registerCalendarFeedRoutes } from '../calendarFeed/registerCalendarFeedRoutes.ts';
+import { registerLegalRoutes } from '../legal/registerLegalRoutes.ts';
+import { registerSubscriptionRoutes } from '../subscriptions/registerSubscriptionRoutes.ts';
+
+export function registerAutopilotRoutes(server: Server, dependencies: ServerDependencies): void {
+  registerLegalRoutes(server);
+  registerBookingPageRoutes(server, dependencies);
+  registerAnswerEmailHook(server, dependencies);
+  registerCalendarFeedRoutes(server, dependencies);
+  registerPrivateRoutes(server, dependencies, [registerSubscriptionRoutes, registerSlugRoutes]);
+}

@@ -1,0 +1,39 @@
+import type { SubscriptionStatus } from '@dog-walker/domain/api/subscription.ts';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { SubscriptionService } from '../services/SubscriptionService.ts';
+import { useRuntime, useServices } from './AppContext.ts';
+import { useAppStateListener } from './useAppStateListener.ts';
+import { useIsOnline } from './useIsOnline.ts';
+
+interface Subscription {
+  service: SubscriptionService;
+  /** Undefined until the server has answered. `Walker.isSubscribed` holds the entitlement in the meantime. */
+  status: SubscriptionStatus | undefined;
+  refreshStatus: () => Promise<unknown>;
+}
+
+/**
+ * Refreshes the status and the Walker row on mounting and on each return to the foreground, which picks up a purchase
+ * that was interrupted, approved later or changed in the store.
+ */
+export function useSubscription(): Subscription {
+  const { apiClient, syncEngine } = useRuntime();
+  const { createSubscriptionService } = useServices();
+  const isOnline = useIsOnline();
+  const service = useMemo(() => createSubscriptionService(apiClient), [apiClient, createSubscriptionService]);
+  const { data: status, refetch: refreshStatus } = useQuery({
+    queryKey: ['subscriptionStatus'],
+    queryFn: async () => {
+      const currentStatus = await service.getStatus();
+      await syncEngine.runSync();
+      return currentStatus;
+    },
+    enabled: isOnline,
+    staleTime: 0,
+  });
+  useAppStateListener((appState) => {
+    if (appState === 'active' && isOnline) void refreshStatus();
+  });
+  return { service, status, refreshStatus };
+}

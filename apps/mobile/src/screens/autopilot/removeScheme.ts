@@ -1,0 +1,3 @@
+export function removeScheme(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

@@ -1,0 +1,7 @@
+import type { Html } from '@dog-walker/design/html.ts';
+
+export interface Picker {
+  content: Html;
+  /** Trusted CSS. */
+  styles?: string;
+}

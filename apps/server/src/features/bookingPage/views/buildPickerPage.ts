@@ -1,0 +1,41 @@
+import { html, type Html } from '@dog-walker/design/html.ts';
+import { formatPence } from '@dog-walker/domain/money.ts';
+import type { Page } from '../../../pages/sendPage.ts';
+import type { PageContext } from '../PageContext.ts';
+import { buildSitePage, getPickerUrl, reassurance } from './buildSitePage.ts';
+import { renderSitPicker } from './renderSitPicker.ts';
+import { renderWalkPicker } from './renderWalkPicker.ts';
+
+function renderServices(context: PageContext): Html {
+  return html`<nav class="services" aria-label="Services">
+    ${context.services.map(
+      (service) =>
+        html`<a
+          href=${getPickerUrl({ ...context, service })}
+          aria-current=${service.key === context.service.key ? 'true' : undefined}
+        >
+          ${service.name} <small>${formatPence(service.ratePence)}${service.type === 'sit' && '/night'}</small>
+        </a>`,
+    )}
+  </nav>`;
+}
+
+const fullyBookedNotice = html`
+  <div class="card empty">
+    <h2>Fully booked</h2>
+    <p class="muted">There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.</p>
+  </div>
+  <div class="actions">${reassurance}</div>
+`;
+
+/** `requestedDate` is unvalidated input. A picker ignores a date that it does not offer. */
+export function buildPickerPage(context: PageContext, requestedDate: string): Page {
+  const picker =
+    context.service.type === 'sit' ? renderSitPicker(context, requestedDate) : renderWalkPicker(context, requestedDate);
+  return buildSitePage(context, {
+    title: `Book a ${context.service.type}`,
+    isIndexable: true,
+    styles: picker?.styles,
+    content: html`${renderServices(context)}${picker?.content ?? fullyBookedNotice}`,
+  });
+}

@@ -1,0 +1,46 @@
+import { html } from '@dog-walker/design/html.ts';
+import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
+import type { Booking, Requester } from '@dog-walker/domain/model/schedule.ts';
+import { isActiveBooking } from '@dog-walker/domain/schedule/groupBookings.ts';
+import { getFirstName, joinNames } from '@dog-walker/domain/text.ts';
+import type { Page } from '../../../pages/sendPage.ts';
+import type { Site } from '../PageContext.ts';
+import { buildSitePage } from './buildSitePage.ts';
+
+function describeState({ walker }: Site, booking: Booking, { email }: Requester): { title: string; message: string } {
+  const walkerName = getFirstName(walker.name);
+  if (booking.requestState === 'pending') {
+    return {
+      title: 'Request sent',
+      message: `It isn’t booked until ${walkerName} accepts. We’ll email the answer to ${email}.`,
+    };
+  }
+  if (isActiveBooking(booking))
+    return { title: 'You’re booked in', message: `${walkerName} has accepted your request.` };
+  return {
+    title: 'Not going ahead',
+    message: `This ${booking.type} isn’t booked. You’re welcome to ask for another time.`,
+  };
+}
+
+/** The page after a submission. Opened again later, it shows the answer. */
+export function buildSentPage(site: Site, booking: Booking, requester: Requester): Page {
+  const { title, message } = describeState(site, booking, requester);
+  return buildSitePage(site, {
+    title,
+    content: html`
+      <div class="card empty">
+        <h2>${title}</h2>
+        <p class="muted">${message}</p>
+      </div>
+      <div class="summary">
+        <div>
+          <small>A ${booking.type} for</small>
+          <h2>${joinNames(requester.dogNames)}</h2>
+          <b>${describeSlot(booking)}</b>
+        </div>
+      </div>
+      <div class="actions"><a class="button tonal" href=${site.path}>Ask for another time</a></div>
+    `,
+  });
+}
