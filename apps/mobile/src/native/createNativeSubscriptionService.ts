@@ -5,9 +5,12 @@ import {
   finishTransaction,
   getAvailablePurchases,
   initConnection,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
   requestPurchase,
   restorePurchases,
   type Purchase,
+  type RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
 import { Linking, Platform } from 'react-native';
 import { ApiClient } from '../services/api/ApiClient.ts';
@@ -29,7 +32,7 @@ const refusalsByErrorCode = new Map<unknown, StoreRefusal>([
 ]);
 
 function convertError(error: unknown): StoreRefusal {
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  const code = error instanceof Object && 'code' in error ? error.code : undefined;
   return refusalsByErrorCode.get(code) ?? 'failed';
 }
 
@@ -61,22 +64,36 @@ async function findPurchase(): Promise<StorePurchase | null> {
   return purchase ? convertPurchase(purchase) : null;
 }
 
+/**
+ * The outcome arrives as an event. On iOS the event for an already delivered transaction is suppressed, and only the
+ * result of `requestPurchase` has it.
+ */
+function waitForPurchase(request: RequestSubscriptionPropsByPlatforms): Promise<Purchase | StoreRefusal> {
+  const listeners: { remove: () => void }[] = [];
+  return new Promise<Purchase | StoreRefusal>((resolve, reject) => {
+    const receivePurchase = (purchase: Purchase | null | undefined): void => {
+      if (purchase?.productId === AUTOPILOT) resolve(purchase);
+    };
+    listeners.push(
+      purchaseUpdatedListener(receivePurchase),
+      purchaseErrorListener((error) => resolve(convertError(error))),
+    );
+    requestPurchase({ type: 'subs', request }).then((result) => [result].flat().forEach(receivePurchase), reject);
+  }).finally(() => listeners.forEach((listener) => listener.remove()));
+}
+
 async function buySubscription(walkerId: string): Promise<StorePurchase | StoreRefusal> {
   const offer = await findOffer();
   if (!offer) return 'failed';
-  const result = await requestPurchase({
-    type: 'subs',
-    request: {
-      apple: { sku: AUTOPILOT, appAccountToken: walkerId },
-      google: {
-        skus: [AUTOPILOT],
-        obfuscatedAccountId: walkerId,
-        subscriptionOffers: offer.offerToken ? [{ sku: AUTOPILOT, offerToken: offer.offerToken }] : [],
-      },
+  const outcome = await waitForPurchase({
+    apple: { sku: AUTOPILOT, appAccountToken: walkerId },
+    google: {
+      skus: [AUTOPILOT],
+      obfuscatedAccountId: walkerId,
+      subscriptionOffers: offer.offerToken ? [{ sku: AUTOPILOT, offerToken: offer.offerToken }] : [],
     },
   });
-  const [purchase] = [result].flat();
-  return purchase ? convertPurchase(purchase) : 'failed';
+  return typeof outcome === 'string' ? outcome : convertPurchase(outcome);
 }
 
 async function restorePurchase(): Promise<StorePurchase | null> {

@@ -2,10 +2,10 @@ import { deriveRequestClientId, deriveRequestDogId } from '@dog-walker/domain/av
 import { normalizeSearchText } from '@dog-walker/domain/clients/searchClients.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import type { Reader } from '../../database/Database.ts';
-import { createClient } from '../clients/clientCommands.ts';
+import { assertBelowClientCap, defaultClientFields } from '../clients/clientCommands.ts';
 import { findClientProfile } from '../clients/clientQueries.ts';
 import { CommandError } from '../CommandError.ts';
-import { createDog } from '../dogs/dogCommands.ts';
+import { defaultDogFields } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { createMissingRowError } from '../getRow.ts';
 import { findRequest, type BookingRequest } from './requestQueries.ts';
@@ -22,16 +22,46 @@ async function getPendingRequest(reader: Reader, bookingId: string): Promise<Boo
   return request;
 }
 
+// The client and the dogs are default rows, so a second device that accepts later overwrites no edit to them.
+
 async function createRequestClient(context: CommandContext, { id, requester }: BookingRequest): Promise<string> {
+  await assertBelowClientCap(context.transaction);
   const { name, email, phone, addressText } = requester;
-  const clientId = deriveRequestClientId(id);
-  await createClient({ ...context, createId: () => clientId }, { name, email, phone, addressText });
-  return clientId;
+  const client = {
+    ...defaultClientFields,
+    id: deriveRequestClientId(id),
+    name,
+    email,
+    phone,
+    addressText,
+    createdAt: context.currentTime,
+  };
+  await context.writer.createDefaultRows('client', [client]);
+  return client.id;
+}
+
+/** Returns the ids of all the requested dogs. The client's dog of the same name is left as it is. */
+async function createRequestDogs(
+  context: CommandContext,
+  { id, requester }: BookingRequest,
+  clientId: string,
+): Promise<string[]> {
+  const client = await findClientProfile(context.transaction, clientId);
+  if (!client) throw createMissingRowError('client');
+  const dogs = requester.dogNames.map((name, index) => ({
+    ...defaultDogFields,
+    id: findDogByName(client.dogs, name)?.id ?? deriveRequestDogId(id, clientId, index),
+    clientId,
+    name,
+    ageRecordedDate: null,
+  }));
+  await context.writer.createDefaultRows('dog', dogs);
+  return dogs.map((dog) => dog.id);
 }
 
 /**
- * Schedules the request for the client of `existingClientId`, or for a new client if that is null. A requested dog is
- * the client's dog of the same name, or else a new one. The server emails the requester when the change has synced.
+ * Schedules the request for the client of `existingClientId`, or for a new client if that is null. The server emails
+ * the requester when the change has synced.
  */
 export async function acceptRequest(
   context: CommandContext,
@@ -41,16 +71,7 @@ export async function acceptRequest(
   const request = await getPendingRequest(context.transaction, bookingId);
   context.describeChange(`Request accepted: ${request.requester.name}`);
   const clientId = existingClientId ?? (await createRequestClient(context, request));
-  const client = await findClientProfile(context.transaction, clientId);
-  if (!client) throw createMissingRowError('client');
-
-  const dogIds: string[] = [];
-  for (const [index, name] of request.requester.dogNames.entries()) {
-    const createId = (): string => deriveRequestDogId(bookingId, clientId, index);
-    dogIds.push(
-      findDogByName(client.dogs, name)?.id ?? (await createDog({ ...context, createId }, clientId, { name })),
-    );
-  }
+  const dogIds = await createRequestDogs(context, request, clientId);
   await context.writer.updateRows('booking', [
     { id: bookingId, clientId, dogIds, status: 'scheduled', requestState: 'accepted' },
   ]);

@@ -1,0 +1,71 @@
+import { createSubscribedDevice } from '@dog-walker/test/autopilot.ts';
+import { createOfflineDevice, createSignedInDevice } from '@dog-walker/test/devices.ts';
+import { openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { expect, test } from '@jest/globals';
+import { screen } from '@testing-library/react-native';
+
+const BUY_LABEL = 'Buy · £6.99 a month';
+
+async function openPaywall(device) {
+  await renderApp(device);
+  await openTab('Settings');
+  await press(/^Autopilot, /);
+}
+
+test('buying shows the subscription with its renewal date', async () => {
+  await openPaywall(await createSignedInDevice(await startServer()));
+
+  await press(BUY_LABEL);
+
+  expect(await screen.findByText('Renews on 12 February 2027.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['cancelled', /You haven’t been charged/],
+  ['pending', /waiting for approval/],
+  ['failed', /The store couldn’t complete that/],
+])('a %s purchase is explained', async (purchaseResult, expectedMessage) => {
+  const device = await createSignedInDevice(await startServer());
+  device.controls.setState({ purchaseResult });
+  await openPaywall(device);
+
+  await press(BUY_LABEL);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('Restore completes a purchase that the server could not confirm', async () => {
+  const server = await startServer();
+  await openPaywall(await createSignedInDevice(server));
+  server.purchaseVerifier.isAvailable = false;
+  await press(BUY_LABEL);
+  await screen.findByText(/You won’t pay twice/);
+  server.purchaseVerifier.isAvailable = true;
+
+  await press('Restore');
+
+  expect(await screen.findByText('You’re on Autopilot')).toBeOnTheScreen();
+});
+
+test('Restore says when there is nothing to restore', async () => {
+  await openPaywall(await createSignedInDevice(await startServer()));
+
+  await press('Restore');
+
+  expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
+});
+
+test('offline, it says that buying needs a connection', async () => {
+  await openPaywall(await createOfflineDevice());
+
+  expect(await screen.findByText(/Autopilot needs a connection/)).toBeOnTheScreen();
+});
+
+test('offline, a subscriber sees the cached status', async () => {
+  const device = await createSubscribedDevice(await startServer());
+  device.setOnline(false);
+
+  await openPaywall(device);
+
+  expect(await screen.findByText('Paid up to 12 February 2027.')).toBeOnTheScreen();
+});

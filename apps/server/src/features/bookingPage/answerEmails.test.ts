@@ -1,0 +1,116 @@
+import { DAY_MS, MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
+import { acceptRequest, declineRequest } from '@dog-walker/mobile/data/requests/requestCommands.ts';
+import { publishBookingPage, receiveRequest, REQUESTER_EMAIL } from '@dog-walker/test/autopilot.ts';
+import { createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
+import { test } from '@dog-walker/test/serverTest.ts';
+import { REFUSED_ADDRESS } from '@dog-walker/test/startMailbox.ts';
+import { expect } from 'vitest';
+import { eraseOldRequests } from './eraseOldRequests.ts';
+import { ANSWER_EMAIL_JOB, sendAnswerEmails } from './sendAnswerEmails.ts';
+
+/** Publishes the page on a server whose worker is stopped, so that only the test runs the job. */
+async function publishWithoutWorker(server) {
+  await server.dependencies.jobQueue.offWork(ANSWER_EMAIL_JOB);
+  return publishBookingPage(server);
+}
+
+async function addDeclinedRequest(server, device, values?) {
+  await device.runCommand(declineRequest, await receiveRequest(server, device, values));
+  await syncDevices(device);
+}
+
+function listSubjects(server) {
+  return server.mailbox.listMessagesTo(REQUESTER_EMAIL).map((message) => message.subject);
+}
+
+test('the push of an acceptance emails the requester without waiting for the schedule', async ({ server }) => {
+  const device = await publishBookingPage(server);
+  await device.runCommand(acceptRequest, await receiveRequest(server, device), null);
+
+  await syncDevices(device);
+
+  await expect
+    .poll(() => server.mailbox.listMessagesTo(REQUESTER_EMAIL), { timeout: 20_000 })
+    .toMatchObject([
+      {
+        subject: 'Your walk is booked: Thu 14 Jan, 14:00 · 60 min',
+        from: { value: [{ name: 'Muddy Paws' }] },
+        replyTo: { text: 'walker@example.com' },
+      },
+    ]);
+});
+
+test('a pending request causes no email', async ({ server }) => {
+  await receiveRequest(server, await publishWithoutWorker(server));
+
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toEqual([]);
+});
+
+test('concurrent and later runs send an answer once', async ({ server }) => {
+  await addDeclinedRequest(server, await publishWithoutWorker(server));
+
+  await Promise.all([sendAnswerEmails(server.dependencies), sendAnswerEmails(server.dependencies)]);
+  server.clock.advanceTime(DAY_MS);
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toEqual(['Sorry, this walk isn’t possible: Thu 14 Jan, 14:00 · 60 min']);
+});
+
+test('an email that the mail server refused is sent by a later run', async ({ server }) => {
+  await addDeclinedRequest(server, await publishWithoutWorker(server));
+  server.mailbox.refusedAddresses.add(REQUESTER_EMAIL);
+  await sendAnswerEmails(server.dependencies);
+  server.mailbox.refusedAddresses.clear();
+  server.clock.advanceTime(MINUTE_MS);
+
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toHaveLength(1);
+});
+
+test('a refused email does not hold up another one', async ({ server }) => {
+  const device = await publishWithoutWorker(server);
+  await addDeclinedRequest(server, device, { email: REFUSED_ADDRESS });
+  await addDeclinedRequest(server, device);
+
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toHaveLength(1);
+});
+
+test('an answer that another device reverses is followed by the final one', async ({ server }) => {
+  const device = await publishWithoutWorker(server);
+  const bookingId = await receiveRequest(server, device);
+  const otherDevice = await createSignedInDevice(server);
+  await device.runCommand(declineRequest, bookingId);
+  await syncDevices(device);
+  await sendAnswerEmails(server.dependencies);
+  await otherDevice.runCommand(acceptRequest, bookingId, null);
+  await syncDevices(otherDevice);
+
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toEqual([
+    expect.stringMatching(/^Sorry/),
+    expect.stringMatching(/^Your walk is booked/),
+  ]);
+});
+
+test.for([
+  { outcome: 'kept', dayCount: 29, expected: { requester: { name: 'Nina Foster' }, notes: 'Friendly' } },
+  { outcome: 'erased', dayCount: 31, expected: { requester: null, notes: '' } },
+])(
+  'the personal data of a declined request is $outcome after $dayCount days',
+  async ({ dayCount, expected }, { server }) => {
+    const device = await publishWithoutWorker(server);
+    await addDeclinedRequest(server, device, { notes: 'Friendly' });
+    server.clock.advanceTime(dayCount * DAY_MS);
+
+    await eraseOldRequests(server.dependencies);
+
+    await syncDevices(device);
+    expect(await device.listRows('booking')).toMatchObject([expected]);
+  },
+);

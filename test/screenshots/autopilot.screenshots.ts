@@ -1,0 +1,167 @@
+import { join } from 'node:path';
+import { DEMO_EMAIL } from '@dog-walker/dev-server/demo/demoBusiness.ts';
+import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
+import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { acceptRequest, declineRequest } from '@dog-walker/mobile/data/requests/requestCommands.ts';
+import { expect } from '@playwright/test';
+import {
+  buyAutopilot,
+  createSubscribedDevice,
+  expireSubscription,
+  publishBookingPage,
+  receiveRequest,
+  REQUESTER_EMAIL,
+} from '../support/autopilot.ts';
+import { visitBookingPageStates } from '../support/browser/bookingPageStates.ts';
+import { createSignedInDevice, syncDevices } from '../support/devices.ts';
+import { addBooking, addClient } from '../support/records.ts';
+import { test } from './screenshotTest.ts';
+import { screenshotDirectory } from './writeIndex.ts';
+
+function capturePage(page, state, options = {}) {
+  return page.screenshot({ path: join(screenshotDirectory, `${state}.${test.info().project.name}.png`), ...options });
+}
+
+test('paywall', async ({ phone }) => {
+  await phone.openAccount();
+  await phone.openTab('Settings');
+  await phone.captureScreen('autopilot-locked');
+  await phone.press(/^Booking page/);
+  await phone.captureScreen('paywall');
+  await phone.press('Restore');
+  await phone.captureScreen('paywall-nothing-to-restore');
+  for (const purchaseResult of ['cancelled', 'pending', 'failed']) {
+    await phone.setConditions({ purchaseResult });
+    await phone.press(/^Buy/);
+    await phone.captureScreen(`paywall-${purchaseResult}`);
+  }
+  await phone.press('Close');
+  await phone.setConditions({ isOnline: false });
+  await phone.press(/^Booking page/);
+  await phone.captureScreen('paywall-offline');
+
+  await phone.setConditions({ isOnline: true, purchaseResult: 'purchased' });
+  const confirmation = Promise.withResolvers();
+  await phone.root.route('**/subscription/purchases', (route) => confirmation.promise.then(() => route.continue()));
+  await phone.press(/^Buy/);
+  await phone.captureScreen('paywall-purchasing');
+  confirmation.resolve();
+  await phone.expectText(/^Renews on/);
+  await phone.captureScreen('paywall-subscribed');
+  await phone.press('Manage subscription');
+  await phone.expectText(/has ended/);
+  await phone.captureScreen('paywall-lapsed');
+});
+
+test('autopilot settings', async ({ phone, server }) => {
+  const otherWalker = await createSubscribedDevice(server, { email: 'other@example.com' });
+  await claimBookingSlug(otherWalker, 'muddy-paws');
+  const device = await phone.openAccount(buyAutopilot);
+  await phone.openTab('Settings');
+  await phone.press(/^Booking page/);
+  await phone.captureScreen('autopilot-page-first-use');
+  await phone.press('Set up my page');
+  await phone.expectText(/^Another walker/);
+  await phone.captureScreen('autopilot-page-slug-taken');
+  await phone.fillField('Your link', 'muddy-paws-bristol');
+  await phone.fillField('Introduction', 'Dog walks and home boarding in BS6 and BS7.');
+  await phone.expectText(/is available$/);
+  await phone.captureScreen('autopilot-page-editor');
+  await phone.press('Publish my page');
+  await phone.expectText('On · taking requests');
+  await phone.captureScreen('autopilot-page');
+  await phone.press(/^Working hours/);
+  await phone.captureScreen('autopilot-working-hours');
+  await phone.press('Close');
+  await phone.press('Back');
+  await phone.captureScreen('autopilot-settings');
+  await phone.press(/^Booking page/);
+  await phone.setConditions({ isOnline: false });
+  await phone.press('Take requests', 'switch');
+  await phone.captureScreen('autopilot-page-off');
+  await phone.scrollToEnd();
+  await phone.captureScreen('autopilot-page-options');
+  await phone.press('Back');
+
+  await phone.press(/^Calendar feed/);
+  await phone.captureScreen('autopilot-feed');
+  await expireSubscription(device);
+  await phone.setConditions({ isOnline: true });
+  await phone.expectText('Autopilot has ended');
+  await phone.captureScreen('autopilot-feed-lapsed');
+});
+
+test('requests', async ({ phone, server }) => {
+  const device = await publishBookingPage(server);
+  const household = await addClient(device, { email: 'hannah@example.com' });
+  await receiveRequest(server, device, {
+    phone: '07700 900110',
+    notes: 'Bertie is a two-year-old cockapoo, and mad about tennis balls.',
+  });
+  await receiveRequest(server, device, {
+    start: '2027-01-15T11:00',
+    name: 'Hannah Clarke',
+    email: 'hannah@example.com',
+    dogNames: 'Biscuit and Pepper',
+  });
+  await receiveRequest(server, device, {
+    service: 'sit',
+    startDate: '2027-01-15',
+    endDate: '2027-01-17',
+    name: 'Alexandra Montgomery-Featherstonehaugh',
+    dogNames: 'Sir Wigglesworth, Lady Marmalade, Bartholomew',
+  });
+  await addBooking(device, household, { date: '2027-01-11', intervalWeeks: 1, weekdays: [1, 3, 5] });
+  await syncDevices(device);
+  await phone.openAccount();
+
+  await phone.captureScreen('requests-today');
+  await phone.openTab('Calendar');
+  await phone.captureScreen('requests-calendar-week');
+  await phone.press('Friday 15 January');
+  await phone.captureScreen('requests-calendar-day');
+  await phone.press('3 booking requests to answer');
+  await phone.captureScreen('requests-list');
+  await phone.press(/^Bertie/);
+  await phone.captureScreen('requests-new-client');
+  await phone.press('Accept');
+  await phone.captureScreen('requests-accepted');
+  await phone.press(/^Biscuit/);
+  await phone.press('Change client');
+  await phone.captureScreen('requests-change-client');
+  await phone.press('Close');
+  await phone.captureScreen('requests-slot-filled');
+  await phone.press('Decline');
+  await phone.captureScreen('requests-decline');
+  await phone.press('Decline request');
+  await phone.press(/^Sir Wigglesworth/);
+  await phone.captureScreen('requests-long-names');
+  await phone.press('Accept');
+  await phone.expectText('No requests to answer');
+  await phone.captureScreen('requests-empty');
+});
+
+test('booking page', async ({ page, server }) => {
+  await seedDemoAccount(server);
+  const device = await createSignedInDevice(server, { email: DEMO_EMAIL });
+  const phoneSize = page.viewportSize();
+  for await (const state of visitBookingPageStates(page, server, device)) {
+    await capturePage(page, `booking-page-${state}`, { fullPage: state !== 'walk' });
+    if (test.info().project.name.endsWith('small')) continue;
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await capturePage(page, `booking-page-desktop-${state}`);
+    await page.setViewportSize(phoneSize);
+  }
+});
+
+test('answer emails', async ({ page, server }) => {
+  const device = await publishBookingPage(server);
+  await device.runCommand(declineRequest, await receiveRequest(server, device));
+  await device.runCommand(acceptRequest, await receiveRequest(server, device, { start: '2027-01-15T14:00' }), null);
+  await syncDevices(device);
+  await expect.poll(() => server.mailbox.listMessagesTo(REQUESTER_EMAIL)).toHaveLength(2);
+  for (const { subject, html } of server.mailbox.listMessagesTo(REQUESTER_EMAIL)) {
+    await page.setContent(html);
+    await capturePage(page, subject.startsWith('Sorry') ? 'email-request-declined' : 'email-request-accepted');
+  }
+});
