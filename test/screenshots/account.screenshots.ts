@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
+import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { callApi } from '../support/apiRequests.ts';
 import { createSignedInDevice, WALKER_EMAIL } from '../support/devices.ts';
 import { addBooking, addClient } from '../support/records.ts';
@@ -26,19 +27,14 @@ async function addIncome(device) {
   for (const [clientIndex, name] of OWNER_NAMES.entries()) {
     const household = await addClient(device, { name });
     await addBooking(device, household, { date: '2027-01-20' });
-    await device.runCommand(async ({ writer, createId, describeChange }) => {
-      describeChange('Payments');
-      const payments = Array.from({ length: 50 }, (_, weekIndex) => ({
-        id: createId(),
+    for (let weekIndex = 0; weekIndex < 50; weekIndex++) {
+      await device.runCommand(recordPayment, {
         clientId: household.clientId,
-        invoiceId: null,
         amountPence: 1500 * (9 - clientIndex + (weekIndex % 5) - Math.floor(weekIndex / 10)),
         paymentDate: addDays('2027-01-12', -7 * weekIndex - clientIndex),
         method: clientIndex === 2 ? 'cash' : 'bankTransfer',
-        createdAt: 0,
-      }));
-      await writer.createRows('payment', payments);
-    });
+      });
+    }
   }
 }
 
@@ -127,7 +123,7 @@ test('devices', async ({ phone, server }) => {
   await phone.fillField('Next invoice number', '46');
   await phone.captureScreen('account-take-over');
   await phone.press('Take over numbering');
-  await phone.expectText('This phone');
+  await phone.expectText('Invoice numbers end in C');
   await phone.captureScreen('account-take-over-done');
 });
 

@@ -17,10 +17,15 @@ export class RowReader {
 
   constructor({ rowNumber, cells }: CsvRow, mapping: ColumnMapping) {
     this.#rowNumber = rowNumber;
+    // A file with dog ids was exported by an app, and "TBC" in it is a stored name.
+    const hasPlaceholders = !mapping.includes('dogReference');
     for (const [index, field] of mapping.entries()) {
       if (!field) continue;
       const cell = this.limitLength(field, cells[index] ?? '', MAX_TEXT_LENGTH);
-      this.#cellsByField.set(field, [...this.listCells(field), PLACEHOLDER_PATTERN.test(cell) ? '' : cell]);
+      this.#cellsByField.set(field, [
+        ...this.listCells(field),
+        hasPlaceholders && PLACEHOLDER_PATTERN.test(cell) ? '' : cell,
+      ]);
     }
   }
 

@@ -34,10 +34,8 @@ function parsePhoneCell(text: string): string | null {
 
 /** Also accepts "GBP", and a decimal comma: with one or two digits after it, it cannot separate thousands. */
 function parseAmountCell(text: string): number | null {
-  const pounds = text
-    .replace(/gbp|£/i, '')
-    .trim()
-    .replace(/^(\d+),(\d{1,2})$/, '$1.$2');
+  const digits = text.replace(/gbp|£|\s(?=\d{3}\b)/gi, '').trim();
+  const pounds = /^\d+(?:\.\d{3})*,\d{1,2}$/.test(digits) ? digits.replaceAll('.', '').replace(',', '.') : digits;
   return penceSchema.safeParse(parsePence(pounds)).data ?? null;
 }
 

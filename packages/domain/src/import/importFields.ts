@@ -35,7 +35,7 @@ export const importFields = {
     headings: 'sitrate sittingrate boardingrate nightrate nightlyrate overnightrate ratepernight',
   },
   balance: {
-    label: 'Opening balance owed',
+    label: 'Balance owed',
     headings: 'balance openingbalance balanceowed balancedue owes owed amountowed outstanding',
   },
   credit: { label: 'Opening credit', headings: 'credit prepaid' },
@@ -43,11 +43,11 @@ export const importFields = {
   vetPhone: { label: 'Vet’s phone', headings: 'vetphone vettel vettelephone vetnumber' },
   emergencyName: { label: 'Emergency contact', headings: 'emergency emergencyname' },
   emergencyPhone: {
-    label: 'Emergency contact’s phone',
+    label: 'Emergency phone',
     headings: 'emergencyphone emergencytel emergencymobile emergencynumber emergencyprimaryphone',
   },
   emergencyRelation: {
-    label: 'Emergency contact’s relationship',
+    label: 'Relationship',
     headings: 'relationship relation emergencyrelationship',
   },
   entryInstructions: {

@@ -41,11 +41,13 @@ function hasOwnerCells({ cells }: CsvRow, mapping: ColumnMapping): boolean {
   return mapping.some((field, index) => OWNER_FIELDS.includes(field) && cells[index]);
 }
 
-function findSkipReason({ cells }: CsvRow, columnCount: number): string | null {
+function findSkipReason({ cells }: CsvRow, client: ImportedClient, columnCount: number): string | null {
   if (cells.slice(columnCount).some(Boolean)) {
     return 'It has more cells than there are headings. Put quotation marks around any value with a comma in it.';
   }
-  return FOOTER_PATTERN.test(cells.find(Boolean) ?? '') ? 'It looks like a total or a note, not a client.' : null;
+  const isFooter =
+    FOOTER_PATTERN.test(cells.find(Boolean) ?? '') && !(client.email ?? client.phone ?? client.reference);
+  return isFooter ? 'It looks like a total or a note, not a client.' : null;
 }
 
 /**
@@ -70,7 +72,7 @@ export function parseClientCsv(text: string, customMapping?: ColumnMapping): Par
     // A sheet with a row for each dog often names the owner only on the first of them.
     const isContinuation = rowClient.dogs.length > 0 && !hasOwnerCells(row, mapping);
     const knownClient = isContinuation ? clientsByRowNumber.get(rowNumber - 1) : clientIndex.findMatch(rowClient);
-    const skipReason = findSkipReason(row, headings.length);
+    const skipReason = findSkipReason(row, rowClient, headings.length);
 
     if (skipReason) {
       skippedRows.push({ rowNumber, message: skipReason });

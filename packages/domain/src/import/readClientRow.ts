@@ -1,4 +1,4 @@
-import { compact, range } from 'es-toolkit';
+import { compact, range, uniq } from 'es-toolkit';
 import { MAX_TEXT_LENGTH } from '../limits.ts';
 import type { DateOrder } from '../time/parseWrittenDate.ts';
 import { cellTypes } from './cellTypes.ts';
@@ -22,12 +22,11 @@ function readName(reader: RowReader): string {
 
 function readAddress(reader: RowReader): string {
   const parts = compact([...reader.listCells('address'), ...reader.listCells('town'), ...reader.listCells('postcode')]);
-  const [firstPart = '', ...laterParts] = parts;
-  // A first part with several lines can be the whole address: Google Contacts has it beside each of its parts.
-  const newParts = laterParts.filter((part) =>
-    firstPart.includes('\n') ? !firstPart.includes(part) : !firstPart.endsWith(part),
-  );
-  return reader.limitLength('address', [firstPart, ...newParts].join(', '), MAX_TEXT_LENGTH);
+  // A cell with several lines can be the whole address: Google Contacts has it beside each of its parts.
+  const isRepeatedIn = (part: string, otherPart: string): boolean =>
+    otherPart.endsWith(`, ${part}`) || (otherPart !== part && otherPart.includes('\n') && otherPart.includes(part));
+  const distinctParts = uniq(parts).filter((part) => !parts.some((otherPart) => isRepeatedIn(part, otherPart)));
+  return reader.limitLength('address', distinctParts.join(', '), MAX_TEXT_LENGTH);
 }
 
 /** Without `separatePhone` from a column of its own, a number is taken from `text`: "Jo Clarke - 07700 900201". */

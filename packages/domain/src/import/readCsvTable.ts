@@ -24,9 +24,10 @@ const DELIMITERS = ['', ',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 20;
 const OTHER_FORMAT_PATTERN = /\0|^\s*(?:%PDF|BEGIN:VCARD|<[?!a-z]|\{|\[\s*\{)/i;
 const CONTACT_DETAIL_PATTERN = /@|\d{5}/;
-const GROUP_LABEL_PATTERN = /^(?:primary contact|address|emergency contact|other|)$/i;
+const GROUP_LABEL_PATTERN = /^(?:primary contact|address|emergency contact|other)$/i;
+const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 
-/** The first `maxRowCount` rows that have a value. */
+/** The first `maxRowCount` rows that have a letter or a digit. */
 function readRows(text: string, delimiter: string, maxRowCount: number): (CsvRow & { hasQuoteError: boolean })[] {
   const rows: (CsvRow & { hasQuoteError: boolean })[] = [];
   let rowNumber = 0;
@@ -36,7 +37,7 @@ function readRows(text: string, delimiter: string, maxRowCount: number): (CsvRow
       rowNumber++;
       const cells = data.map((cell) => unescapeCsvCell(cleanText(cell)));
       const hasQuoteError = errors.some((error) => error.type === 'Quotes');
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells, hasQuoteError });
+      if (cells.some((cell) => ALPHANUMERIC_PATTERN.test(cell))) rows.push({ rowNumber, cells, hasQuoteError });
       if (rows.length === maxRowCount) parser.abort();
     },
   });
@@ -68,8 +69,8 @@ function splitAtHeader(rows: CsvRow[]): CsvTable {
   const dataRows = rows.slice(headerIndex).filter((row) => !isEqual(row.cells, header.cells));
 
   // Time To Pet repeats headings for the emergency contact, and tells them apart by a second row of group labels.
-  const groupLabels = dataRows[0]?.cells;
-  if (!groupLabels?.every((label) => GROUP_LABEL_PATTERN.test(label))) {
+  const groupLabels = dataRows[0]?.cells ?? [];
+  if (groupLabels.filter((label) => GROUP_LABEL_PATTERN.test(label)).length <= compact(groupLabels).length / 2) {
     return { headings: header.cells, rowsAboveHeader, dataRows };
   }
   const headings = header.cells.map((heading, index) =>

@@ -1,8 +1,11 @@
 import { DateTime } from 'luxon';
-import type { IsoDate } from './calendarDate.ts';
+import { addDays, type IsoDate } from './calendarDate.ts';
 
 /** How to read a date such as 03/04/2021. */
 export type DateOrder = 'dayFirst' | 'monthFirst';
+
+/** A spreadsheet cell without a date format shows the number of days since this date. */
+const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 
 function chooseFormat(words: string, dateOrder: DateOrder): string {
   if (/^\d{8}$/.test(words)) return 'yyyyMMdd';
@@ -14,6 +17,7 @@ function chooseFormat(words: string, dateOrder: DateOrder): string {
 
 /** Reads a date as people and spreadsheets write it, ignoring a weekday and a time. Null if `text` is not one. */
 export function parseWrittenDate(text: string, dateOrder: DateOrder): IsoDate | null {
+  if (/^[34]\d{4}$/.test(text)) return addDays(SPREADSHEET_EPOCH_DATE, Number(text));
   const words = text
     .replace(/^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|[T ]\d{1,2}:\d\d.*$/gi, '')
     .replace(/(\d)(?:st|nd|rd|th)\b/i, '$1')

@@ -65,7 +65,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Card>
         <View style={layout.tightStack}>
           <Text variant="title">Export your records first</Text>
-          <Text color="textMuted">You may need your invoices and payments for tax.</Text>
+          <Text color="textMuted">You may need them for your tax return.</Text>
         </View>
         <Button
           label="Export my records"

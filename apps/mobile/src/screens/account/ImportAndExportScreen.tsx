@@ -78,9 +78,7 @@ export function ImportAndExportScreen(): ReactNode {
           <Text variant="headline" color="onHero">
             Your records are yours
           </Text>
-          <Text color="onHeroMuted">
-            One zip of spreadsheets for Excel, Numbers or Google Sheets. Photos and route maps aren’t in it.
-          </Text>
+          <Text color="onHeroMuted">One zip of spreadsheets, with everything except photos and route maps.</Text>
         </View>
         {exportContents.map(({ icon, text }) => (
           <View key={text} style={layout.row}>

@@ -52,7 +52,7 @@ function TakeoverForm({ device, numbering }: { device: DeviceSummary; numbering:
     <FormScreen form={form} header={<StackHeader isEditor />} submitLabel="Take over numbering">
       <PageIntro
         title="Carry on its invoice numbers?"
-        subtitle={`${device.name} is signed out. This phone can drop its “${numbering.suffix}” and continue where that one stopped.`}
+        subtitle={`${device.name} is signed out. This phone can drop its own letter and continue where that one stopped.`}
       />
       <Card>
         <TextField

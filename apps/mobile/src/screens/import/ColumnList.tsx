@@ -1,14 +1,9 @@
-import {
-  importFieldNames,
-  importFields,
-  type ColumnMapping,
-  type ImportField,
-} from '@dog-walker/domain/import/importFields.ts';
+import { importFields, type ColumnMapping, type ImportField } from '@dog-walker/domain/import/importFields.ts';
 import type { ImportColumn } from '@dog-walker/domain/import/parseClientCsv.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip.tsx';
+import { Button } from '../../components/Button.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowList } from '../../components/RowList.tsx';
@@ -17,6 +12,7 @@ import { Sheet } from '../../components/Sheet.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { layout } from '../../theme/layout.ts';
+import { FieldChoices } from './FieldChoices.tsx';
 
 interface Props {
   columns: readonly ImportColumn[];
@@ -74,21 +70,15 @@ export function ColumnList({ columns, header, onChange }: Props): ReactNode {
         )}
       />
       {editedColumn && (
-        <Sheet title={`What’s in “${getColumnTitle(editedColumn)}”?`} onDismiss={() => setEditedColumn(null)}>
+        <Sheet
+          title={`What’s in “${getColumnTitle(editedColumn)}”?`}
+          onDismiss={() => setEditedColumn(null)}
+          footer={<Button label="Leave this column out" variant="neutral" onPress={() => assignField(null)} />}
+        >
           <Text color="textMuted" numberOfLines={2}>
             {editedColumn.example ? `For example: ${describeExample(editedColumn)}` : 'This column is empty.'}
           </Text>
-          <View role="radiogroup" aria-label="Meaning of the column" style={layout.wrappingRow}>
-            {[null, ...importFieldNames].map((field) => (
-              <Chip
-                key={field}
-                role="radio"
-                label={getFieldLabel(field)}
-                isSelected={field === editedColumn.field}
-                onPress={() => assignField(field)}
-              />
-            ))}
-          </View>
+          <FieldChoices value={editedColumn.field} onChange={assignField} />
         </Sheet>
       )}
     </>

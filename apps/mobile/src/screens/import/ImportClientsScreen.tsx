@@ -1,10 +1,12 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import FileUp from 'lucide-react-native/icons/file-up';
+import FileX from 'lucide-react-native/icons/file-x';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import SheetIcon from 'lucide-react-native/icons/sheet';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
+import { EmptyState } from '../../components/EmptyState.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Notice } from '../../components/Notice.tsx';
@@ -21,36 +23,17 @@ import { useAction } from '../../hooks/useAction.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { ImportPreview } from './ImportPreview.tsx';
 
-export function ImportClientsScreen(): ReactNode {
-  const { documentPicker } = useServices();
-  const targetQuery = useScreenQuery(getImportTarget);
-  const [file, setFile] = useState<ClientFile | null>(null);
-  const [error, setError] = useState<string | null>(null);
-  const filePick = useAction(async () => {
-    setError(null);
-    setFile(await pickClientFile(documentPicker));
-  }, setError);
-  if (!targetQuery.data) return <QueryFallbackScreen query={targetQuery} />;
-  if (file) return <ImportPreview file={file} target={targetQuery.data} onChange={setFile} />;
-
+function Introduction(): ReactNode {
   return (
-    <Screen
-      header={<StackHeader />}
-      footer={
-        <>
-          {error !== null && <Notice tone="error" message={error} />}
-          <Button label="Choose a CSV file" icon={FileUp} onPress={filePick.run} isPending={filePick.isPending} />
-        </>
-      }
-    >
+    <>
       <PageIntro
-        title="Bring your clients with you"
+        title="Bring your clients"
         subtitle="Owners, dogs, rates, vets and entry codes, in one go. You’ll check everything before it’s added."
       />
-      <SectionHeader title="Where are they now?" />
+      <SectionHeader title="Works with" />
       <RowGroup>
         <ListRow
-          title="A spreadsheet"
+          title="Any spreadsheet"
           subtitle="Save it as CSV, with headings like Name, Phone and Dog"
           leading={<IconTile icon={SheetIcon} />}
         />
@@ -61,7 +44,7 @@ export function ImportClientsScreen(): ReactNode {
         />
         <ListRow
           title="Google Contacts"
-          subtitle="Select your clients and export them as Google CSV"
+          subtitle="Export your clients as Google CSV"
           leading={<IconTile icon={BookUser} tone="warning" />}
         />
       </RowGroup>
@@ -70,6 +53,32 @@ export function ImportClientsScreen(): ReactNode {
         icon={ShieldCheck}
         message="The file is read on this phone, and entry codes are encrypted as they’re added."
       />
+    </>
+  );
+}
+
+export function ImportClientsScreen(): ReactNode {
+  const { documentPicker } = useServices();
+  const targetQuery = useScreenQuery(getImportTarget);
+  const [file, setFile] = useState<ClientFile | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const filePick = useAction(async () => {
+    setFile(await pickClientFile(documentPicker));
+    setError(null);
+  }, setError);
+  if (!targetQuery.data) return <QueryFallbackScreen query={targetQuery} />;
+  if (file) return <ImportPreview file={file} target={targetQuery.data} onChange={setFile} />;
+
+  return (
+    <Screen
+      header={<StackHeader />}
+      footer={<Button label="Choose a CSV file" icon={FileUp} onPress={filePick.run} isPending={filePick.isPending} />}
+    >
+      {error === null ? (
+        <Introduction />
+      ) : (
+        <EmptyState icon={FileX} tone="warning" title="Can’t read that file" message={error} />
+      )}
     </Screen>
   );
 }

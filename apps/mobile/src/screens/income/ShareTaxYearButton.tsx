@@ -35,13 +35,13 @@ export function ShareTaxYearButton({ taxYear, currentDate }: { taxYear: TaxYear;
           actions={[
             {
               title: 'Payments',
-              subtitle: 'A spreadsheet of money received and refunded',
+              subtitle: 'Money received and refunded, as CSV',
               icon: Banknote,
               onPress: () => fileShare.run((reader) => buildTaxYearPaymentsFile(reader, taxYear)),
             },
             {
               title: 'Invoices',
-              subtitle: 'A spreadsheet of the invoices you issued',
+              subtitle: 'Every invoice you issued, as CSV',
               icon: FileText,
               onPress: () => fileShare.run((reader) => buildTaxYearInvoicesFile(reader, taxYear, currentDate)),
             },

@@ -112,7 +112,7 @@ export function SettingsScreen(): ReactNode {
         <SyncStatusRow />
         <ListRow
           title="Import and export"
-          subtitle="Spreadsheets of clients, visits and money"
+          subtitle="Clients, visits and money as CSV"
           leading={<IconTile icon={Download} />}
           onPress={() => navigation.navigate('ImportAndExport')}
         />

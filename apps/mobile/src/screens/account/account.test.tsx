@@ -1,0 +1,107 @@
+import { createOfflineDevice, createSignedInDevice, WALKER_EMAIL } from '@dog-walker/test/devices.ts';
+import { addClient } from '@dog-walker/test/records.ts';
+import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { recordPayment } from '../../data/payments/paymentCommands.ts';
+
+async function openSettingsRow(device, name) {
+  await renderApp(device);
+  await openTab('Settings');
+  await press(name);
+}
+
+async function openIncome(device) {
+  await openSettingsRow(device, /^Import and export/);
+  await press(/^Figures for your accountant/);
+}
+
+function listSharedFileNames(device) {
+  return device.services.sharing.history.getState().sharedFiles.map((file) => file.name);
+}
+
+test('shows an earlier tax year’s income by method', async () => {
+  const device = await createOfflineDevice();
+  const { clientId } = await addClient(device);
+  await device.runCommand(recordPayment, { clientId, amountPence: 3000, method: 'cash', paymentDate: '2026-04-05' });
+  await device.runCommand(recordPayment, {
+    clientId,
+    amountPence: 500,
+    method: 'bankTransfer',
+    paymentDate: '2026-04-05',
+  });
+  await openIncome(device);
+
+  await press('Previous tax year');
+  await press('By method', 'radio');
+
+  expect(await screen.findByText('Cash')).toBeOnTheScreen();
+  expect(screen.getByText('£30.00')).toBeOnTheScreen();
+});
+
+test('shares the payments of the tax year', async () => {
+  const device = await createOfflineDevice();
+  await openIncome(device);
+
+  await press('Share with your accountant');
+  await press(/^Payments/);
+
+  await waitFor(() => expect(listSharedFileNames(device)).toEqual(['payments-2026-2027.csv']));
+});
+
+test('exports one zip offline', async () => {
+  const device = await createOfflineDevice();
+  await openSettingsRow(device, /^Import and export/);
+
+  await press('Export everything');
+
+  await waitFor(() => expect(listSharedFileNames(device)).toEqual(['dog-walking-records-2027-01-13.zip']));
+});
+
+test('exports nothing when the unlock for entry instructions fails', async () => {
+  const device = await createOfflineDevice();
+  device.controls.setState({ unlockResult: 'failed' });
+  await openSettingsRow(device, /^Import and export/);
+
+  await press('Include entry instructions', 'switch');
+  await press('Export everything');
+
+  expect(await screen.findByText('Not unlocked, so entry codes stay hidden.')).toBeOnTheScreen();
+  expect(listSharedFileNames(device)).toEqual([]);
+});
+
+test('says that the device list needs a connection', async () => {
+  await openSettingsRow(await createOfflineDevice(), /^Signed-in devices/);
+
+  expect(await screen.findByText('No connection. Check your signal and try again.')).toBeOnTheScreen();
+});
+
+test('signing out a lost phone offers to take over its numbering', async () => {
+  const server = await startServer();
+  await createSignedInDevice(server);
+  await openSettingsRow(await createSignedInDevice(server), /^Signed-in devices/);
+
+  await press('Sign out this device');
+  await press('Sign it out');
+  await fillField('Next invoice number', '44');
+  await press('Take over numbering');
+
+  expect(await screen.findByText('This phone')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Invoice numbers end in B')).toBeNull());
+  expect(screen.getByText('Your next invoice will be INV-0044')).toBeOnTheScreen();
+});
+
+test('deleting the account with the emailed code returns to Sign-in with no local data', async () => {
+  const server = await startServer();
+  const device = await createSignedInDevice(server);
+  await addClient(device);
+  await openSettingsRow(device, /^Delete account/);
+  await press('Email me a code');
+  await screen.findByText('Last step');
+
+  await fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
+  await press('Delete my account');
+
+  expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen();
+  expect(await device.listRows('client')).toHaveLength(0);
+});
