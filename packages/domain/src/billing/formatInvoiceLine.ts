@@ -6,29 +6,32 @@ import { formatDateRange, formatShortDate } from '../time/formatDate.ts';
 
 interface InvoiceLineText {
   dateText: string;
-  /** "3 nights" for a sit, otherwise null. */
-  quantityText: string | null;
+  /** The description, and the night count of a sit. */
+  serviceText: string;
   /** Empty for a line that is not a visit. */
   rateText: string;
-  amountText: string;
+  /** For a layout without columns, below the description: "13–16 Jan · 3 nights at £35.00". */
+  caption: string;
 }
 
 /** A date outside the year of `issueDate` includes its year. */
 export function formatInvoiceLine(line: InvoiceLine, issueDate: IsoDate): InvoiceLineText {
-  const { kind, serviceDate, quantity, amountPence } = line;
-  const amountText = formatPence(amountPence);
+  const { kind, description, serviceDate, quantity, amountPence } = line;
+  const rateText = formatPence(Math.round(amountPence / quantity));
   if (kind !== 'sit') {
-    const rateText = kind === 'walk' ? amountText : '';
-    return { dateText: formatShortDate(serviceDate, issueDate), quantityText: null, rateText, amountText };
+    const dateText = formatShortDate(serviceDate, issueDate);
+    return { dateText, serviceText: description, rateText: kind === 'walk' ? rateText : '', caption: dateText };
   }
 
   const endDate = addDays(serviceDate, quantity);
   const endYear = endDate.slice(0, 4);
   const rangeText = formatDateRange({ startDate: serviceDate, endDate });
+  const dateText = issueDate.startsWith(endYear) ? rangeText : `${rangeText} ${endYear}`;
+  const nightsText = formatCount(quantity, 'night');
   return {
-    dateText: issueDate.startsWith(endYear) ? rangeText : `${rangeText} ${endYear}`,
-    quantityText: formatCount(quantity, 'night'),
-    rateText: formatPence(Math.round(amountPence / quantity)),
-    amountText,
+    dateText,
+    serviceText: `${description}, ${nightsText}`,
+    rateText,
+    caption: `${dateText} · ${nightsText} at ${rateText}`,
   };
 }

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import type { Device } from '../auth/registerPrivateRoutes.ts';
+import { addPayLink } from '../billing/addPayLink.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
 import { withWalkerLock } from './withWalkerLock.ts';
@@ -44,7 +45,10 @@ export async function pushSyncOps(
       repeatedCount: syncOps.findIndex((syncOp) => syncOp.id === device.lastSyncOpId) + 1,
       serverTime,
     });
-    await writeVersionedRows(lock, rowsToWrite);
+    await writeVersionedRows(
+      lock,
+      rowsToWrite.map((row) => addPayLink(dependencies, device.walkerId, row)),
+    );
     await lock.transaction
       .update(devices)
       .set({ lastSyncOpId: syncOps.at(-1)?.id ?? null })
