@@ -17,7 +17,7 @@ export interface InconsistentInvoice extends Pick<Invoice, 'id' | 'number'> {
 
 const { id, number } = invoices;
 
-async function listMismatchedInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
+export async function listMismatchedInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
   const entryTotalPence = reader
     .select({ totalPence: sql`coalesce(sum(${ledgerEntries.amountPence}), 0)` })
     .from(ledgerEntries)

@@ -1,33 +1,84 @@
-import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
+import { calculateOwedTotals, type OwedTotals } from '@dog-walker/domain/billing/calculateOwedTotals.ts';
+import type { InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { and, isNotNull, isNull, not, type SQL } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
+import { isOneOf } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
-import { clients } from '../../database/tables/client.ts';
+import { invoices } from '../../database/tables/billing.ts';
+import { readInvoiceListItems, type InvoiceListItem } from '../invoices/invoiceSummaries.ts';
+import { listInconsistentInvoices, type InconsistentInvoice } from '../invoices/listInconsistentInvoices.ts';
 import { listUnpaidInvoices, type UnpaidInvoice } from '../invoices/listUnpaidInvoices.ts';
+import { listUnsentInvoiceIds } from '../invoices/sendList.ts';
 import { getBalancesPence } from './balances.ts';
-import { listUninvoicedEntries } from './uninvoicedEntries.ts';
+import { listUninvoicedTotals, readClientAmounts, type ClientAmount } from './clientAmounts.ts';
 
-interface LedgerOverview {
-  /** The sum of the positive balances: one client's credit does not reduce another's debt. */
-  owedPence: number;
-  uninvoicedTotals: { clientId: string; clientName: string; amountPence: number }[];
-  invoices: (UnpaidInvoice & { clientName: string })[];
+export type InvoiceFilter = InvoiceState | 'unpaid';
+
+export interface InvoiceSelection {
+  filter: InvoiceFilter;
+  /** Applies to paid and void invoices, whose lists grow without limit. */
+  pageCount: number;
 }
 
-export async function getLedgerOverview(reader: Reader, currentDate: IsoDate): Promise<LedgerOverview> {
-  const clientRows = await reader.select({ id: clients.id, name: clients.name }).from(clients).orderBy(clients.name);
-  const clientNames = new Map(clientRows.map((client) => [client.id, client.name]));
-  const entriesByClientId = groupBy(await listUninvoicedEntries(reader), (entry) => entry.clientId);
-  const invoices = sortBy(await listUnpaidInvoices(reader, currentDate), ['dueDate', 'number']);
+interface InvoiceList {
+  invoices: InvoiceListItem[];
+  hasOlderInvoices: boolean;
+}
+
+export interface LedgerOverview extends OwedTotals, InvoiceList {
+  uninvoicedTotals: ClientAmount[];
+  creditBalances: ClientAmount[];
+  inconsistentInvoices: InconsistentInvoice[];
+  unsentInvoiceIds: string[];
+  hasAnyInvoice: boolean;
+}
+
+export const DEFAULT_INVOICE_SELECTION: InvoiceSelection = { filter: 'unpaid', pageCount: 1 };
+
+const PAGE_SIZE = 100;
+
+/** Unpaid invoices are in order of urgency. Paid and void invoices are newest first. */
+async function getInvoiceList(
+  reader: Reader,
+  { filter, pageCount }: InvoiceSelection,
+  listOptions: { unpaidInvoices: UnpaidInvoice[]; currentDate: IsoDate },
+): Promise<InvoiceList> {
+  const { unpaidInvoices } = listOptions;
+  const matchInvoices = (rows: UnpaidInvoice[]): SQL =>
+    isOneOf(
+      invoices.id,
+      rows.map((row) => row.id),
+    );
+
+  if (filter === 'paid' || filter === 'void') {
+    const maxCount = pageCount * PAGE_SIZE;
+    const isPaid = and(isNull(invoices.voidedAt), not(matchInvoices(unpaidInvoices)));
+    const condition = filter === 'paid' ? isPaid : isNotNull(invoices.voidedAt);
+    const items = await readInvoiceListItems(reader, { ...listOptions, condition, maxCount: maxCount + 1 });
+    return { invoices: items.slice(0, maxCount), hasOlderInvoices: items.length > maxCount };
+  }
+
+  const condition = matchInvoices(unpaidInvoices.filter(({ state }) => filter === 'unpaid' || state === filter));
+  const items = await readInvoiceListItems(reader, { ...listOptions, condition });
+  return { invoices: sortBy(items, ['dueDate', 'sequenceNumber']), hasOlderInvoices: false };
+}
+
+export async function getLedgerOverview(
+  reader: Reader,
+  currentDate: IsoDate,
+  selection: InvoiceSelection = DEFAULT_INVOICE_SELECTION,
+): Promise<LedgerOverview> {
+  const balancesPence = await getBalancesPence(reader);
+  const unpaidInvoices = await listUnpaidInvoices(reader, currentDate);
+  const negativeBalancesPence = [...balancesPence].filter(([, balancePence]) => balancePence < 0);
   return {
-    owedPence: sumBy([...(await getBalancesPence(reader)).values()], (balancePence) => Math.max(0, balancePence)),
-    uninvoicedTotals: clientRows
-      .map(({ id, name }) => ({
-        clientId: id,
-        clientName: name,
-        amountPence: sumAmountsPence(entriesByClientId[id] ?? []),
-      }))
-      .filter((total) => total.amountPence > 0),
-    invoices: invoices.map((invoice) => ({ ...invoice, clientName: clientNames.get(invoice.clientId) ?? '' })),
+    ...calculateOwedTotals(balancesPence, unpaidInvoices),
+    ...(await getInvoiceList(reader, selection, { unpaidInvoices, currentDate })),
+    uninvoicedTotals: await listUninvoicedTotals(reader),
+    creditBalances: await readClientAmounts(reader, negativeBalancesPence),
+    inconsistentInvoices: await listInconsistentInvoices(reader),
+    unsentInvoiceIds: await listUnsentInvoiceIds(reader),
+    hasAnyInvoice: (await reader.select({ id: invoices.id }).from(invoices).limit(1)).length > 0,
   };
 }

@@ -5,25 +5,25 @@ import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Figure } from '../../components/Figure.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
 import type { ClientDetail } from '../../data/clients/findClientDetail.ts';
-import { createInvoices } from '../../data/invoices/createInvoices.ts';
-import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
-import { useAction } from '../../hooks/useAction.ts';
+import { useInvoiceClient } from '../../hooks/useInvoiceClient.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
 export function ClientAccountSection({ detail }: { detail: ClientDetail }): ReactNode {
   const { client, balancePence, uninvoicedPence } = detail;
-  const { runCommand } = useRuntime();
-  const { showToast } = useOverlays();
-  const invoicing = useAction(async () => {
-    const [invoice] = await runCommand(createInvoices, client.id);
-    if (invoice) showToast({ message: `${invoice.number} drafted` });
-  });
+  const navigation = useStackNavigation();
+  const invoicing = useInvoiceClient(client.id);
+  const openStatement = (): void => navigation.navigate('Statement', { clientId: client.id });
 
   const balanceText = balancePence < 0 ? 'in credit' : 'owed';
   return (
     <>
-      <SectionHeader title="Account" />
+      <SectionHeader
+        title="Account"
+        trailing={<TextButton label="See all" accessibleLabel="See all charges and payments" onPress={openStatement} />}
+      />
       <Card>
         <View style={layout.row}>
           <Figure

@@ -1,17 +1,11 @@
-import { spacing } from '@dog-walker/design/tokens.ts';
-import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
-import { formatPence } from '@dog-walker/domain/money.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
-import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
-import { capitalize } from 'es-toolkit';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Amount } from '../../components/Amount.tsx';
-import { Badge } from '../../components/Badge.tsx';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
-import { ListRow } from '../../components/ListRow.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { RowList } from '../../components/RowList.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
@@ -19,75 +13,108 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { TabHeader } from '../../components/screen/TabHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
-import { createInvoices } from '../../data/invoices/createInvoices.ts';
-import { getLedgerOverview } from '../../data/ledger/getLedgerOverview.ts';
-import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
-import { useAction } from '../../hooks/useAction.ts';
+import { TextButton } from '../../components/TextButton.tsx';
+import {
+  DEFAULT_INVOICE_SELECTION,
+  getLedgerOverview,
+  type InvoiceFilter,
+} from '../../data/ledger/getLedgerOverview.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useMarkInvoicePaid } from '../../hooks/useMarkInvoicePaid.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
+import { ClientAmountRow } from './ClientAmountRow.tsx';
+import { InconsistentInvoicesSection } from './InconsistentInvoicesSection.tsx';
+import { InvoiceFilters } from './InvoiceFilters.tsx';
+import { InvoiceRow } from './InvoiceRow.tsx';
+import { OwedCard } from './OwedCard.tsx';
+import { UninvoicedSection } from './UninvoicedSection.tsx';
+
+const emptyListMessages: Record<InvoiceFilter, string> = {
+  unpaid: 'No unpaid invoices. Nothing to chase.',
+  draft: 'No drafts waiting.',
+  sent: 'No sent invoices waiting to be paid.',
+  overdue: 'Nothing is overdue.',
+  paid: 'No paid invoices yet.',
+  void: 'No voided invoices.',
+};
 
 export function LedgerScreen(): ReactNode {
-  const { runCommand } = useRuntime();
-  const { showToast } = useOverlays();
-  const query = useScreenQuery(getLedgerOverview, useCurrentDate());
-  const invoicing = useAction(async () => {
-    const newInvoices = await runCommand(createInvoices);
-    showToast({ message: `${formatCount(newInvoices.length, 'invoice')} drafted` });
-  });
-  if (!query.data) return <QueryFallbackScreen query={query} />;
+  const navigation = useStackNavigation();
+  const currentDate = useCurrentDate();
+  const [selection, setSelection] = useState(DEFAULT_INVOICE_SELECTION);
+  const query = useScreenQuery(getLedgerOverview, currentDate, selection);
+  const payment = useMarkInvoicePaid();
+  const overview = query.data;
+  if (!overview) return <QueryFallbackScreen query={query} />;
 
-  const { owedPence, uninvoicedTotals, invoices } = query.data;
+  const { invoices, uninvoicedTotals, unsentInvoiceIds, creditBalances, hasAnyInvoice } = overview;
   const header = (
     <>
-      <Card isHero accessible style={layout.tightStack}>
-        <Text color="onHeroMuted">Owed to you</Text>
-        <Text variant="figureLarge" color="onHero" isTabular>
-          {formatPence(owedPence)}
-        </Text>
-      </Card>
-      {uninvoicedTotals.length > 0 && (
-        <>
-          <SectionHeader title="Ready to invoice" />
-          <RowGroup>
-            {uninvoicedTotals.map(({ clientId, clientName, amountPence }) => (
-              <ListRow key={clientId} title={clientName} trailing={<Amount amountPence={amountPence} />} />
-            ))}
-            <Button
-              label={`Invoice all · ${formatPence(sumAmountsPence(uninvoicedTotals))}`}
-              onPress={invoicing.run}
-              style={styles.invoiceButton}
-            />
-          </RowGroup>
-        </>
+      <OwedCard totals={overview}>
+        {unsentInvoiceIds.length > 0 && (
+          <Button
+            label={`Send all · ${formatCount(unsentInvoiceIds.length, 'invoice')}`}
+            icon={Send}
+            variant="accent"
+            onPress={() => navigation.navigate('SendAll', { invoiceIds: unsentInvoiceIds })}
+          />
+        )}
+      </OwedCard>
+      <InconsistentInvoicesSection invoices={overview.inconsistentInvoices} />
+      <UninvoicedSection totals={uninvoicedTotals} />
+      {hasAnyInvoice && (
+        <InvoiceFilters value={selection.filter} onChange={(filter) => setSelection({ filter, pageCount: 1 })} />
       )}
-      {invoices.length > 0 && <SectionHeader title="Unpaid invoices" />}
-      {invoices.length + uninvoicedTotals.length === 0 && (
+      {hasAnyInvoice && invoices.length === 0 && (
+        <Card>
+          <Text color="textMuted" style={layout.centeredText}>
+            {emptyListMessages[selection.filter]}
+          </Text>
+        </Card>
+      )}
+      {!hasAnyInvoice && uninvoicedTotals.length === 0 && (
         <EmptyState title="Nothing to invoice" message="Each visit you log lands here at the right rate." />
       )}
     </>
   );
+  const footer = (
+    <>
+      {overview.hasOlderInvoices && (
+        <TextButton
+          label="Show older invoices"
+          onPress={() => setSelection({ ...selection, pageCount: selection.pageCount + 1 })}
+        />
+      )}
+      {creditBalances.length > 0 && (
+        <>
+          <SectionHeader title="In credit" />
+          <RowGroup>
+            {creditBalances.map((balance) => (
+              <ClientAmountRow key={balance.clientId} item={balance} />
+            ))}
+          </RowGroup>
+        </>
+      )}
+    </>
+  );
   return (
-    <Screen header={<TabHeader title="Ledger" />} isScrollable={false}>
+    <Screen
+      header={
+        <TabHeader title="Ledger">
+          <IconButton icon={ChartColumn} label="Income" onPress={() => navigation.navigate('Income')} />
+        </TabHeader>
+      }
+      isScrollable={false}
+    >
       <RowList
         header={header}
+        footer={footer}
         items={invoices}
         getKey={(invoice) => invoice.id}
-        renderRow={(invoice) => (
-          <ListRow
-            title={invoice.clientName}
-            subtitle={`${invoice.number} · due ${formatDate(invoice.dueDate, 'dayMonth')}`}
-            trailing={
-              <View style={layout.trailingStack}>
-                <Amount amountPence={invoice.amountDuePence} />
-                <Badge label={capitalize(invoice.state)} tone={invoice.state === 'overdue' ? 'error' : 'neutral'} />
-              </View>
-            }
-          />
-        )}
+        renderRow={(invoice) => <InvoiceRow invoice={invoice} currentDate={currentDate} onMarkPaid={payment.run} />}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ invoiceButton: { margin: spacing.lg } });

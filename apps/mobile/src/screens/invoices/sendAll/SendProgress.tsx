@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card.tsx';
+import { ProgressBar } from '../../../components/ProgressBar.tsx';
+import { Text } from '../../../components/Text.tsx';
+import type { SendListItem } from '../../../data/invoices/sendList.ts';
+import { layout } from '../../../theme/layout.ts';
+
+/** `hint` says what happens next while any invoice is unsent. */
+export function SendProgress({ items, hint }: { items: readonly SendListItem[]; hint: string }): ReactNode {
+  const sentCount = items.filter((item) => item.sendStatus === 'sent').length;
+  const isComplete = sentCount === items.length;
+  return (
+    <Card>
+      <View accessible aria-live="polite" style={layout.tightStack}>
+        <Text variant="headline">{isComplete ? 'All sent' : `${sentCount} of ${items.length} sent`}</Text>
+        <Text color="textMuted">{isComplete ? 'That’s your invoicing done.' : hint}</Text>
+      </View>
+      <ProgressBar label="Invoices sent" fraction={isComplete ? 1 : sentCount / items.length} />
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import { MIN_TOUCH_TARGET, radii, spacing } from '@dog-walker/design/tokens.ts';
+import { formatPence } from '@dog-walker/domain/money.ts';
+import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge.tsx';
+import { describeInvoiceState, formatDueDate } from '../../components/billing/describeInvoice.ts';
+import { Icon } from '../../components/Icon.tsx';
+import { Text } from '../../components/Text.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
+import type { InvoiceListItem } from '../../data/invoices/invoiceSummaries.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { createThemedStyles } from '../../theme/createThemedStyles.ts';
+import { layout } from '../../theme/layout.ts';
+
+interface Props {
+  invoice: InvoiceListItem;
+  currentDate: IsoDate;
+  /** One action serves the whole list, so that a double tap cannot also pay the row that moves up. */
+  onMarkPaid: (invoice: InvoiceListItem) => void;
+}
+
+export function InvoiceRow({ invoice, currentDate, onMarkPaid }: Props): ReactNode {
+  const { id, number, clientName, state, amountDuePence, totalPence } = invoice;
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const hasLargeText = useHasLargeText();
+  const isUnpaid = amountDuePence > 0;
+  const dateText = isUnpaid
+    ? formatDueDate(invoice.dueDate, currentDate)
+    : formatDate(invoice.issueDate, 'dayMonthYear');
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
+        style={[styles.content, !hasLargeText && layout.tightRow, isUnpaid && styles.contentBesideButton]}
+      >
+        <View style={!hasLargeText && layout.fill}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {clientName}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {number} · {dateText}
+          </Text>
+          {isUnpaid && amountDuePence < totalPence && (
+            <Text variant="caption" color="primary">
+              {formatPence(totalPence - amountDuePence)} of {formatPence(totalPence)} paid
+            </Text>
+          )}
+        </View>
+        <View style={hasLargeText ? layout.wrappingRow : layout.trailingStack}>
+          <Text variant="rowTitle" color={state === 'void' ? 'textMuted' : 'text'} isTabular>
+            {formatPence(isUnpaid ? amountDuePence : totalPence)}
+          </Text>
+          <Badge {...describeInvoiceState(invoice, currentDate)} />
+        </View>
+      </Touchable>
+      {isUnpaid && (
+        <Touchable
+          aria-label={`Mark ${number} paid`}
+          onPress={() => onMarkPaid(invoice)}
+          style={[layout.centered, styles.button]}
+        >
+          <View style={[layout.centered, styles.ring]}>
+            <Icon icon={Check} color="primary" size={16} />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row' },
+  content: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  contentBesideButton: { paddingRight: 0 },
+  button: { width: MIN_TOUCH_TARGET + spacing.md },
+  ring: { width: 32, height: 32, borderRadius: radii.pill, borderWidth: 1.5, borderColor: colors.outline },
+}));

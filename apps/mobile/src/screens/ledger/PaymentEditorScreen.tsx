@@ -1,0 +1,132 @@
+import { createPaymentFormSchema, type PaymentKind } from '@dog-walker/domain/forms/billingForms.ts';
+import { formatPence, formatPoundsInput } from '@dog-walker/domain/money.ts';
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Amount } from '../../components/Amount.tsx';
+import { Card } from '../../components/Card.tsx';
+import { DateButton } from '../../components/form/DateButton.tsx';
+import { FormScreen } from '../../components/form/FormScreen.tsx';
+import { PickerRow } from '../../components/form/PickerRow.tsx';
+import { TextField } from '../../components/form/TextField.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { RowGroup } from '../../components/RowGroup.tsx';
+import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
+import { StackHeader } from '../../components/screen/StackHeader.tsx';
+import { SegmentedControl } from '../../components/SegmentedControl.tsx';
+import type { InvoiceListItem } from '../../data/invoices/invoiceSummaries.ts';
+import { findStatement, type Statement } from '../../data/ledger/findStatement.ts';
+import { recordPayment } from '../../data/payments/paymentCommands.ts';
+import { useServices } from '../../hooks/AppContext.ts';
+import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useForm } from '../../hooks/useForm.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { useUndoableCommand } from '../../hooks/useUndoableCommand.ts';
+
+const kindOptions = [
+  { value: 'payment', label: 'Payment' },
+  { value: 'refund', label: 'Refund' },
+  { value: 'writeOff', label: 'Write-off' },
+] as const;
+
+const methodOptions = [
+  { value: 'bankTransfer', label: 'Bank transfer' },
+  { value: 'cash', label: 'Cash' },
+] as const;
+
+const textsByKind: Record<PaymentKind, { noun: string; hint: string }> = {
+  payment: { noun: 'payment', hint: 'Settles their oldest invoices first. Anything over is kept as credit.' },
+  refund: {
+    noun: 'refund',
+    hint: 'Comes out of their credit. Any more than that is owed again, unless you add a discount to match.',
+  },
+  writeOff: { noun: 'write-off', hint: 'Reduces what they owe without counting as income.' },
+};
+
+function PaymentForm({
+  statement,
+  invoice,
+}: {
+  statement: Statement;
+  invoice: InvoiceListItem | undefined;
+}): ReactNode {
+  const { client, balancePence } = statement;
+  const navigation = useStackNavigation();
+  const currentDate = useCurrentDate();
+  const { haptics } = useServices();
+  const runUndoableCommand = useUndoableCommand();
+  const form = useForm({
+    schema: createPaymentFormSchema(currentDate),
+    initialValues: {
+      kind: 'payment',
+      amountPence: formatPoundsInput(invoice?.amountDuePence ?? null),
+      method: 'bankTransfer',
+      paymentDate: currentDate,
+    },
+    onSubmit: async ({ kind, amountPence, method, paymentDate }) => {
+      await runUndoableCommand(`${formatPence(amountPence)} ${textsByKind[kind].noun} recorded`, recordPayment, {
+        clientId: client.id,
+        invoiceId: invoice?.id,
+        amountPence: kind === 'refund' ? -amountPence : amountPence,
+        method: kind === 'writeOff' ? kind : method,
+        paymentDate,
+      });
+      if (kind === 'payment') haptics.playSuccess();
+      navigation.goBack();
+    },
+  });
+  const { values } = form;
+  const { noun, hint } = textsByKind[values.kind];
+
+  return (
+    <FormScreen form={form} header={<StackHeader title={`Record a ${noun}`} isEditor />} submitLabel={`Record ${noun}`}>
+      <RowGroup>
+        <ListRow
+          title={client.name}
+          subtitle={invoice ? `Left to pay on ${invoice.number}` : 'Balance now'}
+          trailing={<Amount amountPence={invoice?.amountDuePence ?? balancePence} />}
+        />
+      </RowGroup>
+      {!invoice && (
+        <SegmentedControl
+          label="Type"
+          options={kindOptions}
+          value={values.kind}
+          onChange={(kind) => form.setFields({ kind })}
+        />
+      )}
+      <Card>
+        <TextField
+          label="Amount"
+          kind="pounds"
+          hint={invoice ? 'Anything over is kept as credit.' : hint}
+          selectTextOnFocus
+          {...form.bindText('amountPence')}
+        />
+        {values.kind !== 'writeOff' && (
+          <SegmentedControl
+            label="Method"
+            options={methodOptions}
+            value={values.method}
+            onChange={(method) => form.setFields({ method })}
+          />
+        )}
+        <PickerRow label="Date" error={form.getError('paymentDate')}>
+          <DateButton
+            label="Date"
+            date={values.paymentDate}
+            onChange={(paymentDate) => form.setFields({ paymentDate })}
+          />
+        </PickerRow>
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** With `invoiceId`, a payment of that invoice. Without it, a prepayment, a refund or a write-off on the account. */
+export function PaymentEditorScreen({ route }: StaticScreenProps<{ clientId: string; invoiceId?: string }>): ReactNode {
+  const { clientId, invoiceId } = route.params;
+  const query = useScreenQuery(findStatement, clientId, useCurrentDate());
+  if (!query.data) return <QueryFallbackScreen query={query} recordName="client" />;
+  return <PaymentForm statement={query.data} invoice={query.data.invoices.find(({ id }) => id === invoiceId)} />;
+}

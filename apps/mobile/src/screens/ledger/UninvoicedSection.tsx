@@ -1,0 +1,62 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import { formatCount } from '@dog-walker/domain/text.ts';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice.tsx';
+import { RowGroup } from '../../components/RowGroup.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
+import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
+import type { ClientAmount } from '../../data/ledger/clientAmounts.ts';
+import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { ClientAmountRow } from './ClientAmountRow.tsx';
+import { InvoiceAllButton } from './InvoiceAllButton.tsx';
+
+const PREVIEW_ROW_COUNT = 2;
+
+/** "Ready to invoice", with the unlogged bookings that an invoice run would miss. */
+export function UninvoicedSection({ totals }: { totals: readonly ClientAmount[] }): ReactNode {
+  const navigation = useStackNavigation();
+  const unloggedCount = useScreenQuery(listUnloggedBookings, useCurrentTime()).data?.length ?? 0;
+  const unloggedNotice = unloggedCount > 0 && (
+    <Notice
+      tone="warning"
+      icon={NotebookPen}
+      message={`${formatCount(unloggedCount, 'visit')} not logged yet`}
+      onPress={() => navigation.navigate('UnloggedBookings')}
+    />
+  );
+  if (totals.length === 0) return unloggedNotice;
+
+  return (
+    <>
+      <SectionHeader
+        title="Ready to invoice"
+        trailing={
+          totals.length > PREVIEW_ROW_COUNT && (
+            <TextButton
+              label={`See all ${totals.length} clients`}
+              onPress={() => navigation.navigate('UninvoicedClients')}
+            />
+          )
+        }
+      />
+      <RowGroup>
+        {totals.slice(0, PREVIEW_ROW_COUNT).map((total) => (
+          <ClientAmountRow key={total.clientId} item={total} />
+        ))}
+        <View style={styles.actions}>
+          {unloggedNotice}
+          <InvoiceAllButton totals={totals} />
+        </View>
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.sm },
+});
