@@ -4,6 +4,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, ledgerEntries, payments } from '../../database/tables/billing.ts';
+import { isNotVoid } from './invoiceSummaries.ts';
 
 /**
  * `totalMismatch`: the total differs from the sum of the entries that reference the invoice.
@@ -47,7 +48,7 @@ async function listDoublyPaidInvoices(reader: Reader, clientId?: string): Promis
     .select({ id, number })
     .from(mixedPayments)
     .innerJoin(invoices, eq(id, mixedPayments.invoiceId))
-    .where(and(isNull(invoices.voidedAt), gt(mixedPayments.paidPence, invoices.totalPence)));
+    .where(and(isNotVoid, gt(mixedPayments.paidPence, invoices.totalPence)));
   return rows.map((row) => ({ ...row, inconsistency: 'duplicatePayment' }));
 }
 

@@ -7,7 +7,7 @@ import { matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, payments } from '../../database/tables/billing.ts';
 import { sumAmountsByClient } from '../ledger/balances.ts';
-import { summaryColumns, type InvoiceSummary } from './invoiceSummaries.ts';
+import { isNotVoid, summaryColumns, type InvoiceSummary } from './invoiceSummaries.ts';
 
 export type UnpaidInvoice = InvoiceSummary & Settlement;
 
@@ -20,7 +20,7 @@ export async function listUnpaidInvoices(
   currentDate: IsoDate,
   clientId?: string,
 ): Promise<UnpaidInvoice[]> {
-  const isPayable = and(isNull(invoices.voidedAt), matchesIfSet(invoices.clientId, clientId));
+  const matchesClient = matchesIfSet(invoices.clientId, clientId);
   const paidPence = sql<number>`${reader
     .select({ paidPence: sql`coalesce(sum(${payments.amountPence}), 0)` })
     .from(payments)
@@ -29,11 +29,11 @@ export async function listUnpaidInvoices(
   const openInvoices = await reader
     .select({ ...summaryColumns, paidPence })
     .from(invoices)
-    .where(and(isPayable, gt(invoices.totalPence, paidPence)));
+    .where(and(isNull(invoices.voidedAt), matchesClient, gt(invoices.totalPence, paidPence)));
   const invoicedTotals = await reader
     .select({ clientId: invoices.clientId, totalPence: sql<number>`sum(${invoices.totalPence})` })
     .from(invoices)
-    .where(isPayable)
+    .where(and(isNotVoid, matchesClient))
     .groupBy(invoices.clientId);
   const openInvoicesByClientId = groupBy(openInvoices, (invoice) => invoice.clientId);
   const paidPenceByClientId = await sumAmountsByClient(reader, payments, clientId);

@@ -1,0 +1,95 @@
+import {
+  addCharge,
+  addInvoice,
+  addMismatchedInvoice,
+  createInvoicedDevice,
+  enableCardPayments,
+  payByCard,
+  readBalancePence,
+  readInvoice,
+} from '@dog-walker/test/billing.ts';
+import { createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
+import { addClient } from '@dog-walker/test/records.ts';
+import { test } from '@dog-walker/test/serverTest.ts';
+import { expect } from 'vitest';
+import { deleteManualEntry } from '../ledger/manualEntryCommands.ts';
+import { markInvoicePaid } from '../payments/markInvoicePaid.ts';
+import { detachExcessPayments, recordPayment } from '../payments/paymentCommands.ts';
+import { voidInvoice } from './invoiceCommands.ts';
+import { listInconsistentInvoices } from './listInconsistentInvoices.ts';
+
+async function createDoublyPaidInvoice(server) {
+  const { device, household, invoice } = await createInvoicedDevice(server);
+  await enableCardPayments(server, device);
+  await device.runCommand(markInvoicePaid, invoice.id);
+  await payByCard(server, invoice);
+  await syncDevices(device);
+  return { device, household, invoice };
+}
+
+test('lists one of two invoices that two devices issued for the same entries', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+
+  await addMismatchedInvoice(server, device, await addClient(device));
+
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([
+    { number: 'INV-0001', inconsistency: 'totalMismatch' },
+  ]);
+});
+
+test('lists an invoice whose entry another device has deleted', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+  const household = await addClient(device);
+  const entryId = await addCharge(device, household, 500);
+  await syncDevices(device);
+  const otherDevice = await createSignedInDevice(server);
+  await addInvoice(device, household, 3000);
+  await otherDevice.runCommand(deleteManualEntry, entryId);
+
+  await syncDevices(otherDevice, device);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'totalMismatch' }]);
+});
+
+test('a mismatched invoice can be voided although it has a payment', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+  const invoice = await addMismatchedInvoice(server, device, await addClient(device));
+  await device.runCommand(markInvoicePaid, invoice.id);
+
+  await device.runCommand(voidInvoice, invoice.id);
+
+  expect((await readInvoice(device, invoice.id)).state).toBe('void');
+  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+});
+
+test('lists an invoice that was paid both by hand and by card', async ({ server }) => {
+  const { device } = await createDoublyPaidInvoice(server);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'duplicatePayment' }]);
+});
+
+test('keeping the credit resolves a duplicate payment and leaves the balance unchanged', async ({ server }) => {
+  const { device, household, invoice } = await createDoublyPaidInvoice(server);
+
+  await device.runCommand(detachExcessPayments, invoice.id);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+  expect(await readBalancePence(device, household)).toBe(-5000);
+});
+
+test('does not list an invoice that was paid partly in cash and the rest by card', async ({ server }) => {
+  const { device, invoice } = await createInvoicedDevice(server);
+  await device.runCommand(recordPayment, {
+    clientId: invoice.clientId,
+    invoiceId: invoice.id,
+    amountPence: 2000,
+    method: 'cash',
+  });
+  await syncDevices(device);
+  await enableCardPayments(server, device);
+
+  await payByCard(server, invoice);
+  await syncDevices(device);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+});

@@ -1,0 +1,133 @@
+import {
+  addInvoice,
+  addSentInvoice,
+  createInvoicedDevice,
+  enableCardPayments,
+  payByCard,
+  readInvoice,
+} from '@dog-walker/test/billing.ts';
+import { createOfflineDevice, createSignedInDevice, restartDevice } from '@dog-walker/test/devices.ts';
+import { addClient } from '@dog-walker/test/records.ts';
+import { changeAppState, fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { markInvoicePaid } from '../../data/payments/markInvoicePaid.ts';
+
+async function openInvoice(addRecord = addInvoice) {
+  const device = await createOfflineDevice();
+  const household = await addClient(device, { email: 'hannah@example.com', phone: '+447700900101' });
+  const { id } = await addRecord(device, household, 5000);
+  await renderApp(device);
+  await openTab('Ledger');
+  await press(/^Hannah Clarke/);
+  return { device, invoiceId: id };
+}
+
+test('Undo after sending an email makes the invoice a draft again', async () => {
+  await openInvoice();
+  await press('Send');
+  await press(/^Email/);
+  await screen.findByText('Sent by email');
+
+  await press('Undo');
+
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
+});
+
+test('a cancelled email leaves the invoice a draft', async () => {
+  const { device, invoiceId } = await openInvoice();
+  const { mailComposer } = device.services;
+  mailComposer.isCancelled = true;
+
+  await press('Send');
+  await press(/^Email/);
+
+  await waitFor(() => expect(mailComposer.history.getState().drafts).toHaveLength(1));
+  await screen.findByRole('button', { name: 'Send', busy: false });
+  expect((await readInvoice(device, invoiceId)).state).toBe('draft');
+});
+
+test('a walker without a subscription can send a reminder', async () => {
+  const { device } = await openInvoice(addSentInvoice);
+
+  await press('Remind');
+  await press(/^Email/);
+
+  await waitFor(() =>
+    expect(device.services.mailComposer.history.getState().drafts).toMatchObject([
+      { subject: 'Reminder: invoice INV-0001 from Muddy Paws' },
+    ]),
+  );
+});
+
+test('a part payment reduces what is left to pay', async () => {
+  await openInvoice(addSentInvoice);
+  await press('Mark paid');
+  await press(/^Another amount or date/);
+
+  await fillField('Amount', '20');
+  await press('Record payment');
+
+  expect((await screen.findByText('Left to pay')).parent).toHaveTextContent('Left to pay£30.00');
+});
+
+test('a voided invoice returns its entries to "Ready to invoice"', async () => {
+  await openInvoice();
+  await press('More');
+  await press(/^Void invoice/);
+
+  await press('Void invoice');
+
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Invoice all · £50.00' })).toBeOnTheScreen();
+});
+
+test('"Needs attention" leads to undoing a duplicate payment', async () => {
+  const server = await startServer();
+  const { device, invoice } = await createInvoicedDevice(server);
+  await enableCardPayments(server, device);
+  await device.runCommand(markInvoicePaid, invoice.id);
+  await payByCard(server, invoice);
+  await renderApp(device);
+  await openTab('Ledger');
+  await press(/May have been paid twice/);
+
+  await press('Undo the one I recorded');
+
+  await screen.findByText('Payment removed');
+  expect(await device.listRows('payment')).toMatchObject([{ method: 'card' }]);
+});
+
+test('offline, "Send all" resumes with the next client after a restart', async () => {
+  const device = await createOfflineDevice();
+  await addInvoice(device, await addClient(device, { email: 'hannah@example.com' }), 5000);
+  await addInvoice(device, await addClient(device, { name: 'Tom Okafor', phone: '+447700900103' }), 3000);
+  await renderApp(device);
+  await openTab('Ledger');
+  await press('Send all · 2 invoices');
+  await press('Email Hannah');
+  await screen.findByText('1 of 2 sent');
+
+  await renderApp(await restartDevice(device));
+  await openTab('Ledger');
+  await press('Send all · 1 invoice');
+  await press('WhatsApp Tom');
+
+  expect(await screen.findByText('All sent')).toBeOnTheScreen();
+});
+
+test('card payments are on when the walker returns from the provider’s onboarding', async () => {
+  const server = await startServer();
+  const device = await createSignedInDevice(server);
+  const { history } = device.services.linking;
+  await renderApp(device);
+  await openTab('Settings');
+  await press(/^Take card payments/);
+  await press('Set up with Stripe');
+  await waitFor(() => expect(history.getState().openedUrls).toHaveLength(1));
+
+  await fetch(history.getState().openedUrls[0], { method: 'POST' });
+  await changeAppState('active');
+
+  expect(await screen.findByRole('switch', { name: 'Card payments' })).toBeChecked();
+});

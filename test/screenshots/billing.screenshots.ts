@@ -1,0 +1,238 @@
+import { join } from 'node:path';
+import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
+import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
+import { requestInvoiceEmails } from '@dog-walker/mobile/data/invoices/requestInvoiceEmails.ts';
+import { createOnboardingUrl } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
+import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
+import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { sendReminders } from '@dog-walker/server/features/billing/emails/sendReminders.ts';
+import { expect } from '@playwright/test';
+import {
+  addInvoice,
+  addMismatchedInvoice,
+  addSentInvoice,
+  CLIENT_EMAIL,
+  enableCardPayments,
+  payByCard,
+  readInvoice,
+} from '../support/billing.ts';
+import { addLongInvoice, loadInvoiceDocument } from '../support/browser/invoiceDocuments.ts';
+import { createSignedInDevice, syncDevices } from '../support/devices.ts';
+import { addClient, addLoggedVisit } from '../support/records.ts';
+import { setSubscribed } from '../support/setSubscribed.ts';
+import { test } from './screenshotTest.ts';
+import { screenshotDirectory } from './writeIndex.ts';
+
+function capturePage(page, state) {
+  return page.screenshot({
+    path: join(screenshotDirectory, `${state}.${test.info().project.name}.png`),
+    fullPage: true,
+  });
+}
+
+/** A synced draft of a walk and a sit, from a walker who takes card payments. */
+async function createSampleInvoice(server) {
+  const device = await createSignedInDevice(server);
+  const addressText = '8 Canal Street\nBristol BS7 9JD';
+  const household = await addClient(device, {
+    name: 'Marta Nowak',
+    email: CLIENT_EMAIL,
+    addressText,
+    dogNames: ['Luna'],
+  });
+  await addLoggedVisit(device, household, { date: '2027-01-05' });
+  await addLoggedVisit(device, household, { type: 'sit', date: '2027-01-06', sitEndDate: '2027-01-09' });
+  const { id } = await addInvoice(device, household);
+  await enableCardPayments(server, device);
+  return { device, household, invoice: await readInvoice(device, id) };
+}
+
+test('ledger and statement', async ({ phone }) => {
+  await phone.openDemoAccount();
+  await phone.openTab('Ledger');
+  await phone.captureScreen('ledger');
+  await phone.scrollToEnd();
+  await phone.captureScreen('ledger-invoices');
+  await phone.press(/^George Whitfield INV/);
+  await phone.captureScreen('invoice-part-paid');
+  await phone.scrollToEnd();
+  await phone.captureScreen('invoice-history');
+  await phone.press('More');
+  await phone.captureScreen('invoice-menu');
+  await phone.press('George’s statement');
+  await phone.captureScreen('statement');
+  await phone.press('Payment');
+  await phone.press('Refund', 'radio');
+  await phone.captureScreen('statement-refund');
+  await phone.press('Payment', 'radio');
+  await phone.press('Close');
+  await phone.press('Invoices', 'radio');
+  await phone.captureScreen('statement-invoices');
+  await phone.press('Charge');
+  await phone.press('Add charge');
+  await phone.captureScreen('statement-charge-errors');
+});
+
+test('month end', async ({ phone }) => {
+  await phone.openDemoAccount();
+  await phone.openTab('Ledger');
+  await phone.press(/^See all \d clients/);
+  await phone.captureScreen('ledger-ready-to-invoice');
+  await phone.press(/^Invoice all/);
+  await phone.captureScreen('ledger-drafted');
+  await phone.press(/^Send all/);
+  await phone.captureScreen('send-all');
+  await phone.setConditions({ isOnline: false });
+  await phone.captureScreen('send-all-offline');
+  await phone.setConditions({ isOnline: true });
+  await phone.press(/^Email \d invoices/);
+  await phone.expectText(/^[78] of \d sent/);
+  await phone.captureScreen('send-all-whatsapp');
+  await phone.press('WhatsApp Tom');
+  await phone.expectText('All sent');
+  await phone.captureScreen('send-all-done');
+});
+
+test('one invoice', async ({ phone, server }) => {
+  await createSampleInvoice(server);
+  await phone.openAccount();
+  await phone.openTab('Ledger');
+  await phone.press('Paid', 'radio');
+  await phone.captureScreen('ledger-no-results');
+  await phone.press('Draft', 'radio');
+  await phone.press(/^Marta Nowak/);
+  await phone.captureScreen('invoice-draft');
+  await phone.press('Send');
+  await phone.captureScreen('invoice-send');
+  await phone.press(/^Email/);
+  await phone.expectText('Sent by email');
+  await phone.press('Mark paid');
+  await phone.captureScreen('invoice-mark-paid');
+  await phone.press(/^Another amount/);
+  await phone.captureScreen('invoice-part-payment');
+  await phone.press('Record payment');
+  await phone.captureScreen('invoice-paid');
+  await phone.press('Undo');
+  await phone.press('More');
+  await phone.press(/^Void invoice/);
+  await phone.captureScreen('invoice-void-confirmation');
+  await phone.press('Void invoice');
+  await phone.captureScreen('invoice-void');
+});
+
+test('invoices that need attention', async ({ phone, server }) => {
+  await phone.openAccount(async (device) => {
+    await addMismatchedInvoice(server, device, await addClient(device));
+    const { id } = await addSentInvoice(device, await addClient(device, { name: 'Tom Okafor' }), 5000);
+    await addInvoice(device, await addClient(device, { name: 'Priya Shah', email: 'priya@example.com' }), 4500);
+    await addLongInvoice(device);
+    await enableCardPayments(server, device);
+    await device.runCommand(markInvoicePaid, id);
+    await payByCard(server, await readInvoice(device, id));
+    await server.queryRows(`update invoices set "emailStatus" = 'failed' where "totalPence" = 4500`);
+  });
+  await phone.openTab('Ledger');
+  await phone.captureScreen('ledger-needs-attention');
+  for (const [rowName, state] of [
+    [/No longer matches/, 'invoice-mismatched'],
+    [/paid twice/, 'invoice-paid-twice'],
+    [/Email failed/, 'invoice-email-failed'],
+    [/^Żaneta/, 'invoice-long'],
+  ]) {
+    await phone.press(rowName);
+    await phone.captureScreen(state);
+    await phone.press('Back');
+    await phone.scrollToEnd();
+  }
+  await phone.captureScreen('ledger-long-names');
+});
+
+test('first use and card payments', async ({ phone, server }) => {
+  const device = await phone.openAccount(addClient);
+  await phone.openTab('Ledger');
+  await phone.captureScreen('ledger-empty');
+  await phone.openTab('Settings');
+  for (const [applyCondition, state] of [
+    [() => phone.setConditions({ isOnline: false }), 'card-payments-offline'],
+    [() => phone.setConditions({ isOnline: true }), 'card-payments'],
+    [() => createOnboardingUrl(device.apiClient), 'card-payments-incomplete'],
+    [() => enableCardPayments(server, device), 'card-payments-on'],
+    [() => (server.dependencies.paymentProvider = null), 'card-payments-unavailable'],
+  ]) {
+    await applyCondition();
+    await phone.press(/^Take card payments/);
+    await phone.captureScreen(state);
+    await phone.press('Back');
+  }
+  await phone.openTab('Clients');
+  await phone.press(/Hannah Clarke/);
+  await phone.press('See all charges and payments');
+  await phone.captureScreen('statement-empty');
+});
+
+test('pay page', async ({ page, server }) => {
+  const { device, household, invoice } = await createSampleInvoice(server);
+  async function captureUrl(url, state) {
+    await syncDevices(device);
+    await page.goto(url);
+    await capturePage(page, state);
+  }
+
+  await captureUrl(`${server.url}/pay/unknown`, 'pay-page-unknown');
+  await captureUrl(`${invoice.payLinkUrl}?checkout=cancelled`, 'pay-page-cancelled');
+  await captureUrl(`${invoice.payLinkUrl}?checkout=completed`, 'pay-page-confirming');
+  await captureUrl(invoice.payLinkUrl, 'pay-page');
+  server.paymentProvider.isFailing = true;
+  await page.getByRole('button').click();
+  await page.getByRole('alert').waitFor();
+  await capturePage(page, 'pay-page-provider-failure');
+  server.paymentProvider.isFailing = false;
+
+  await device.runCommand(recordPayment, {
+    clientId: invoice.clientId,
+    invoiceId: invoice.id,
+    amountPence: 5000,
+    method: 'cash',
+  });
+  server.clock.advanceTime(20 * DAY_MS);
+  await captureUrl(invoice.payLinkUrl, 'pay-page-part-paid');
+  await payByCard(server, invoice);
+  await captureUrl(invoice.payLinkUrl, 'pay-page-paid');
+
+  const { id } = await addSentInvoice(device, household, 3000);
+  await syncDevices(device);
+  await device.runCommand(voidInvoice, id);
+  await captureUrl((await readInvoice(device, id)).payLinkUrl, 'pay-page-void');
+  await page.setViewportSize({ width: 1100, height: 800 });
+  await captureUrl(invoice.payLinkUrl, 'pay-page-desktop');
+});
+
+test('emails', async ({ page, server }) => {
+  const { device, invoice } = await createSampleInvoice(server);
+  await setSubscribed(server, device, true);
+  await requestInvoiceEmails(device, [invoice.id]);
+  await expect.poll(() => server.queryRows('select id from invoices where "sentAt" is null')).toEqual([]);
+  server.clock.advanceTime(15 * DAY_MS);
+  await sendReminders(server.dependencies);
+
+  for (const [index, state] of ['email-invoice', 'email-reminder'].entries()) {
+    await page.setContent(server.mailbox.listMessagesTo(CLIENT_EMAIL)[index].html);
+    await capturePage(page, state);
+  }
+});
+
+test('PDF', async ({ page, server }) => {
+  const { device, invoice } = await createSampleInvoice(server);
+  const longInvoice = await addLongInvoice(device);
+  await page.setViewportSize({ width: 794, height: 1123 });
+
+  for (const [{ id }, state] of [
+    [invoice, 'invoice-pdf'],
+    [longInvoice, 'invoice-pdf-long'],
+  ]) {
+    await loadInvoiceDocument({ page, server }, device, id);
+    await page.pdf({ path: join(screenshotDirectory, `${state}.pdf`), preferCSSPageSize: true });
+    await page.addStyleTag({ content: 'body { padding: 48pt }' });
+    await capturePage(page, state);
+  }
+});
