@@ -3,7 +3,7 @@ import { useOverlays } from './AppContext.ts';
 import type { FormStatus } from './useForm.ts';
 
 /** Asks before the screen closes with unsaved edits: by its button, the back gesture or Android's back button. */
-export function useDiscardConfirmation(form: FormStatus): void {
+export function useDiscardConfirmation(form: Pick<FormStatus, 'isDirty' | 'isSaving'>): void {
   const navigation = useNavigation();
   const { requestConfirmation } = useOverlays();
 
