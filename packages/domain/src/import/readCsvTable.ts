@@ -10,6 +10,7 @@ export interface CsvRow {
   /** As a spreadsheet shows it: from 1, empty rows included. */
   rowNumber: number;
   cells: string[];
+  hasQuoteError: boolean;
 }
 
 export interface CsvTable {
@@ -21,6 +22,7 @@ export interface CsvTable {
 
 /** The empty string makes Papa Parse guess. */
 const DELIMITERS = ['', ',', ';', '\t', '|'];
+const DELIMITER_SAMPLE_LENGTH = 50_000;
 const HEADER_SEARCH_ROW_COUNT = 20;
 const OTHER_FORMAT_PATTERN = /\0|^\s*(?:%PDF|BEGIN:VCARD|<[?!a-z]|\{|\[\s*\{)/i;
 const CONTACT_DETAIL_PATTERN = /@|\d{5}/;
@@ -28,16 +30,16 @@ const GROUP_LABEL_PATTERN = /^(?:primary contact|address|emergency contact|other
 const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 
 /** The first `maxRowCount` rows that have a letter or a digit. */
-function readRows(text: string, delimiter: string, maxRowCount: number): (CsvRow & { hasQuoteError: boolean })[] {
-  const rows: (CsvRow & { hasQuoteError: boolean })[] = [];
+function readRows(text: string, delimiter: string, maxRowCount: number): CsvRow[] {
+  const rows: CsvRow[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
     delimiter,
     step: ({ data, errors }, parser) => {
       rowNumber++;
+      if (!data.some((cell) => ALPHANUMERIC_PATTERN.test(cell))) return;
       const cells = data.map((cell) => unescapeCsvCell(cleanText(cell)));
-      const hasQuoteError = errors.some((error) => error.type === 'Quotes');
-      if (cells.some((cell) => ALPHANUMERIC_PATTERN.test(cell))) rows.push({ rowNumber, cells, hasQuoteError });
+      rows.push({ rowNumber, cells, hasQuoteError: errors.some((error) => error.type === 'Quotes') });
       if (rows.length === maxRowCount) parser.abort();
     },
   });
@@ -85,7 +87,7 @@ export function readCsvTable(text: string): CsvTable {
 
   const csv = text.normalize().replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
   const maxRowCount = MAX_IMPORT_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT;
-  const rows = readRows(csv, chooseDelimiter(csv), maxRowCount);
+  const rows = readRows(csv, chooseDelimiter(csv.slice(0, DELIMITER_SAMPLE_LENGTH)), maxRowCount);
   const malformedRow = rows.find((row) => row.hasQuoteError);
   if (malformedRow) {
     throw new ImportFileError(

@@ -10,10 +10,8 @@ import { RowReader } from './RowReader.ts';
 
 /** "Biscuit, Pepper & Rolo" has three items. A separator inside brackets does not count. */
 function splitListCell(text: string): string[] {
-  return text
-    .split(/(?:[,;&+/\n]| and )(?![^(]*\))/i)
-    .map((item) => item.trim())
-    .filter(Boolean);
+  const items = text.replace(/ and /gi, ' & ').match(/(?:\([^()]*\)|[^,;&+/\n])+/g) ?? [];
+  return items.map((item) => item.trim()).filter(Boolean);
 }
 
 /** `dateOrder` is null when no date in the file shows whether the day or the month comes first. */

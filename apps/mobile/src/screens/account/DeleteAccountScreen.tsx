@@ -2,7 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Notice } from '../../components/Notice.tsx';
@@ -18,19 +18,15 @@ import { useRuntime } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
-import { useOpenUrl } from '../../hooks/useOpenUrl.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { useSubscription } from '../../hooks/useSubscription.ts';
 import { layout } from '../../theme/layout.ts';
-
-const appStore =
-  Platform.OS === 'ios'
-    ? { name: 'the App Store', subscriptionsUrl: 'https://apps.apple.com/account/subscriptions' }
-    : { name: 'Google Play', subscriptionsUrl: 'https://play.google.com/store/account/subscriptions' };
 
 export function DeleteAccountScreen(): ReactNode {
   const runtime = useRuntime();
   const navigation = useStackNavigation();
-  const openUrl = useOpenUrl();
+  const { service } = useSubscription();
+  const management = useAction(() => service.openManagement());
   const isOnline = useIsOnline();
   const query = useScreenQuery(getWalker);
   const codeRequest = useAction(async (email: string) => {
@@ -78,16 +74,11 @@ export function DeleteAccountScreen(): ReactNode {
         <View style={layout.tightStack}>
           <Text variant="title">Cancel Autopilot separately</Text>
           <Text color={isSubscribed ? 'warning' : 'textMuted'}>
-            {isSubscribed ? 'You’re subscribed, and' : 'If you subscribe,'} {appStore.name} keeps charging until you
+            {isSubscribed ? 'You’re subscribed, and' : 'If you subscribe,'} your app store keeps charging until you
             cancel it there.
           </Text>
         </View>
-        <Button
-          label="Open subscriptions"
-          variant="tonal"
-          icon={ExternalLink}
-          onPress={() => openUrl(appStore.subscriptionsUrl)}
-        />
+        <Button label="Open subscriptions" variant="tonal" icon={ExternalLink} onPress={management.run} />
       </Card>
       <Text variant="caption" color="textMuted" style={layout.centeredText}>
         Nothing is deleted until you enter the code we send to {email}.

@@ -3,6 +3,7 @@ import { addClient } from '@dog-walker/test/records.ts';
 import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { deleteAccount, requestDeletionCode } from '../../data/account/deleteAccount.ts';
 import { recordPayment } from '../../data/payments/paymentCommands.ts';
 
 async function openSettingsRow(device, name) {
@@ -104,4 +105,15 @@ test('deleting the account with the emailed code returns to Sign-in with no loca
 
   expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen();
   expect(await device.listRows('client')).toHaveLength(0);
+});
+
+test('a second phone wipes itself once it finds the account deleted', async () => {
+  const server = await startServer();
+  const [device, secondDevice] = [await createSignedInDevice(server), await createSignedInDevice(server)];
+  await requestDeletionCode(device);
+  await deleteAccount(device, server.mailbox.readSignInCode(WALKER_EMAIL));
+
+  await renderApp(secondDevice);
+
+  await waitFor(async () => expect(await secondDevice.listRows('walker')).toHaveLength(0));
 });
