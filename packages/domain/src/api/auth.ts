@@ -15,6 +15,11 @@ export const verifyRequestSchema = z.object({
   code: z.string().regex(/^\d+$/).length(SIGN_IN_CODE_LENGTH),
   deviceId: idSchema.describe('Chosen by the device. Signing in again with the same id keeps its invoiceNumberSuffix.'),
   deviceName: nameSchema,
+  previousSuffix: z
+    .string()
+    .regex(/^[A-Z]{0,3}$/)
+    .optional()
+    .describe('The invoiceNumberSuffix of a device that a restore has lost. It is granted again if it is free.'),
 });
 
 export const verifyResponseSchema = z.object({

@@ -21,15 +21,16 @@ export async function signIn(runtime: AppRuntime, email: string, code: string): 
   const { services, database, credentialStore } = runtime;
   await wipeDeletedAccount(runtime, email);
   const deviceId = await getDeviceId(runtime);
+  const previousState = await database.read(findSyncState);
+  const previousSuffix = previousState?.email === email ? previousState.invoiceNumberSuffix : undefined;
   const { invoiceNumberSuffix, ...credentials } = await sendRequest(services, {
     method: 'POST',
     path: '/auth/verify',
-    body: { email, code, deviceId, deviceName: services.deviceName } satisfies VerifyRequest,
+    body: { email, code, deviceId, deviceName: services.deviceName, previousSuffix } satisfies VerifyRequest,
     responseSchema: verifyResponseSchema,
   });
 
   const walkerId = credentials.authSubject;
-  const previousState = await database.read(findSyncState);
   if (previousState && previousState.walkerId !== walkerId) await wipeLocalData(runtime);
 
   // A null lastSyncAt requires a download first: another device may have issued invoices with this suffix.

@@ -1,7 +1,6 @@
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text NOT NULL,
-	"wrappedDataKey" text NOT NULL,
 	"syncEpoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"latestSyncVersion" bigint DEFAULT 0 NOT NULL,
 	"remindersPausedUntil" bigint,

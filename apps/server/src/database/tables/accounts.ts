@@ -5,7 +5,6 @@ import { epochMs } from '../columns.ts';
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey(),
   email: text().notNull().unique(),
-  wrappedDataKey: text().notNull(),
   syncEpoch: uuid().notNull().defaultRandom(),
   latestSyncVersion: bigint({ mode: 'number' }).notNull().default(0),
   /** Set after a restore, until devices have had time to upload the payments that it lost. */

@@ -7,7 +7,19 @@ import { accounts, devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { writeVersionedRows } from '../sync/versionedRows.ts';
 import { withWalkerLock } from '../sync/withWalkerLock.ts';
+import type { Device } from './registerPrivateRoutes.ts';
 import { createToken, hashToken } from './tokens.ts';
+
+function selectInvoiceNumberSuffix(
+  knownDevices: readonly Device[],
+  { deviceId, previousSuffix }: VerifyRequest,
+): string {
+  const knownDevice = knownDevices.find((device) => device.id === deviceId);
+  if (knownDevice) return knownDevice.invoiceNumberSuffix;
+  const reservedSuffixes = knownDevices.map((device) => device.invoiceNumberSuffix);
+  if (previousSuffix !== undefined && !reservedSuffixes.includes(previousSuffix)) return previousSuffix;
+  return findFreeInvoiceNumberSuffix(reservedSuffixes);
+}
 
 /** Starts a session for a device whose code has been verified. The first sign-in of `email` creates the account. */
 export async function signInDevice(dependencies: ServerDependencies, request: VerifyRequest): Promise<VerifyResponse> {
@@ -17,10 +29,7 @@ export async function signInDevice(dependencies: ServerDependencies, request: Ve
 
   // A derived id lets a device recognise its walker, and upload its rows, after a restore that lost the account.
   const walkerId = deriveWalkerId(masterKey.calculateDigest('email', email));
-  await database
-    .insert(accounts)
-    .values({ id: walkerId, email, wrappedDataKey: masterKey.createWrappedDataKey(), createdAt: currentTime })
-    .onConflictDoNothing();
+  await database.insert(accounts).values({ id: walkerId, email, createdAt: currentTime }).onConflictDoNothing();
 
   return withWalkerLock(dependencies, walkerId, async (lock) => {
     const { transaction, account } = lock;
@@ -30,9 +39,7 @@ export async function signInDevice(dependencies: ServerDependencies, request: Ve
     }
 
     const knownDevices = await transaction.select().from(devices).where(eq(devices.walkerId, walkerId));
-    const invoiceNumberSuffix =
-      knownDevices.find((device) => device.id === deviceId)?.invoiceNumberSuffix ??
-      findFreeInvoiceNumberSuffix(knownDevices.map((device) => device.invoiceNumberSuffix));
+    const invoiceNumberSuffix = selectInvoiceNumberSuffix(knownDevices, request);
 
     const sessionToken = createToken();
     const refreshToken = createToken();
@@ -47,7 +54,8 @@ export async function signInDevice(dependencies: ServerDependencies, request: Ve
       .values({ ...session, walkerId, id: deviceId, invoiceNumberSuffix, createdAt: currentTime })
       .onConflictDoUpdate({ target: [devices.walkerId, devices.id], set: session });
 
-    const dataKey = masterKey.unwrapDataKey(account.wrappedDataKey);
+    // Derived and not stored, so that no restore can lose it.
+    const dataKey = masterKey.calculateDigest('dataKey', walkerId);
     return { authSubject: walkerId, sessionToken, refreshToken, dataKey, invoiceNumberSuffix };
   });
 }
