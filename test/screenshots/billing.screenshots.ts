@@ -11,7 +11,6 @@ import {
   addInvoice,
   addMismatchedInvoice,
   addSentInvoice,
-  CLIENT_EMAIL,
   enableCardPayments,
   payByCard,
   readInvoice,
@@ -36,7 +35,7 @@ async function createSampleInvoice(server) {
   const addressText = '8 Canal Street\nBristol BS7 9JD';
   const household = await addClient(device, {
     name: 'Marta Nowak',
-    email: CLIENT_EMAIL,
+    email: 'marta@example.com',
     addressText,
     dogNames: ['Luna'],
   });
@@ -216,7 +215,7 @@ test('emails', async ({ page, server }) => {
   await sendReminders(server.dependencies);
 
   for (const [index, state] of ['email-invoice', 'email-reminder'].entries()) {
-    await page.setContent(server.mailbox.listMessagesTo(CLIENT_EMAIL)[index].html);
+    await page.setContent(server.mailbox.listMessagesTo('marta@example.com')[index].html);
     await capturePage(page, state);
   }
 });

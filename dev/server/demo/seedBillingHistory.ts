@@ -6,6 +6,7 @@ import type { AppRuntime } from '@dog-walker/mobile/data/createAppRuntime.ts';
 import { createInvoices } from '@dog-walker/mobile/data/invoices/createInvoices.ts';
 import { markInvoiceSent } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
 import { createManualEntry } from '@dog-walker/mobile/data/ledger/manualEntryCommands.ts';
+import { createOnboardingUrl } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import type { NewRow } from '@dog-walker/mobile/sync/SyncedWriter.ts';
@@ -42,6 +43,11 @@ async function payInvoicesExcept(
   }
 }
 
+/** Submits the form on the fake provider's onboarding page. */
+async function enableCardPayments({ apiClient, services }: AppRuntime): Promise<void> {
+  await services.fetch(await createOnboardingUrl(apiClient), { method: 'POST' });
+}
+
 /**
  * Replays the past weeks' visits, invoice runs and payments, and leaves `clock` at the time that it had. Priya ends up
  * overdue, George part-paid, Hannah unpaid and Siân in credit, and the last week is uninvoiced.
@@ -54,6 +60,7 @@ export async function seedBillingHistory(runtime: AppRuntime, clock: FakeClock):
     await seedVisits(runtime, clock.getTime());
   }
 
+  await enableCardPayments(runtime);
   await replayUntil(21);
   const earlierInvoices = await sendNewInvoices(runtime);
 

@@ -15,9 +15,9 @@ const colors = colorsByScheme.light;
 const STYLES = `
 @page { size: A4; margin: ${INVOICE_PAGE.marginPt}pt; @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 500 12px Figtree, system-ui, sans-serif; color: ${colors.textMuted} } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
-body { color: ${colors.text}; font: 500 14px/1.4 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
+body { color: ${colors.text}; font: 500 13px/1.4 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
 ${buildInvoiceStyles((role) => colors[role])}
-.invoice { min-height: 720px }
+.invoice { min-height: 760px }
 footer { padding-top: 20px; break-inside: avoid }
 .payment { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 12px 24px; margin-bottom: 16px; padding: 20px; border-radius: ${radii.card}px; background: ${colors.background} }
 .bank-details { flex: 1 }

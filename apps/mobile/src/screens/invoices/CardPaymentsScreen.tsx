@@ -34,7 +34,7 @@ const QUERY_KEY = ['cardPaymentsStatus'];
 const benefits = [
   { icon: Link, title: 'A card button on every invoice', subtitle: 'Your bank details stay on there too' },
   { icon: BellRing, title: 'Marked paid for you', subtitle: 'With a notification as soon as they pay' },
-  { icon: Landmark, title: 'Paid out to your bank', subtitle: 'By Stripe, which takes a fee from each payment' },
+  { icon: Landmark, title: 'Paid out to your bank', subtitle: 'By Stripe, less its fee for each payment' },
 ];
 
 const onboardingLabels: Partial<Record<CardPaymentsStatus, string>> = {
@@ -72,6 +72,7 @@ export function CardPaymentsScreen(): ReactNode {
   );
   return (
     <Screen header={<StackHeader />} footer={footer}>
+      <IconTile icon={CreditCard} isLarge />
       <PageIntro title="Take card payments" subtitle="Clients pay in a few taps, with no account or app." />
       {query.isError && <Notice tone="warning" icon={CloudOff} message={describeError(query.error)} />}
       {status === 'unavailable' && (

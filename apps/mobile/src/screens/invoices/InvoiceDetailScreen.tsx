@@ -42,6 +42,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
   const payment = useMarkInvoicePaid();
   const [openSheet, setOpenSheet] = useState<MessagePurpose | 'menu' | 'markPaid' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const editClient = (): void => navigation.navigate('EditClient', { clientId });
   const isUnsent = invoice.sentAt === null && invoice.state !== 'void';
 
   const header = (
@@ -52,6 +53,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
           tone="error"
           icon={MailX}
           message="The email couldn’t be sent. Check the address, then send it again."
+          onPress={detail.client.deletedAt === null ? editClient : undefined}
         />
       )}
       <InconsistencyCard detail={detail} actions={actions} />
@@ -101,7 +103,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
           detail={detail}
           purpose={openSheet}
           onSend={sending.run}
-          onEditClient={() => navigation.navigate('EditClient', { clientId })}
+          onEditClient={editClient}
           onDismiss={closeSheet}
         />
       )}

@@ -2,6 +2,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@dog-walker/design/tokens.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
+import { upperFirst } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,11 +20,13 @@ import { layout } from '../../theme/layout.ts';
 interface Props {
   invoice: InvoiceListItem;
   currentDate: IsoDate;
+  /** In a list of one client's invoices, the number replaces the name as the title. */
+  isClientHidden?: boolean;
   /** One action serves the whole list, so that a double tap cannot also pay the row that moves up. */
   onMarkPaid: (invoice: InvoiceListItem) => void;
 }
 
-export function InvoiceRow({ invoice, currentDate, onMarkPaid }: Props): ReactNode {
+export function InvoiceRow({ invoice, currentDate, isClientHidden, onMarkPaid }: Props): ReactNode {
   const { id, number, clientName, state, amountDuePence, totalPence } = invoice;
   const styles = useStyles();
   const navigation = useStackNavigation();
@@ -41,10 +44,10 @@ export function InvoiceRow({ invoice, currentDate, onMarkPaid }: Props): ReactNo
       >
         <View style={!hasLargeText && layout.fill}>
           <Text variant="rowTitle" numberOfLines={2}>
-            {clientName}
+            {isClientHidden ? number : clientName}
           </Text>
           <Text variant="caption" color="textMuted">
-            {number} · {dateText}
+            {isClientHidden ? upperFirst(dateText) : `${number} · ${dateText}`}
           </Text>
           {isUnpaid && amountDuePence < totalPence && (
             <Text variant="caption" color="primary">
@@ -66,7 +69,7 @@ export function InvoiceRow({ invoice, currentDate, onMarkPaid }: Props): ReactNo
           style={[layout.centered, styles.button]}
         >
           <View style={[layout.centered, styles.ring]}>
-            <Icon icon={Check} color="primary" size={16} />
+            <Icon icon={Check} color="textMuted" size={16} />
           </View>
         </Touchable>
       )}

@@ -1,4 +1,5 @@
 import { formatCount } from '@dog-walker/domain/text.ts';
+import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactNode } from 'react';
@@ -14,12 +15,13 @@ import { TabHeader } from '../../components/screen/TabHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
+import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
 import {
   DEFAULT_INVOICE_SELECTION,
   getLedgerOverview,
   type InvoiceFilter,
 } from '../../data/ledger/getLedgerOverview.ts';
-import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useMarkInvoicePaid } from '../../hooks/useMarkInvoicePaid.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
@@ -42,12 +44,15 @@ const emptyListMessages: Record<InvoiceFilter, string> = {
 
 export function LedgerScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const currentDate = useCurrentDate();
+  const currentTime = useCurrentTime();
+  const currentDate = getLondonDate(currentTime);
   const [selection, setSelection] = useState(DEFAULT_INVOICE_SELECTION);
   const query = useScreenQuery(getLedgerOverview, currentDate, selection);
+  const unloggedQuery = useScreenQuery(listUnloggedBookings, currentTime);
   const payment = useMarkInvoicePaid();
   const overview = query.data;
   if (!overview) return <QueryFallbackScreen query={query} />;
+  if (!unloggedQuery.data) return <QueryFallbackScreen query={unloggedQuery} />;
 
   const { invoices, uninvoicedTotals, unsentInvoiceIds, creditBalances, hasAnyInvoice } = overview;
   const header = (
@@ -63,7 +68,7 @@ export function LedgerScreen(): ReactNode {
         )}
       </OwedCard>
       <InconsistentInvoicesSection invoices={overview.inconsistentInvoices} />
-      <UninvoicedSection totals={uninvoicedTotals} />
+      <UninvoicedSection totals={uninvoicedTotals} unloggedCount={unloggedQuery.data.length} />
       {hasAnyInvoice && (
         <InvoiceFilters value={selection.filter} onChange={(filter) => setSelection({ filter, pageCount: 1 })} />
       )}

@@ -7,20 +7,21 @@ import { Notice } from '../../components/Notice.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
-import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
 import type { ClientAmount } from '../../data/ledger/clientAmounts.ts';
-import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
-import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ClientAmountRow } from './ClientAmountRow.tsx';
 import { InvoiceAllButton } from './InvoiceAllButton.tsx';
 
+interface Props {
+  totals: readonly ClientAmount[];
+  unloggedCount: number;
+}
+
 const PREVIEW_ROW_COUNT = 2;
 
 /** "Ready to invoice", with the unlogged bookings that an invoice run would miss. */
-export function UninvoicedSection({ totals }: { totals: readonly ClientAmount[] }): ReactNode {
+export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
   const navigation = useStackNavigation();
-  const unloggedCount = useScreenQuery(listUnloggedBookings, useCurrentTime()).data?.length ?? 0;
   const unloggedNotice = unloggedCount > 0 && (
     <Notice
       tone="warning"

@@ -1,4 +1,5 @@
 import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
+import { isPayableByCard } from '@dog-walker/domain/billing/isPayableByCard.ts';
 import { calculatePaymentTotals, type SettledInvoice } from '@dog-walker/domain/billing/settledInvoice.ts';
 import { settleInvoices } from '@dog-walker/domain/billing/settleInvoices.ts';
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
@@ -24,6 +25,7 @@ export interface InvoiceContext extends InvoiceSettlement {
   walker: Pick<Walker, 'id' | 'email' | 'acceptsCardPayments'>;
   /** The client's current address. */
   clientEmail: Client['email'];
+  isPayableByCard: boolean;
 }
 
 export function matchInvoice(walkerId: string, invoiceId: string): SQL | undefined {
@@ -77,5 +79,13 @@ export async function findInvoiceContext(reader: Reader, condition: SQL | undefi
     .innerJoin(walkers, eq(walkers.walkerId, invoices.walkerId))
     .leftJoin(clients, and(eq(clients.walkerId, invoices.walkerId), eq(clients.id, invoices.clientId)))
     .where(condition);
-  return row ? { ...row, ...(await readSettlement(reader, row.walker.id, row.invoice)) } : null;
+  if (!row) return null;
+
+  const settlement = await readSettlement(reader, row.walker.id, row.invoice);
+  const cardConditions = {
+    amountDuePence: settlement.invoice.amountDuePence,
+    acceptsCardPayments: row.walker.acceptsCardPayments,
+    hasMismatchedInvoice: settlement.hasMismatchedInvoice,
+  };
+  return { ...row, ...settlement, isPayableByCard: isPayableByCard(cardConditions) };
 }

@@ -14,6 +14,7 @@ import { QueryFallbackScreen } from '../../../components/screen/QueryFallbackScr
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { StackHeader } from '../../../components/screen/StackHeader.tsx';
 import { getSendList } from '../../../data/invoices/sendList.ts';
+import { useAction } from '../../../hooks/useAction.ts';
 import { useCurrentDate } from '../../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../../hooks/useIsOnline.ts';
@@ -43,6 +44,7 @@ export function SendAllScreen({ route }: StaticScreenProps<{ invoiceIds: string[
   const serverEmails = useServerEmails(hasQueuedEmail && isOnline);
   const sending = useSendInvoice();
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
+  const skipping = useAction((invoiceId: string) => setSkippedIds([...skippedIds, invoiceId]));
   if (!items) return <QueryFallbackScreen query={query} />;
 
   const plan = planSending(items, { canUseServer: isOnline && !serverEmails.isLimitReached, skippedIds });
@@ -64,7 +66,7 @@ export function SendAllScreen({ route }: StaticScreenProps<{ invoiceIds: string[
       )}
       {nextStep && (
         <View style={layout.tightRow}>
-          <Button label="Skip" variant="neutral" onPress={() => setSkippedIds([...skippedIds, nextStep.invoice.id])} />
+          <Button label="Skip" variant="neutral" onPress={() => skipping.run(nextStep.invoice.id)} />
           <Button
             label={`${nextStep.channel === 'email' ? 'Email' : 'WhatsApp'} ${getFirstName(nextStep.invoice.clientName)}`}
             icon={nextStep.channel === 'email' ? Mail : MessageCircle}

@@ -1,3 +1,4 @@
+import { formatCount } from '@dog-walker/domain/text.ts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card.tsx';
@@ -10,10 +11,12 @@ import { layout } from '../../../theme/layout.ts';
 export function SendProgress({ items, hint }: { items: readonly SendListItem[]; hint: string }): ReactNode {
   const sentCount = items.filter((item) => item.sendStatus === 'sent').length;
   const isComplete = sentCount === items.length;
+  const progressText =
+    sentCount === 0 ? `${formatCount(items.length, 'invoice')} to send` : `${sentCount} of ${items.length} sent`;
   return (
     <Card>
       <View accessible aria-live="polite" style={layout.tightStack}>
-        <Text variant="headline">{isComplete ? 'All sent' : `${sentCount} of ${items.length} sent`}</Text>
+        <Text variant="headline">{isComplete ? 'All sent' : progressText}</Text>
         <Text color="textMuted">{isComplete ? 'That’s your invoicing done.' : hint}</Text>
       </View>
       <ProgressBar label="Invoices sent" fraction={isComplete ? 1 : sentCount / items.length} />

@@ -45,7 +45,8 @@ export function StatementScreen({ route }: StaticScreenProps<{ clientId: string 
   if (!statement) return <QueryFallbackScreen query={query} recordName="client" />;
 
   function renderRow(item: StatementLine | InvoiceListItem): ReactNode {
-    if ('number' in item) return <InvoiceRow invoice={item} currentDate={currentDate} onMarkPaid={payment.run} />;
+    if ('number' in item)
+      return <InvoiceRow invoice={item} currentDate={currentDate} isClientHidden onMarkPaid={payment.run} />;
     const onPress = listLineActions(item).length > 0 ? () => setSelectedLine(item) : undefined;
     return <StatementLineRow line={item} currentDate={currentDate} onPress={onPress} />;
   }

@@ -46,7 +46,7 @@ function getStatus(account: PaymentAccount | undefined, canAcceptPayments: boole
 
 /** Reads the state of the account from the provider, whose events can arrive out of order, into `acceptsCardPayments`. */
 export async function refreshCardPaymentsStatus(
-  dependencies: ServerDependencies,
+  dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'paymentProvider'>,
   walkerId: string,
 ): Promise<CardPaymentsStatus> {
   const { database, paymentProvider } = dependencies;

@@ -5,6 +5,7 @@ import type { Database } from '../../../database/openDatabase.ts';
 import { accounts } from '../../../database/tables/accounts.ts';
 import { paymentAccounts } from '../../../database/tables/billing.ts';
 import type { ServerDependencies } from '../../../ServerDependencies.ts';
+import { refreshCardPaymentsStatus } from './paymentAccounts.ts';
 import { recordCardPayment } from './recordCardPayment.ts';
 
 interface RecoveryResult {
@@ -36,6 +37,7 @@ export async function recoverCardPayments(
       for (const payment of await paymentProvider.listCompletedPayments(providerAccountId, since)) {
         if (await recordCardPayment(dependencies, walkerId, payment)) result.recordedCount++;
       }
+      await refreshCardPaymentsStatus(dependencies, walkerId);
     } catch (error) {
       logger.error({ err: error, walkerId }, 'Card payment recovery failed');
       result.failedWalkerIds.push(walkerId);

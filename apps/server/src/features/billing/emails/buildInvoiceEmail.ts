@@ -2,7 +2,6 @@ import { html, type Html } from '@dog-walker/design/html.ts';
 import { colorsByScheme, radii, spacing } from '@dog-walker/design/tokens.ts';
 import { buildInvoiceMessage, type MessagePurpose } from '@dog-walker/domain/billing/buildInvoiceMessage.ts';
 import { formatInvoiceLine } from '@dog-walker/domain/billing/formatInvoiceLine.ts';
-import { isPayableByCard } from '@dog-walker/domain/billing/isPayableByCard.ts';
 import { listSubtotalRows, type SettledInvoice } from '@dog-walker/domain/billing/settledInvoice.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { formatPhoneNumber } from '@dog-walker/domain/phoneNumber.ts';
@@ -91,11 +90,10 @@ export function buildInvoiceEmail(
   purpose: MessagePurpose,
   currentDate: IsoDate,
 ): Omit<Email, 'to'> {
-  const { invoice, walker, hasMismatchedInvoice } = context;
+  const { invoice, walker, isPayableByCard } = context;
   const { amountDuePence, issuer, number } = invoice;
   const { subject, greeting, summary, text } = buildInvoiceMessage(invoice, purpose, currentDate);
-  const hasCardButton = isPayableByCard({ ...walker, amountDuePence, hasMismatchedInvoice });
-  const buttonLabel = hasCardButton ? `Pay ${formatPence(amountDuePence)} by card` : 'View invoice';
+  const buttonLabel = isPayableByCard ? `Pay ${formatPence(amountDuePence)} by card` : 'View invoice';
   return {
     fromName: issuer.businessName,
     replyTo: walker.email,

@@ -5,7 +5,7 @@ export const PAY_PAGE_STYLES = `
 ${buildInvoiceStyles((role) => `var(--${role})`)}
 .summary { display: grid; gap: ${spacing.lg}px; padding: ${spacing.xl}px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHeroMuted) }
 .summary h1 { font-size: 1.5rem; color: var(--onHero) }
-.summary-amount { display: block; color: var(--onHero); font-size: 2.75rem; line-height: 1.15; font-variant-numeric: tabular-nums }
+.summary-amount { display: block; color: var(--onHero); font-size: 2.75rem; line-height: 1.15 }
 .summary .overdue { color: var(--onHeroError); font-weight: 700 }
 .summary .button { display: flex; justify-content: center; gap: ${spacing.sm}px; background: var(--accent); color: var(--onAccent); outline-color: var(--onHero) }
 .summary .button svg { flex: none; width: 20px; height: 20px }

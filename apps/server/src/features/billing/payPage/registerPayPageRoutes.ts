@@ -1,4 +1,3 @@
-import { isPayableByCard } from '@dog-walker/domain/billing/isPayableByCard.ts';
 import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import { eq } from 'drizzle-orm';
@@ -38,12 +37,8 @@ async function findByToken({ database }: ServerDependencies, token: string): Pro
   return findInvoiceContext(database, eq(extractPayToken(invoices.payLinkUrl), token));
 }
 
-function hasCardButton(
-  { paymentProvider }: ServerDependencies,
-  { invoice, walker, hasMismatchedInvoice }: InvoiceContext,
-): boolean {
-  const { amountDuePence } = invoice;
-  return paymentProvider !== null && isPayableByCard({ ...walker, amountDuePence, hasMismatchedInvoice });
+function hasCardButton({ paymentProvider }: ServerDependencies, context: InvoiceContext): boolean {
+  return paymentProvider !== null && context.isPayableByCard;
 }
 
 async function createCheckoutUrl(
