@@ -40,7 +40,7 @@ export const dogNoteSchema = syncedRowSchema.extend({
 /** The visits of a group walk share one Route. */
 export const routeSchema = syncedRowSchema.extend({
   pointCount: z.int().min(0).max(MAX_ROUTE_POINT_COUNT),
-  /** Delta-encoded points, in printable ASCII. */
+  /** The output of `encodeRoutePoints`. */
   encodedPoints: z
     .string()
     .max(MAX_ROUTE_POINT_COUNT * MAX_ENCODED_POINT_LENGTH)
@@ -51,6 +51,8 @@ export const routeSchema = syncedRowSchema.extend({
 export const photoSchema = syncedRowSchema.extend({
   widthPx: z.int32().positive(),
   heightPx: z.int32().positive(),
+  /** For a photo that was saved during a sit, the id that its visit has from check-out. */
+  sitVisitId: idSchema.nullable(),
 });
 
 export type Visit = z.infer<typeof visitSchema>;

@@ -105,6 +105,21 @@ CREATE TABLE `emergency_contacts` (
 );
 --> statement-breakpoint
 CREATE INDEX `emergency_contacts_by_client_id` ON `emergency_contacts` (`clientId`);--> statement-breakpoint
+CREATE TABLE `live_walk` (
+	`startedAt` integer PRIMARY KEY NOT NULL,
+	`stoppedAt` integer,
+	`bookedDurationMin` integer NOT NULL,
+	`visitIds` text NOT NULL,
+	`filterState` text,
+	`pointCount` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `live_walk_points` (
+	`t` integer PRIMARY KEY NOT NULL,
+	`lat` real NOT NULL,
+	`lng` real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photo_files` (
 	`photoId` text PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,
@@ -218,9 +233,11 @@ CREATE TABLE `photos` (
 	`updatedAt` integer NOT NULL,
 	`deletedAt` integer,
 	`widthPx` integer NOT NULL,
-	`heightPx` integer NOT NULL
+	`heightPx` integer NOT NULL,
+	`sitVisitId` text
 );
 --> statement-breakpoint
+CREATE INDEX `photos_by_sit_visit_id` ON `photos` (`sitVisitId`);--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -251,6 +268,11 @@ CREATE INDEX `visits_by_booking_id` ON `visits` (`bookingId`,`deletedAt`);--> st
 CREATE INDEX `visits_by_end` ON `visits` (`end`);--> statement-breakpoint
 CREATE INDEX `visits_by_group_id` ON `visits` (`groupId`);--> statement-breakpoint
 CREATE INDEX `visits_by_client_id` ON `visits` (`clientId`,`start`);--> statement-breakpoint
+CREATE TABLE `visit_drafts` (
+	`visitId` text PRIMARY KEY NOT NULL,
+	`draft` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `price_list_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

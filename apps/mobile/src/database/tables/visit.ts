@@ -48,8 +48,13 @@ export const routes = sqliteTable('routes', {
   encodedPoints: text().notNull(),
 });
 
-export const photos = sqliteTable('photos', {
-  ...syncedColumns,
-  widthPx: integer().notNull(),
-  heightPx: integer().notNull(),
-});
+export const photos = sqliteTable(
+  'photos',
+  {
+    ...syncedColumns,
+    widthPx: integer().notNull(),
+    heightPx: integer().notNull(),
+    sitVisitId: text(),
+  },
+  (table) => [index('photos_by_sit_visit_id').on(table.sitVisitId)],
+);

@@ -1,9 +1,8 @@
+import { describeSlot, getServiceName } from '@dog-walker/domain/availability/describeSlot.ts';
 import { calculateCharges, sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
-import { countNights } from '@dog-walker/domain/schedule/countNights.ts';
-import { describeRecurrence, formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
-import { formatAddressLine, formatCount } from '@dog-walker/domain/text.ts';
-import { getDurationMin } from '@dog-walker/domain/time/londonTime.ts';
+import { describeRecurrence } from '@dog-walker/domain/schedule/describeSchedule.ts';
+import { formatAddressLine } from '@dog-walker/domain/text.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,7 +12,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge.tsx';
-import { formatBookingTime, getBookingTitle, getStatusBadge } from '../../components/bookings/describeBookings.ts';
+import { getBookingTitle, getStatusBadge } from '../../components/bookings/describeBookings.ts';
 import { Card } from '../../components/Card.tsx';
 import { EntryInstructionsRow } from '../../components/clients/EntryInstructionsRow.tsx';
 import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
@@ -27,7 +26,7 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
-import { getChargeInput, type BookingDetails, type BookingKey } from '../../data/bookings/bookingDetails.ts';
+import { getChargeInput, type BookingKey } from '../../data/bookings/bookingDetails.ts';
 import { findBookingOverview, type BookingOverview } from '../../data/bookings/findBookingOverview.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
@@ -36,12 +35,6 @@ import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 import { BookingActions } from './BookingActions.tsx';
 import { DogCareCard } from './DogCareCard.tsx';
-
-function describeTiming(booking: BookingDetails): string {
-  if (booking.type === 'walk')
-    return `${formatBookingTime(booking.start)} · ${formatDuration(getDurationMin(booking))}`;
-  return `${formatBookingTime(booking.start)} to ${formatBookingTime(booking.end)} · ${formatCount(countNights(booking), 'night')}`;
-}
 
 function describePrice({ booking, walker, chargedPence }: BookingOverview): { title: string; subtitle?: string } {
   if (booking.status === 'scheduled') {
@@ -75,13 +68,13 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
     <Screen
       header={
         <StackHeader
-          title={booking.type === 'sit' ? 'Sit' : (booking.priceListItem?.name ?? 'Walk')}
+          title={getServiceName(booking.type, booking.priceListItem)}
           action={booking.status === 'scheduled' && editButton}
         />
       }
       footer={booking.status !== 'completed' && <BookingActions booking={booking} />}
     >
-      <PageIntro title={getBookingTitle(booking)} subtitle={describeTiming(booking)} />
+      <PageIntro title={getBookingTitle(booking)} subtitle={describeSlot(booking)} />
       <View style={layout.row}>
         <Badge {...getStatusBadge(booking, currentTime)} />
       </View>

@@ -1,4 +1,3 @@
-import { formatCount } from '@dog-walker/domain/text.ts';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { BookingListRow } from '../../components/bookings/BookingListRow.tsx';
@@ -10,23 +9,18 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
-import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { getBookingKey } from '../../data/bookings/bookingDetails.ts';
 import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
 import { describeBooking } from '../../data/bookings/describeBooking.ts';
-import { logBookedVisits } from '../../data/visits/logBookedVisits.ts';
-import { useAction } from '../../hooks/useAction.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useLogAsBooked } from '../../hooks/useLogAsBooked.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
-import { useUndoableCommand } from '../../hooks/useUndoableCommand.ts';
 
 export function UnloggedBookingsScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const runUndoableCommand = useUndoableCommand();
   const query = useScreenQuery(listUnloggedBookings, useCurrentTime());
-  const logging = useAction((bookings: BookingDetails[]) =>
-    runUndoableCommand(`${formatCount(bookings.length, 'visit')} logged`, logBookedVisits, bookings.map(getBookingKey)),
-  );
+  const logging = useLogAsBooked();
   const bookings = query.data;
   if (!bookings) return <QueryFallbackScreen query={query} />;
 

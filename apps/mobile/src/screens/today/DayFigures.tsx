@@ -16,9 +16,13 @@ export function DayFigures({ day, date }: { day: DayOverview; date: IsoDate }): 
     (booking) => isActiveBooking(booking) && (booking.type === 'walk' || getLondonDate(booking.end) === date),
   );
   const completedCount = dueBookings.filter((booking) => booking.status === 'completed').length;
+  const unbookedCount = day.unbookedVisits.length;
   return (
     <View style={[layout.columns, styles.figures]}>
-      <Figure value={`${completedCount} of ${dueBookings.length}`} caption="visits done" />
+      <Figure
+        value={`${completedCount + unbookedCount} of ${dueBookings.length + unbookedCount}`}
+        caption="visits done"
+      />
       <Figure value={formatPence(day.earnedPence)} caption="earned" />
       <Figure value={formatMiles(day.distanceM)} caption="walked" />
     </View>

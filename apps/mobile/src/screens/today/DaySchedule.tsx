@@ -7,12 +7,15 @@ import { CancelBookingSheet } from '../../components/bookings/CancelBookingSheet
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
-import { getBookingKey, type BookingDetails, type BookingKey } from '../../data/bookings/bookingDetails.ts';
+import { getBookingKey, type BookingKey } from '../../data/bookings/bookingDetails.ts';
+import type { DayOverview } from '../../data/schedule/getDayOverview.ts';
+import { isBookingPending } from '../../data/walks/liveWalkQueries.ts';
 import { useSkipBookings } from '../../hooks/useSkipBookings.ts';
 import { ScheduleGroup } from './ScheduleGroup.tsx';
+import { UnbookedVisitRow } from './UnbookedVisitRow.tsx';
 
 interface Props {
-  bookings: readonly BookingDetails[];
+  day: DayOverview;
   nextGroupKey: string | undefined;
   currentTime: EpochMs;
   /** Null outside selection mode. */
@@ -20,10 +23,11 @@ interface Props {
   onSelectionChange: (selectedIds: string[] | null) => void;
 }
 
-export function DaySchedule({ bookings, nextGroupKey, currentTime, selectedIds, onSelectionChange }: Props): ReactNode {
+export function DaySchedule({ day, nextGroupKey, currentTime, selectedIds, onSelectionChange }: Props): ReactNode {
   const skipBookings = useSkipBookings();
   const [cancelledKey, setCancelledKey] = useState<BookingKey | null>(null);
-  const canSelect = selectedIds !== null || bookings.some((booking) => booking.status === 'scheduled');
+  const canSelect = selectedIds !== null || day.bookings.some((booking) => isBookingPending(booking, day.liveWalk));
+  const items = sortByDueTime([...groupBookings(day.bookings), ...day.unbookedVisits], getLondonDate(currentTime));
 
   function toggleSelection(ids: string[]): void {
     const currentIds = selectedIds ?? [];
@@ -46,18 +50,23 @@ export function DaySchedule({ bookings, nextGroupKey, currentTime, selectedIds, 
         }
       />
       <RowGroup>
-        {sortByDueTime(groupBookings(bookings), getLondonDate(currentTime)).map((group) => (
-          <ScheduleGroup
-            key={group.key}
-            group={group}
-            isNext={group.key === nextGroupKey}
-            currentTime={currentTime}
-            selectedIds={selectedIds}
-            onToggleSelection={toggleSelection}
-            onSkip={skipBookings}
-            onCancel={(booking) => setCancelledKey(getBookingKey(booking))}
-          />
-        ))}
+        {items.map((item) =>
+          'bookings' in item ? (
+            <ScheduleGroup
+              key={item.key}
+              group={item}
+              isNext={item.key === nextGroupKey}
+              liveWalk={day.liveWalk}
+              currentTime={currentTime}
+              selectedIds={selectedIds}
+              onToggleSelection={toggleSelection}
+              onSkip={skipBookings}
+              onCancel={(booking) => setCancelledKey(getBookingKey(booking))}
+            />
+          ) : (
+            <UnbookedVisitRow key={item.id} visit={item} />
+          ),
+        )}
       </RowGroup>
       {cancelledKey && <CancelBookingSheet bookingKey={cancelledKey} onDismiss={() => setCancelledKey(null)} />}
     </>

@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/EmptyState.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ScheduleRowLeading } from './ScheduleRowLeading.tsx';
@@ -19,6 +20,7 @@ export function EmptyDay({ nextDayBookings }: { nextDayBookings: readonly Bookin
     <>
       <EmptyState title="No visits today" message="Put your feet up, or add a walk or a sit.">
         <Button label="Add booking" icon={Plus} onPress={() => navigation.navigate('NewBooking', {})} />
+        <TextButton label="Log a visit" onPress={() => navigation.navigate('NewVisit')} />
       </EmptyState>
       {firstBooking && (
         <>

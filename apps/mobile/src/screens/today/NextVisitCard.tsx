@@ -1,7 +1,8 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
 import { countNights } from '@dog-walker/domain/schedule/countNights.ts';
 import { getDueTime } from '@dog-walker/domain/schedule/dayOrder.ts';
 import { formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
-import type { BookingGroup } from '@dog-walker/domain/schedule/groupBookings.ts';
+import { isTrackedWalk, type BookingGroup } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
 import { getDurationMin, getLondonDate, getLondonTime, type EpochMs } from '@dog-walker/domain/time/londonTime.ts';
 import { compact } from 'es-toolkit';
@@ -9,8 +10,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Navigation from 'lucide-react-native/icons/navigation';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getBookingTitle, listGroupDogs } from '../../components/bookings/describeBookings.ts';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -18,14 +20,17 @@ import { EntryInstructionsPanel } from '../../components/clients/EntryInstructio
 import { DogAvatarStack } from '../../components/dogs/DogAvatarStack.tsx';
 import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
 import { Text } from '../../components/Text.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
 import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { useEntryInstructions } from '../../hooks/useEntryInstructions.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useOpenDirections } from '../../hooks/useOpenUrl.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { useStartWalk } from '../../hooks/useStartWalk.ts';
 import { layout } from '../../theme/layout.ts';
 
 interface Props {
-  /** Scheduled bookings only. */
+  /** Pending bookings only. */
   group: BookingGroup<BookingDetails>;
   currentTime: EpochMs;
 }
@@ -49,11 +54,39 @@ function describeGroup({ group }: Props): string {
   return compact([lengthText, placeText]).join(' · ');
 }
 
+function MainButton({ group: { bookings }, currentTime }: Props): ReactNode {
+  const [booking] = bookings;
+  const navigation = useStackNavigation();
+  const startWalk = useStartWalk();
+  const bookingKeys = bookings.map(getBookingKey);
+  const buttonProps = { variant: 'accent', icon: NotebookPen, style: layout.fill } as const;
+
+  if (isTrackedWalk(booking))
+    return <Button {...buttonProps} label="Start walk" icon={Play} onPress={() => startWalk({ bookingKeys })} />;
+  if (booking.type === 'sit' && getLondonDate(booking.end) > getLondonDate(currentTime)) {
+    return (
+      <Button
+        {...buttonProps}
+        label="Add notes"
+        onPress={() => navigation.navigate('SitNotes', { bookingKey: getBookingKey(booking) })}
+      />
+    );
+  }
+  return (
+    <Button
+      {...buttonProps}
+      label={booking.type === 'sit' ? 'Check out' : 'Log visit'}
+      onPress={() => navigation.navigate('VisitLog', { bookingKeys })}
+    />
+  );
+}
+
 export function NextVisitCard(props: Props): ReactNode {
-  const { bookings } = props.group;
+  const { bookings, start } = props.group;
   const { client } = bookings[0];
   const navigation = useStackNavigation();
   const openDirections = useOpenDirections();
+  const hasLargeText = useHasLargeText();
   const instructions = useEntryInstructions(client);
   const dogs = listGroupDogs(bookings);
   const isGroup = bookings.length > 1;
@@ -78,13 +111,16 @@ export function NextVisitCard(props: Props): ReactNode {
       <MedicalAlerts dogs={dogs} maxLineCount={2} />
       <EntryInstructionsPanel instructions={instructions} />
       <View style={layout.tightRow}>
-        <Button
-          label="Log visit"
-          variant="accent"
-          icon={NotebookPen}
-          onPress={() => navigation.navigate('VisitLog', { bookingKeys: bookings.map(getBookingKey) })}
-          style={layout.fill}
-        />
+        <MainButton {...props} />
+        {isGroup && (
+          <Button
+            label="Pick-ups"
+            variant="hero"
+            icon={KeyRound}
+            isIconOnly={hasLargeText}
+            onPress={() => navigation.navigate('PickUps', { start })}
+          />
+        )}
         {!isGroup && client.entryInstructions !== null && (
           <Button
             label={`${instructions.isRevealed ? 'Hide' : 'Show'} entry instructions`}
@@ -104,6 +140,18 @@ export function NextVisitCard(props: Props): ReactNode {
           />
         )}
       </View>
+      {isTrackedWalk(bookings[0]) && (
+        <View style={styles.alternative}>
+          <TextButton
+            label="Log without tracking"
+            color="onHeroMuted"
+            onPress={() => navigation.navigate('VisitLog', { bookingKeys: bookings.map(getBookingKey) })}
+          />
+        </View>
+      )}
     </Card>
   );
 }
+
+// The button keeps its touch target, and extends over the card's gap and padding.
+const styles = StyleSheet.create({ alternative: { marginTop: -spacing.md, marginBottom: -spacing.lg } });

@@ -1,6 +1,5 @@
 import { findNextGroup } from '@dog-walker/domain/schedule/dayOrder.ts';
 import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
-import { formatCount } from '@dog-walker/domain/text.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -17,6 +16,7 @@ import { TabHeader } from '../../components/screen/TabHeader.tsx';
 import { SyncBadge } from '../../components/sync/SyncBadge.tsx';
 import { Text } from '../../components/Text.tsx';
 import { getDayOverview } from '../../data/schedule/getDayOverview.ts';
+import { isBookingPending } from '../../data/walks/liveWalkQueries.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
@@ -26,8 +26,9 @@ import { DaySchedule } from './DaySchedule.tsx';
 import { EmptyDay } from './EmptyDay.tsx';
 import { NextVisitCard } from './NextVisitCard.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
+import { UnloggedNotices } from './UnloggedNotices.tsx';
 
-function TodayHeader({ dateText }: { dateText: string }): ReactNode {
+function TodayHeader({ dateText, hasLogButton }: { dateText: string; hasLogButton: boolean }): ReactNode {
   const navigation = useStackNavigation();
   const overline = (
     <View style={[layout.tightRow, styles.overline]}>
@@ -39,6 +40,9 @@ function TodayHeader({ dateText }: { dateText: string }): ReactNode {
   );
   return (
     <TabHeader title="Today" overline={overline}>
+      {hasLogButton && (
+        <IconButton icon={NotebookPen} label="Log a visit" onPress={() => navigation.navigate('NewVisit')} />
+      )}
       <IconButton icon={Plus} label="New booking" isPrimary onPress={() => navigation.navigate('NewBooking', {})} />
     </TabHeader>
   );
@@ -54,19 +58,20 @@ export function TodayScreen(): ReactNode {
   const day = query.data;
   if (!day) return <QueryFallbackScreen query={query} />;
 
-  const scheduledBookings = day.bookings.filter((booking) => booking.status === 'scheduled');
-  const selectedBookings = scheduledBookings.filter((booking) => selectedIds?.includes(booking.id));
-  const nextGroup = findNextGroup(groupBookings(scheduledBookings), currentTime);
+  const pendingBookings = day.bookings.filter((booking) => isBookingPending(booking, day.liveWalk));
+  const selectedBookings = pendingBookings.filter((booking) => selectedIds?.includes(booking.id));
+  const isEmpty = day.bookings.length === 0 && day.unbookedVisits.length === 0;
+  const nextGroup = findNextGroup(groupBookings(pendingBookings), currentTime);
   return (
     <Screen
-      header={<TodayHeader dateText={formatDate(currentDate, 'longWeekdayDayMonth')} />}
+      header={<TodayHeader dateText={formatDate(currentDate, 'longWeekdayDayMonth')} hasLogButton={!isEmpty} />}
       footer={
         selectedBookings.length > 0 && (
           <SelectionActions bookings={selectedBookings} onDone={() => setSelectedIds(null)} />
         )
       }
     >
-      {(day.bookings.length > 0 || day.earnedPence > 0) && <DayFigures day={day} date={currentDate} />}
+      {!isEmpty && <DayFigures day={day} date={currentDate} />}
       {day.timeOffEndDate !== null && (
         <Notice
           tone="primary"
@@ -77,19 +82,12 @@ export function TodayScreen(): ReactNode {
       )}
       {nextGroup && !selectedIds && <NextVisitCard group={nextGroup} currentTime={currentTime} />}
       <BookingRequestNotice />
-      {day.unloggedCount > 0 && (
-        <Notice
-          tone="warning"
-          icon={NotebookPen}
-          message={`${formatCount(day.unloggedCount, 'visit')} not logged yet`}
-          onPress={() => navigation.navigate('UnloggedBookings')}
-        />
-      )}
-      {day.bookings.length === 0 ? (
+      <UnloggedNotices day={day} pendingBookings={pendingBookings} currentTime={currentTime} />
+      {isEmpty ? (
         <EmptyDay nextDayBookings={day.nextDayBookings} />
       ) : (
         <DaySchedule
-          bookings={day.bookings}
+          day={day}
           nextGroupKey={nextGroup?.key}
           currentTime={currentTime}
           selectedIds={selectedIds}

@@ -293,6 +293,7 @@ CREATE TABLE "photos" (
 	"deletedAt" bigint,
 	"widthPx" integer NOT NULL,
 	"heightPx" integer NOT NULL,
+	"sitVisitId" uuid,
 	CONSTRAINT "photos_walkerId_id_pk" PRIMARY KEY("walkerId","id")
 );
 --> statement-breakpoint
@@ -432,5 +433,6 @@ CREATE INDEX "dog_notes_walkerId_syncVersion_index" ON "dog_notes" USING btree (
 CREATE INDEX "photos_walkerId_syncVersion_index" ON "photos" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "routes_walkerId_syncVersion_index" ON "routes" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "visits_walkerId_syncVersion_index" ON "visits" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "visits_reportToken_index" ON "visits" USING btree ("reportToken") WHERE "visits"."reportToken" is not null;--> statement-breakpoint
 CREATE INDEX "price_list_items_walkerId_syncVersion_index" ON "price_list_items" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "walkers_walkerId_syncVersion_index" ON "walkers" USING btree ("walkerId","syncVersion");

@@ -1,5 +1,6 @@
 import type { Visit } from '@dog-walker/domain/model/visit.ts';
-import { boolean, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns.ts';
 import { buildSyncedKeys, syncedColumns } from '../syncedColumns.ts';
 
@@ -20,7 +21,7 @@ export const visits = pgTable(
     photoIds: jsonb().$type<Visit['photoIds']>().notNull(),
     reportToken: text(),
   },
-  buildSyncedKeys,
+  (table) => [...buildSyncedKeys(table), index().on(table.reportToken).where(isNotNull(table.reportToken))],
 );
 
 export const dogNotes = pgTable(
@@ -54,6 +55,7 @@ export const photos = pgTable(
     ...syncedColumns,
     widthPx: integer().notNull(),
     heightPx: integer().notNull(),
+    sitVisitId: uuid(),
   },
   buildSyncedKeys,
 );

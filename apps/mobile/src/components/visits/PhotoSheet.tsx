@@ -1,0 +1,117 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
+import { MAX_VISIT_PHOTO_COUNT } from '@dog-walker/domain/limits.ts';
+import { hasPresentDogs } from '@dog-walker/domain/visits/VisitDraft.ts';
+import { union, xor } from 'es-toolkit';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatDogNames } from '../../data/bookings/describeBooking.ts';
+import { listPresentDogs, type Household } from '../../data/visits/households.ts';
+import type { VisitPhotos } from '../../hooks/useVisitPhotos.ts';
+import { layout } from '../../theme/layout.ts';
+import { Button } from '../Button.tsx';
+import { DogAvatar } from '../dogs/DogAvatar.tsx';
+import { Icon } from '../Icon.tsx';
+import { SectionHeader } from '../SectionHeader.tsx';
+import { Sheet } from '../Sheet.tsx';
+import { Text } from '../Text.tsx';
+import { TextButton } from '../TextButton.tsx';
+import { Touchable } from '../Touchable.tsx';
+import { PhotoTile } from './PhotoTile.tsx';
+
+interface Props {
+  photos: VisitPhotos;
+  households: readonly Household[];
+}
+
+interface RecipientRowProps {
+  household: Household;
+  isChecked: boolean;
+  hasRoom: boolean;
+  onPress: () => void;
+}
+
+function RecipientRow({ household, isChecked, hasRoom, onPress }: RecipientRowProps): ReactNode {
+  const dogs = listPresentDogs(household);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      disabled={!hasRoom}
+      onPress={onPress}
+      style={[layout.row, styles.recipient]}
+    >
+      <DogAvatar dog={dogs[0]} />
+      <View style={layout.fill}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {formatDogNames(dogs)}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
+          {hasRoom ? household.client.name : `Up to ${MAX_VISIT_PHOTO_COUNT} photos for each visit`}
+        </Text>
+      </View>
+      <Icon icon={isChecked ? CircleCheck : Circle} color={isChecked ? 'primary' : 'textMuted'} size={26} />
+    </Touchable>
+  );
+}
+
+/** Shows photos of a draft and can remove them. On a group walk it also chooses the clients who get them. */
+export function PhotoSheet({ photos: { openAssignment, changeAssignment, closeSheet }, households }: Props): ReactNode {
+  if (!openAssignment) return null;
+  const { photoIds, visitIds: recipientIds } = openAssignment;
+  const presentHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));
+  const drafts = presentHouseholds.map(({ draft }) => draft);
+  const idsWithRoom = drafts
+    .filter((draft) => union(draft.photoIds, photoIds).length <= MAX_VISIT_PHOTO_COUNT)
+    .map((draft) => draft.visitId);
+  const isGroup = drafts.length > 1;
+  const assignPhotos = (visitIds: string[]): void => changeAssignment({ photoIds, visitIds });
+
+  function removePhotos(): void {
+    assignPhotos([]);
+    closeSheet();
+  }
+
+  const question = `Who gets ${photoIds.length === 1 ? 'this photo' : 'these photos'}?`;
+  const footer = (
+    <View style={layout.tightRow}>
+      <Button label="Remove" variant="neutral" icon={Trash2} onPress={removePhotos} style={layout.fill} />
+      {recipientIds.length > 0 && <Button label="Done" onPress={closeSheet} style={layout.fill} />}
+    </View>
+  );
+  return (
+    <Sheet title={isGroup ? question : 'Photo'} onDismiss={closeSheet} footer={footer}>
+      <View style={layout.tightRow}>
+        {photoIds.map((photoId) => (
+          <PhotoTile key={photoId} photoId={photoId} size={{ flex: 1, height: isGroup ? 150 : 300 }} />
+        ))}
+      </View>
+      {isGroup && (
+        <>
+          <SectionHeader
+            title="Shown in the report for"
+            trailing={<TextButton label="Everyone" onPress={() => assignPhotos(idsWithRoom)} />}
+          />
+          <View>
+            {presentHouseholds.map((household) => {
+              const { visitId } = household.draft;
+              return (
+                <RecipientRow
+                  key={visitId}
+                  household={household}
+                  isChecked={recipientIds.includes(visitId)}
+                  hasRoom={idsWithRoom.includes(visitId)}
+                  onPress={() => assignPhotos(xor(recipientIds, [visitId]))}
+                />
+              );
+            })}
+          </View>
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ recipient: { paddingVertical: 6, paddingHorizontal: spacing.xs } });

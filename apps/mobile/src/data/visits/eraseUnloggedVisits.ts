@@ -1,0 +1,37 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { dogs } from '../../database/tables/client.ts';
+import { dogNotes } from '../../database/tables/visit.ts';
+import type { CommandContext } from '../executeCommand.ts';
+import { discardWalk } from '../walks/liveWalkCommands.ts';
+import { findLiveWalk } from '../walks/liveWalkQueries.ts';
+import { deleteDogNotes } from './dogNotes.ts';
+import { listSitPhotoIds } from './sitNotes.ts';
+import { deleteDrafts, listStoredDrafts, readDrafts } from './storedDrafts.ts';
+
+/** Erases a client's visit data that no Visit row references: drafts, and the notes and photos of an unfinished sit. */
+export async function eraseUnloggedVisits(context: CommandContext, clientId: string): Promise<void> {
+  const { transaction, writer } = context;
+  context.describeChange('A client’s unfinished visits erased');
+  const notes = await transaction
+    .select({ id: dogNotes.id, visitId: dogNotes.visitId })
+    .from(dogNotes)
+    .innerJoin(dogs, eq(dogs.id, dogNotes.dogId))
+    .where(and(eq(dogs.clientId, clientId), isNull(dogNotes.deletedAt)));
+  const photoIds = await listSitPhotoIds(
+    transaction,
+    notes.map((note) => note.visitId),
+  );
+  await deleteDogNotes(context, notes);
+  await writer.deleteRows(
+    'photo',
+    photoIds.map((id) => ({ id })),
+  );
+
+  const drafts = (await listStoredDrafts(transaction)).filter((draft) => draft.clientId === clientId);
+  await deleteDrafts(
+    context,
+    drafts.map((draft) => draft.visitId),
+  );
+  const walk = await findLiveWalk(transaction);
+  if (walk && (await readDrafts(transaction, walk.visitIds)).length === 0) await discardWalk(context);
+}

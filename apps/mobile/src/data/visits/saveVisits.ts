@@ -1,0 +1,103 @@
+import { visitLogFormSchema } from '@dog-walker/domain/forms/visitLogForm.ts';
+import type { Visit } from '@dog-walker/domain/model/visit.ts';
+import { calculateRouteDistanceM } from '@dog-walker/domain/route/calculateRouteDistanceM.ts';
+import { encodeRoutePoints } from '@dog-walker/domain/route/routeEncoding.ts';
+import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
+import { hasPresentDogs, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
+import { compact, partition } from 'es-toolkit';
+import type { BookingDetails } from '../bookings/bookingDetails.ts';
+import { findBooking } from '../bookings/bookingQueries.ts';
+import { changeBookings } from '../bookings/bookingRows.ts';
+import type { CommandContext } from '../executeCommand.ts';
+import { saveDraftPhotos } from '../photos/photoCommands.ts';
+import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
+import { replaceDogNotes } from './dogNotes.ts';
+import { readPricedHouseholds } from './households.ts';
+import { deleteRemovedSitPhotos } from './sitNotes.ts';
+import { deleteDrafts } from './storedDrafts.ts';
+import { chargeVisit, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
+
+async function createRoute(
+  { writer, createId }: CommandContext,
+  points: readonly RoutePoint[],
+): Promise<Pick<Visit, 'routeId' | 'distanceM'>> {
+  const distanceM = calculateRouteDistanceM(points);
+  if (distanceM === 0) return { routeId: null, distanceM };
+  const routeId = createId();
+  await writer.createRows('route', [
+    { id: routeId, pointCount: points.length, encodedPoints: encodeRoutePoints(points) },
+  ]);
+  return { routeId, distanceM };
+}
+
+async function listDraftBookings(
+  { transaction }: CommandContext,
+  drafts: readonly VisitDraft[],
+): Promise<BookingDetails[]> {
+  const keys = compact(drafts.map((draft) => draft.bookingKey));
+  return compact(await Promise.all(keys.map((key) => findBooking(transaction, key))));
+}
+
+async function createVisits(
+  context: CommandContext,
+  drafts: readonly VisitDraft[],
+  points: readonly RoutePoint[],
+): Promise<void> {
+  const households = await readPricedHouseholds(context.transaction, drafts);
+  const route = await createRoute(context, points);
+  const groupId = drafts.length > 1 ? context.createId() : null;
+  await saveDraftPhotos(
+    context,
+    drafts.flatMap((draft) => draft.photoIds),
+  );
+  await deleteRemovedSitPhotos(context, drafts);
+  await replaceDogNotes(context, drafts);
+  await context.writer.createRows(
+    'visit',
+    households.map(({ draft, savedVisit }) => ({
+      id: draft.visitId,
+      bookingId: draft.bookingKey?.id ?? null,
+      clientId: draft.clientId,
+      type: draft.plan.type,
+      priceListItemId: draft.plan.priceListItemId,
+      ...getEditableFields(draft),
+      ...route,
+      groupId,
+      // Another device may have logged the booking since this draft was opened. A link that it sent stays valid.
+      reportToken: savedVisit?.reportToken ?? null,
+    })),
+  );
+  await deleteUnreferencedAttachments(context, compact(households.map((household) => household.savedVisit)));
+
+  for (const household of households) {
+    context.describeChange(
+      groupId ? `Group walk logged for ${drafts.length} clients` : `Visit logged: ${describeHouseholdVisit(household)}`,
+    );
+    await chargeVisit(context, household, household.draft.bookingKey?.id ?? null);
+  }
+}
+
+/**
+ * Saves and charges `drafts`, which are one visit or the visits of one group, and completes their bookings. A draft
+ * whose dogs were all absent gets no visit, and its booking is skipped. Returns the ids of the saved visits.
+ */
+export async function saveVisits(
+  context: CommandContext,
+  drafts: readonly VisitDraft[],
+  points: readonly RoutePoint[] = [],
+): Promise<string[]> {
+  const [presentDrafts, absentDrafts] = partition(visitLogFormSchema.parse({ drafts }).drafts, hasPresentDogs);
+  const absentBookings = await listDraftBookings(context, absentDrafts);
+  await changeBookings(
+    context,
+    absentBookings.filter((booking) => booking.status === 'scheduled'),
+    { status: 'skipped' },
+  );
+  await changeBookings(context, await listDraftBookings(context, presentDrafts), { status: 'completed' });
+  await createVisits(context, presentDrafts, points);
+  await deleteDrafts(
+    context,
+    drafts.map((draft) => draft.visitId),
+  );
+  return presentDrafts.map((draft) => draft.visitId);
+}

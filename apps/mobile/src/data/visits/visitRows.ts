@@ -1,0 +1,34 @@
+import type { Visit } from '@dog-walker/domain/model/visit.ts';
+import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
+import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import { getDraftInterval, listPresentDogIds, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
+import { formatDogNames } from '../bookings/describeBooking.ts';
+import type { CommandContext } from '../executeCommand.ts';
+import { replaceCharges } from '../ledger/replaceCharges.ts';
+import { calculateHouseholdCharges, listPresentDogs, type Household, type PricedHousehold } from './households.ts';
+
+/** The fields of a Visit that the Visit log edits. */
+export function getEditableFields(draft: VisitDraft): Pick<Visit, 'dogIds' | 'start' | 'end' | 'photoIds'> {
+  return { dogIds: listPresentDogIds(draft), ...getDraftInterval(draft), photoIds: draft.photoIds };
+}
+
+/** "Biscuit & Pepper, Wed 13 Jan". */
+export function describeHouseholdVisit(household: Household): string {
+  const date = getLondonDate(getDraftInterval(household.draft).start);
+  return `${formatDogNames(listPresentDogs(household))}, ${formatDate(date, 'weekdayDayMonth')}`;
+}
+
+/** Throws a CommandError that names the invoice if the visit has been invoiced. */
+export function chargeVisit(
+  context: CommandContext,
+  household: PricedHousehold,
+  bookingId: string | null,
+): Promise<void> {
+  const { visitId, clientId, plan } = household.draft;
+  const serviceDate = getLondonDate(getDraftInterval(household.draft).start);
+  return replaceCharges(
+    context,
+    { clientId, bookingId, visitId, kind: plan.type, serviceDate },
+    calculateHouseholdCharges(household),
+  );
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { MAX_DURATION_MIN, MAX_SIT_NIGHT_COUNT } from '../limits.ts';
+import { countNights } from '../schedule/countNights.ts';
+import { getDurationMin } from '../time/londonTime.ts';
+import { getDraftInterval, hasPresentDogs, visitDraftSchema, type VisitDraft } from '../visits/VisitDraft.ts';
+
+function findIntervalError(draft: VisitDraft): string | null {
+  const interval = getDraftInterval(draft);
+  if (interval.end <= interval.start) return 'The end must be after the start';
+  if (draft.plan.type === 'sit') {
+    return countNights(interval) > MAX_SIT_NIGHT_COUNT ? `A sit can be up to ${MAX_SIT_NIGHT_COUNT} nights` : null;
+  }
+  return getDurationMin(interval) > MAX_DURATION_MIN ? `A visit can be up to ${MAX_DURATION_MIN / 60} hours` : null;
+}
+
+const validDraftSchema = visitDraftSchema.superRefine((draft, context) => {
+  const message = findIntervalError(draft);
+  if (message) context.addIssue({ code: 'custom', path: ['actualInterval'], message });
+});
+
+export const visitLogFormSchema = z
+  .object({ drafts: z.array(validDraftSchema) })
+  .refine(({ drafts }) => drafts.some(hasPresentDogs), {
+    path: ['drafts', 0, 'absentDogIds'],
+    message: 'Include at least one dog',
+  });
+
+export type VisitLogFormValues = z.input<typeof visitLogFormSchema>;
