@@ -8,7 +8,7 @@ async function logBookedWalk() {
   await press(/^11:00, Biscuit/);
   await press('Log visit');
   await press('Save visit');
-  await screen.findByText('Charged');
+  await screen.findByText('Walk saved');
 }
 
 test('acceptance 4: a two-dog walk at a client rate of £15 makes two entries totalling £30.00', async () => {
@@ -38,4 +38,19 @@ test('acceptance 5: a visit logged offline empties the queue once online and app
   await press(/^Hannah Clarke/);
   expect(await screen.findByText('Recent visits')).toBeOnTheScreen();
   expect(screen.getByText('Wed 13 Jan')).toBeOnTheScreen();
+});
+
+test('acceptance 6: with location denied, a live walk shows "Location off" and can still be logged', async () => {
+  const device = await createOfflineDevice();
+  await addBooking(device, await addClient(device));
+  device.controls.setState({ location: 'denied' });
+  await renderApp(device);
+
+  await press('Start walk');
+
+  expect(await screen.findByText('Location off')).toBeOnTheScreen();
+  await press('Log without a route');
+  await press('Save visit');
+  await screen.findByText('Walk saved');
+  expect(await device.listRows('visit')).toMatchObject([{ routeId: null, distanceM: 0 }]);
 });

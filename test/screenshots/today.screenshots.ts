@@ -1,3 +1,4 @@
+import { demoClients } from '@dog-walker/dev-server/demo/demoBusiness.ts';
 import { addBooking, addClient } from '../support/records.ts';
 import { test } from './screenshotTest.ts';
 
@@ -29,6 +30,26 @@ test('demo day', async ({ phone, page }) => {
   await phone.press('Done');
   await phone.press('1 visit not logged yet');
   await phone.captureScreen('today-unlogged');
+});
+
+test('busy day', async ({ phone }) => {
+  await phone.openAccount(async (device) => {
+    for (const [clientKey, time] of Object.entries({
+      ada: '08:00',
+      hannah: '11:00',
+      priya: '11:00',
+      sian: '11:00',
+      marta: '11:00',
+      tom: '11:00',
+      george: '14:00',
+      imogen: '14:00',
+    })) {
+      await addBooking(device, await addClient(device, { ...demoClients[clientKey], entryInstructions: null }), {
+        time,
+      });
+    }
+  });
+  await phone.captureScreen('today-group-next');
 });
 
 test('empty day', async ({ phone }) => {

@@ -1,0 +1,114 @@
+import { createOfflineDevice, restartDevice } from '@dog-walker/test/devices.ts';
+import { addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
+import { fillField, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { addBookedClient, addBookedGroup } from '@dog-walker/test/walks.ts';
+import { expect, jest, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createInvoices } from '../../data/invoices/createInvoices.ts';
+
+test('a typed note survives a killed app', async () => {
+  const device = await createOfflineDevice();
+  await addBookedClient(device);
+  await renderApp(device);
+  await press('Log without tracking');
+  await fillField('How did Biscuit get on?', 'Great recall');
+
+  await renderApp(await restartDevice(device));
+
+  await press('Log without tracking');
+  expect(await screen.findByLabelText('How did Biscuit get on?')).toHaveDisplayValue('Great recall');
+});
+
+test('leaving a dog out lowers the charge that is shown before saving', async () => {
+  const device = await createOfflineDevice();
+  await addBookedClient(device, { dogNames: ['Biscuit', 'Pepper'] });
+  await renderApp(device);
+  await press('Log without tracking');
+
+  await press('Leave out Pepper');
+
+  expect(await screen.findByText('Adds £12.00 to Hannah Clarke’s account')).toBeOnTheScreen();
+});
+
+test('a visit without a booking appears on Today', async () => {
+  const device = await createOfflineDevice();
+  await addClient(device);
+  await renderApp(device);
+  await press('Log a visit');
+  await press('Continue');
+
+  await press('Save visit');
+
+  await press('Done');
+  expect(await screen.findByRole('button', { name: '09:40, Biscuit, Hannah Clarke, Done' })).toBeOnTheScreen();
+});
+
+test('logging without a booking first offers the client’s unlogged booking of the day', async () => {
+  const device = await createOfflineDevice();
+  const { key } = await addBookedClient(device);
+  await renderApp(device);
+  await press('Log a visit');
+
+  await press(/^Log the 11:00 booking/);
+
+  await press('Save visit');
+  await screen.findByText('Walk saved');
+  expect(await device.listRows('visit')).toMatchObject([{ bookingId: key.id }]);
+});
+
+async function saveGroupWalk() {
+  const device = await createOfflineDevice();
+  await addBookedGroup(device);
+  await renderApp(device);
+  await press('Log without tracking');
+  await press('Save visits');
+  return device;
+}
+
+test('a report that is sent by WhatsApp without a connection is ticked off', async () => {
+  const device = await saveGroupWalk();
+
+  await press('Send report to Hannah Clarke');
+
+  expect(await screen.findByText('1 of 3 shared')).toBeOnTheScreen();
+  expect(decodeURIComponent(device.services.linking.history.getState().openedUrls[0])).toMatch(
+    /^https:\/\/wa\.me\/447700900101\?text=Hi Hannah, here’s how Biscuit’s walk went: \/r\/[0-9a-f]{32}$/,
+  );
+});
+
+test('a dismissed share sheet leaves the report unshared', async () => {
+  const device = await saveGroupWalk();
+  const shareText = jest.spyOn(device.services.sharing, 'shareText').mockResolvedValue(false);
+
+  await press('Send report to Priya Shah');
+
+  await waitFor(() => expect(shareText).toHaveBeenCalled());
+  await waitFor(async () =>
+    expect((await device.listRows('visit')).map((visit) => visit.reportToken)).toEqual([null, null, null]),
+  );
+});
+
+test('Visit detail shows an edited note', async () => {
+  const device = await createOfflineDevice();
+  await addLoggedVisit(device, await addClient(device));
+  await renderApp(device);
+  await press(/^11:00, Biscuit/);
+  await press('Edit visit');
+  await fillField('How did Biscuit get on?', 'Found a ball');
+
+  await press('Save changes');
+
+  expect(await screen.findByText('Found a ball')).toBeOnTheScreen();
+});
+
+test('Visit detail names the invoice instead of offering edit and delete', async () => {
+  const device = await createOfflineDevice();
+  await addLoggedVisit(device, await addClient(device));
+  await device.runCommand(createInvoices);
+  await renderApp(device);
+
+  await press(/^11:00, Biscuit/);
+
+  expect(await screen.findByText('To edit or delete this visit, void invoice INV-0001 first.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete) visit$/ })).toBeNull();
+});

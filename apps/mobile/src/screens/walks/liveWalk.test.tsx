@@ -1,0 +1,154 @@
+import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
+import { createOfflineDevice } from '@dog-walker/test/devices.ts';
+import { addClient } from '@dog-walker/test/records.ts';
+import { changeAppState, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { addBookedClient, addBookedGroup } from '@dog-walker/test/walks.ts';
+import { expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+
+async function createBookedDevice(householdCount = 1) {
+  const device = await createOfflineDevice();
+  for (let index = 0; index < householdCount; index++) await addBookedClient(device, { name: `Client ${index}` });
+  return device;
+}
+
+async function startNextWalk(device) {
+  await renderApp(device);
+  await press('Start walk');
+  await screen.findByRole('button', { name: 'Stop' });
+}
+
+test.each([1, 5])('a walk for %i households takes 1 tap to start from Today and 2 to log', async (householdCount) => {
+  const device = await createBookedDevice(householdCount);
+  await renderApp(device);
+
+  await press('Start walk');
+  await waitFor(() => expect(device.services.location.isTracking).toBe(true));
+  await press('Stop');
+  await press(/^Save visit/);
+
+  await screen.findByText(/walk saved/i);
+  expect(await device.listRows('visit')).toHaveLength(householdCount);
+});
+
+test.each([1, 5])(
+  'an untracked walk for %i households takes 2 taps to log from Today afterwards',
+  async (householdCount) => {
+    const device = await createBookedDevice(householdCount);
+    device.clock.advanceTime(3 * HOUR_MS);
+    await renderApp(device);
+
+    await press(/^Log the 11:00/);
+    await press(/^Save visit/);
+
+    await screen.findByText(/walk saved/i);
+    expect(await device.listRows('visit')).toHaveLength(householdCount);
+  },
+);
+
+test('location is explained before the system prompt', async () => {
+  const device = await createBookedDevice();
+  device.controls.setState({ location: 'notAsked' });
+  await startNextWalk(device);
+  await screen.findByText('Record your route');
+  expect(device.services.location.promptCount).toBe(0);
+
+  await press('Continue');
+
+  expect(await screen.findByText('Finding your position…')).toBeOnTheScreen();
+  expect(device.services.location.promptCount).toBe(1);
+});
+
+test('a permission that is revoked during a walk offers the system settings', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  device.controls.setState({ location: 'blocked' });
+  await changeAppState('active');
+
+  await press('Open settings');
+
+  expect(device.services.linking.history.getState().openedUrls).toEqual(['app-settings:']);
+});
+
+test('the screen stays awake on Live walk only, while tracking continues on the tabs', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  await waitFor(() => expect(device.services.location.isScreenKeptAwake).toBe(true));
+
+  await press('Hide walk');
+
+  await screen.findByRole('button', { name: 'Walk in progress, Biscuit' });
+  expect(device.services.location).toMatchObject({ isScreenKeptAwake: false, isTracking: true });
+});
+
+test('a reminder is scheduled for 30 minutes past the booked length', async () => {
+  const device = await createBookedDevice();
+
+  await startNextWalk(device);
+
+  await waitFor(() =>
+    expect(device.services.notifications.scheduled.get('walk_overrun')?.time).toBe(Date.parse('2027-01-13T12:10:01Z')),
+  );
+});
+
+test('Stop ends the tracking and cancels the reminder', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(1));
+
+  await press('Stop');
+
+  await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(0));
+  expect(device.services.location.isTracking).toBe(false);
+});
+
+test('Stop can be taken back from the Visit log', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  await press('Stop');
+
+  await press('Keep walking');
+
+  expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  await waitFor(() => expect(device.services.location.isTracking).toBe(true));
+});
+
+test('a tick for a dog that was added during the walk is in the Visit log', async () => {
+  const device = await createBookedDevice();
+  await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] });
+  await startNextWalk(device);
+  await press('Add a dog');
+  await press(/^Otis/);
+  await press('Otis: Poo', 'checkbox');
+
+  await press('Stop');
+
+  await screen.findByText('Adds £24.00 across 2 clients');
+  expect(screen.getByRole('checkbox', { name: 'Otis: Poo' })).toBeChecked();
+});
+
+test('"Not today" in the pick-up list takes a household off the running walk', async () => {
+  const device = await createOfflineDevice();
+  await addBookedGroup(device);
+  await startNextWalk(device);
+  await press('Pick-ups');
+
+  await press('Not today: Biscuit');
+
+  expect(await screen.findByText('2 pick-ups · 2 dogs')).toBeOnTheScreen();
+});
+
+test('a photo on a group walk goes to the chosen clients only', async () => {
+  const device = await createOfflineDevice();
+  await addBookedGroup(device);
+  await startNextWalk(device);
+  await press('Photo');
+  await press(/^Otis/, 'checkbox');
+  await press('Done');
+  await press('Stop');
+
+  await press('Save visits');
+
+  await screen.findByText('Group walk saved');
+  expect((await device.listRows('visit')).map((visit) => visit.photoIds.length)).toEqual([1, 0, 1]);
+});

@@ -1,0 +1,179 @@
+import { demoClients } from '@dog-walker/dev-server/demo/demoBusiness.ts';
+import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
+import { expect } from '@playwright/test';
+import { addBookedClient } from '../support/walks.ts';
+import { test } from './screenshotTest.ts';
+
+/** Moves the preview's clock, which makes the fake location service deliver the fixes of that period. */
+async function advanceClock(page, durationMin) {
+  await page.evaluate((offsetMs) => {
+    const getTime = Date.now;
+    Date.now = () => getTime() + offsetMs;
+  }, durationMin * MINUTE_MS);
+  await page.waitForTimeout(1500);
+}
+
+async function openSharedReport(page, server) {
+  const listTokens = () => server.queryRows('select "reportToken" from visits where "reportToken" is not null');
+  await expect.poll(listTokens).toHaveLength(1);
+  const reportUrl = `${server.url}/r/${(await listTokens())[0].reportToken}`;
+  await expect.poll(async () => (await fetch(reportUrl)).text()).not.toContain('still on the way');
+  await page.goto(reportUrl);
+}
+
+test('walk for one household', async ({ phone, page, server }) => {
+  await phone.openAccount((device) => addBookedClient(device, { ...demoClients.hannah, entryInstructions: null }));
+  await phone.setConditions({ location: 'notAsked' });
+  await phone.press('Start walk');
+  await phone.captureScreen('walk-location-explanation');
+  await phone.setConditions({ location: 'denied' });
+  await phone.expectText('Location off');
+  await phone.captureScreen('walk-location-denied');
+  await phone.setConditions({ location: 'approximate' });
+  await phone.expectText('Precise location off');
+  await phone.captureScreen('walk-location-approximate');
+  await phone.setConditions({ location: 'servicesOff' });
+  await phone.expectText('location services');
+  await phone.captureScreen('walk-location-services-off');
+  await phone.setConditions({ location: 'noFix' });
+  await phone.expectText('Finding your position');
+  await phone.captureScreen('walk-no-fix');
+
+  await phone.setConditions({ location: 'allowed' });
+  await phone.expectText('Recording route');
+  await advanceClock(page, 48);
+  await phone.press('Biscuit: Wee', 'checkbox');
+  await phone.press('Biscuit: Poo', 'checkbox');
+  await phone.press('Pepper: Wee', 'checkbox');
+  await phone.captureScreen('walk');
+  await phone.press('Photo');
+  await phone.setConditions({ location: 'blocked' });
+  await phone.expectText('Location off');
+  await phone.captureScreen('walk-location-revoked');
+  await phone.setConditions({ location: 'allowed', isOnline: false });
+  await phone.expectText('No signal');
+  await phone.captureScreen('walk-offline');
+  await phone.setConditions({ isOnline: true });
+  await phone.press('Hide walk');
+  await phone.captureScreen('walk-bar');
+
+  await phone.press(/^Walk in progress/);
+  await phone.press('Stop');
+  await phone.fillField('How did Biscuit get on?', 'Great recall by the pond. Towelled off and left with fresh water.');
+  await phone.press('Biscuit: Water', 'checkbox');
+  await phone.captureScreen('visit-log');
+  await phone.press('Dictate a note for Pepper');
+  await phone.scrollToEnd();
+  await phone.captureScreen('visit-log-dictation');
+  await phone.press('Save visit');
+  await phone.captureScreen('visit-saved');
+  await phone.press('WhatsApp Hannah’s report');
+  await phone.press(/^Hannah Clarke/);
+  await phone.captureScreen('visit-detail');
+  await phone.scrollToEnd();
+  await phone.captureScreen('visit-detail-end');
+  await phone.press('Delete visit');
+  await phone.captureScreen('visit-delete');
+  await openSharedReport(page, server);
+  await phone.captureScreen('report');
+});
+
+test('group walk', async ({ phone, page, server }) => {
+  await phone.openDemoAccount();
+  await phone.press(/^13:30, 3 dogs/);
+  await phone.press('Pick-up list');
+  await phone.press('Show entry instructions for Mabel');
+  await phone.captureScreen('pick-ups');
+  await phone.press('Back');
+  await phone.press('Select');
+  await phone.press(/^11:00, Biscuit/);
+  await phone.press(/^13:30, 3 dogs/);
+  await phone.press('Start walk');
+  await phone.expectText('Recording route');
+  await phone.press('Add a dog');
+  await phone.captureScreen('walk-add-dog');
+  await phone.press(/^Rolo/);
+  await phone.captureScreen('walk-add-booked-dog');
+  await phone.press(/^Use the 15:00 booking/);
+  await advanceClock(page, 62);
+  await phone.press(/^Pepper/, 'radio');
+  await phone.press('Pepper: Wee', 'checkbox');
+  await phone.press('Photo');
+  await phone.press(/^Mabel/, 'checkbox');
+  await phone.captureScreen('walk-photo-recipients');
+  await phone.press('Done');
+  await phone.captureScreen('walk-group');
+  await phone.press('Pick-ups');
+  await phone.press(/^Moss/);
+  await phone.press('Not today: Moss');
+  await phone.captureScreen('pick-ups-during-walk');
+  await phone.press('Back');
+  await phone.press('Stop');
+  await phone.fillField('How did Biscuit get on?', 'Great recall by the pond.');
+  await phone.press('Biscuit: Poo', 'checkbox');
+  await phone.captureScreen('visit-log-group');
+  await phone.press('Save visits');
+  await phone.press('Send report to Dev Patel');
+  await phone.captureScreen('visit-saved-group');
+  await phone.press(/^Drop-offs/);
+  await phone.captureScreen('pick-ups-after-walk');
+  await openSharedReport(page, server);
+  await phone.captureScreen('report-without-photos');
+});
+
+test('sit, unbooked visit and history', async ({ phone, page }) => {
+  await phone.openDemoAccount();
+  await phone.press(/^17:00, Luna/);
+  await phone.captureScreen('sit-booking');
+  await phone.press('Add notes');
+  await phone.fillField('How did Luna get on?', 'Settled straight away and slept by the radiator.');
+  await phone.press('Add photo');
+  await phone.press('Take a photo');
+  await phone.captureScreen('sit-notes');
+  await phone.press('Save notes');
+  await phone.press('Check out');
+  await phone.press('Change times');
+  await phone.captureScreen('sit-check-out');
+  await phone.fillField('How did Luna get on?', 'Woof. '.repeat(2000));
+  await phone.press('Save visit');
+  await phone.captureScreen('visit-log-error');
+  await phone.press('Back');
+  await phone.press('Back');
+
+  await phone.press('Log a visit');
+  await phone.press('Choose a client');
+  await phone.press(/Hannah Clarke/);
+  await phone.captureScreen('visit-new');
+  await phone.press('Log an extra visit');
+  await phone.press('Leave out Pepper');
+  await phone.captureScreen('visit-log-unbooked');
+  await phone.press('Back');
+
+  await phone.openTab('Clients');
+  await phone.press(/Dev Patel/);
+  await phone.press('See all visits');
+  await phone.captureScreen('visit-history');
+  await page.getByRole('button', { name: /^Mon 4 Jan/ }).click();
+  await phone.captureScreen('visit-detail-invoiced');
+});
+
+test('long names', async ({ phone }) => {
+  await phone.openAccount((device) =>
+    addBookedClient(device, {
+      name: 'Alexandrina Featherstonehaugh-Cholmondeley',
+      phone: '+447700900101',
+      dogNames: ['Sir Reginald Fluffington the Third', 'Princess Consuela Bananahammock'],
+    }),
+  );
+  await phone.press('Start walk');
+  await phone.captureScreen('walk-long-names');
+  await phone.press('Stop');
+  await phone.captureScreen('visit-log-long-names');
+  await phone.press('Save visit');
+  await phone.captureScreen('visit-saved-long-names');
+});
+
+test('report that has not synced', async ({ phone, page, server }) => {
+  await page.goto(`${server.url}/r/${'0'.repeat(32)}`);
+  await phone.captureScreen('report-unavailable');
+});
