@@ -85,7 +85,9 @@ function PublishedPage({ walker, slug }: { walker: Walker; slug: string }): Reac
       <Card>
         <SwitchField
           label="Sits"
-          hint="On nights without another sit"
+          hint={
+            walker.defaultSitRatePerNightPence > 0 ? 'On nights without another sit' : 'Shown once you set a sit rate'
+          }
           isOn={walker.offersSits}
           onChange={(offersSits) => changeSettings({ offersSits })}
         />

@@ -1,4 +1,3 @@
-import { illustrationColors } from '@dog-walker/design/illustration.ts';
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { SubscriptionStatus } from '@dog-walker/domain/api/subscription.ts';
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
@@ -67,7 +66,7 @@ function describeOffer({ subscriptionExpiresAt }: Walker, isAtCap: boolean): str
   if (isAtCap) return `You’ve filled your ${FREE_CLIENT_LIMIT} free client places.`;
   return subscriptionExpiresAt === null
     ? 'It keeps working while you’re out walking.'
-    : 'Your subscription has ended. Your settings are saved.';
+    : 'Autopilot has ended. Your settings are saved.';
 }
 
 export function PaywallScreen(): ReactNode {
@@ -89,9 +88,8 @@ export function PaywallScreen(): ReactNode {
   return (
     <View style={styles.screen}>
       {isFocused && <StatusBar style="dark" />}
-      <View style={{ height: insets.top, backgroundColor: illustrationColors.sky }} />
       <ScrollView bounces={false}>
-        <Illustration style={{ height: height * 0.37 - insets.top }} />
+        <Illustration style={{ height: height * 0.38 }} />
         <View style={styles.panel}>
           <View style={styles.intro}>
             {walker.isSubscribed ? (

@@ -1,9 +1,9 @@
 import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
 import { joinNames } from '@dog-walker/domain/text.ts';
+import { useQuery } from '@tanstack/react-query';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -18,10 +18,8 @@ import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 
-function NoRequests(): ReactNode {
+function NoRequests({ isSyncing }: { isSyncing: boolean }): ReactNode {
   const isOnline = useIsOnline();
-  // A notification opens this screen before its request has been pulled.
-  const isSyncing = useStore(useRuntime().syncEngine.progress, (progress) => progress.isSyncing);
   if (isSyncing && isOnline) return <LoadingIndicator />;
   return (
     <EmptyState
@@ -37,6 +35,9 @@ function NoRequests(): ReactNode {
 
 export function BookingRequestsScreen(): ReactNode {
   const navigation = useStackNavigation();
+  const { syncEngine } = useRuntime();
+  // A notification can open this screen before its request has been pulled.
+  const sync = useQuery({ queryKey: ['requestSync'], queryFn: () => syncEngine.runSync() });
   const query = useScreenQuery(listPendingRequests);
   const requests = query.data;
   if (!requests) return <QueryFallbackScreen query={query} />;
@@ -44,7 +45,7 @@ export function BookingRequestsScreen(): ReactNode {
   return (
     <Screen header={<StackHeader title="Booking requests" />} isScrollable={requests.length === 0}>
       {requests.length === 0 ? (
-        <NoRequests />
+        <NoRequests isSyncing={sync.isPending} />
       ) : (
         <RowList
           items={requests}

@@ -6,7 +6,8 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { Badge } from '../../components/Badge.tsx';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
@@ -28,7 +29,11 @@ function describeBookingPage({ isSubscribed, bookingSlug, isBookingPageEnabled }
 
 export function AutopilotSection({ walker }: { walker: Walker }): ReactNode {
   const navigation = useStackNavigation();
-  const lockBadge = walker.isSubscribed ? undefined : <Badge label="Locked" icon={Lock} />;
+  const lockIcon = walker.isSubscribed ? undefined : (
+    <View role="img" aria-label="Needs Autopilot">
+      <Icon icon={Lock} color="textMuted" size={18} />
+    </View>
+  );
   return (
     <>
       <SectionHeader
@@ -46,14 +51,14 @@ export function AutopilotSection({ walker }: { walker: Walker }): ReactNode {
           title="Booking page"
           subtitle={describeBookingPage(walker)}
           leading={<IconTile icon={Globe} />}
-          trailing={lockBadge}
+          trailing={lockIcon}
           onPress={() => navigation.navigate(walker.isSubscribed ? 'BookingPage' : 'Paywall')}
         />
         <ListRow
           title="Calendar feed"
           subtitle="Add to Apple, Google or Outlook"
           leading={<IconTile icon={CalendarSync} />}
-          trailing={lockBadge}
+          trailing={lockIcon}
           onPress={() => navigation.navigate(walker.isSubscribed ? 'CalendarFeed' : 'Paywall')}
         />
       </RowGroup>

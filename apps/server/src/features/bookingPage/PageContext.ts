@@ -71,7 +71,7 @@ function listServices(walker: Walker, items: readonly PriceListItem[]): Service[
     );
   const walks = sortBy([buildStandardWalk(walker), ...itemServices], ['durationMin', 'name']);
   const sit = addRate(walker, { key: 'sit', name: 'Sit', type: 'sit', durationMin: 0, priceListItem: null });
-  return walker.offersSits ? [...walks, sit] : walks;
+  return walker.offersSits && sit.ratePence > 0 ? [...walks, sit] : walks;
 }
 
 export async function findSite(database: Database, slugText: string): Promise<Site | null> {

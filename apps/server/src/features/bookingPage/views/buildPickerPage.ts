@@ -4,6 +4,7 @@ import type { Page } from '../../../pages/sendPage.ts';
 import type { PageContext } from '../PageContext.ts';
 import { buildSitePage, getPickerUrl, reassurance } from './buildSitePage.ts';
 import { renderSitPicker } from './renderSitPicker.ts';
+import { renderStateCard } from './renderStateCard.ts';
 import { renderWalkPicker } from './renderWalkPicker.ts';
 
 function renderServices(context: PageContext): Html {
@@ -21,10 +22,7 @@ function renderServices(context: PageContext): Html {
 }
 
 const fullyBookedNotice = html`
-  <div class="card empty">
-    <h2>Fully booked</h2>
-    <p class="muted">There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.</p>
-  </div>
+  ${renderStateCard({ icon: 'calendar', title: 'Fully booked', message: 'There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.' })}
   <div class="actions">${reassurance}</div>
 `;
 

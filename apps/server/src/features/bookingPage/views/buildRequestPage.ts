@@ -1,8 +1,8 @@
 import { html, type Html } from '@dog-walker/design/html.ts';
-import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
 import { MAX_NAME_LENGTH } from '@dog-walker/domain/limits.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
+import { getLondonDate, getLondonTime, type Interval } from '@dog-walker/domain/time/londonTime.ts';
 import { renderField } from '../../../pages/renderField.ts';
 import type { Page } from '../../../pages/sendPage.ts';
 import { listWalkDays } from '../listWalkDays.ts';
@@ -10,6 +10,7 @@ import type { PageContext, Service } from '../PageContext.ts';
 import type { RequestErrors, RequestValues } from '../requestValues.ts';
 import { countRequestedDogs, MAX_MESSAGE_LENGTH, validateSlot } from '../validateRequest.ts';
 import { buildSitePage, getPickerUrl } from './buildSitePage.ts';
+import { renderStayFields } from './renderStayFields.ts';
 
 const ALTERNATIVE_COUNT = 6;
 
@@ -40,12 +41,11 @@ const detailFields = [
   },
 ] as const;
 
-const stayFields = [
-  { name: 'startDate', label: 'First day', attributes: { required: true, type: 'date' } },
-  { name: 'startTime', label: 'From', attributes: { required: true, type: 'time' } },
-  { name: 'endDate', label: 'Last day', attributes: { required: true, type: 'date' } },
-  { name: 'endTime', label: 'Until', attributes: { required: true, type: 'time' } },
-] as const;
+/** The times of a sit are left out, because the form below can change them. */
+function describeChoice({ type }: Service, { start, end }: Interval): string {
+  if (type === 'walk') return `${formatDate(getLondonDate(start), 'longWeekdayDayMonth')} at ${getLondonTime(start)}`;
+  return [start, end].map((instant) => formatDate(getLondonDate(instant), 'weekdayDayMonth')).join(' to ');
+}
 
 function describeRate({ type, ratePence, extraDogRatePence }: Service): string {
   const rate = formatPence(ratePence);
@@ -86,8 +86,6 @@ export function buildRequestPage(context: PageContext, values: RequestValues, er
   const { path, service, walker } = context;
   const interval = validateSlot(context, values).value;
   const notice = errors && (errors.form ?? errors.start ?? 'Not sent yet. Check the details marked below.');
-  const renderFields = (definitions: typeof detailFields | typeof stayFields): Html[] =>
-    definitions.map((field) => renderField({ ...field, value: values[field.name], error: errors?.[field.name] }));
 
   return buildSitePage(context, {
     title: errors ? 'Check your request' : 'Your details',
@@ -96,7 +94,7 @@ export function buildRequestPage(context: PageContext, values: RequestValues, er
       <div class="summary">
         <div>
           <h2>${service.name}</h2>
-          ${interval && html`<b>${describeSlot({ ...interval, type: service.type })}</b>`}
+          ${interval && html`<b>${describeChoice(service, interval)}</b>`}
           <small>${describeRate(service)}</small>
         </div>
         <a href=${getPickerUrl(context, values.start.slice(0, 10))}>Change</a>
@@ -106,8 +104,8 @@ export function buildRequestPage(context: PageContext, values: RequestValues, er
       <form id="request" class="card" method="post" action="${path}/request">
         <input type="hidden" name="service" value=${service.key} />
         ${service.type === 'walk' && interval && html`<input type="hidden" name="start" value=${values.start} />`}
-        ${service.type === 'sit' && html`<div class="pair">${renderFields(stayFields)}</div>`}
-        ${renderFields(detailFields)}
+        ${service.type === 'sit' && renderStayFields(values, errors)}
+        ${detailFields.map((field) => renderField({ ...field, value: values[field.name], error: errors?.[field.name] }))}
       </form>
       <div class="actions">
         <button class="button" form="request">Send request</button>

@@ -6,18 +6,21 @@ import { getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import type { Page } from '../../../pages/sendPage.ts';
 import type { Site } from '../PageContext.ts';
 import { buildSitePage } from './buildSitePage.ts';
+import { renderStateCard, type StateCard } from './renderStateCard.ts';
 
-function describeState({ walker }: Site, booking: Booking, { email }: Requester): { title: string; message: string } {
+function describeState({ walker }: Site, booking: Booking, { email }: Requester): StateCard {
   const walkerName = getFirstName(walker.name);
   if (booking.requestState === 'pending') {
     return {
+      icon: 'check',
       title: 'Request sent',
       message: `It isn’t booked until ${walkerName} accepts. We’ll email the answer to ${email}.`,
     };
   }
   if (isActiveBooking(booking))
-    return { title: 'You’re booked in', message: `${walkerName} has accepted your request.` };
+    return { icon: 'check', title: 'You’re booked in', message: `${walkerName} has accepted your request.` };
   return {
+    icon: 'calendar',
     title: 'Not going ahead',
     message: `This ${booking.type} isn’t booked. You’re welcome to ask for another time.`,
   };
@@ -25,14 +28,11 @@ function describeState({ walker }: Site, booking: Booking, { email }: Requester)
 
 /** The page after a submission. Opened again later, it shows the answer. */
 export function buildSentPage(site: Site, booking: Booking, requester: Requester): Page {
-  const { title, message } = describeState(site, booking, requester);
+  const state = describeState(site, booking, requester);
   return buildSitePage(site, {
-    title,
+    title: state.title,
     content: html`
-      <div class="card empty">
-        <h2>${title}</h2>
-        <p class="muted">${message}</p>
-      </div>
+      ${renderStateCard(state)}
       <div class="summary">
         <div>
           <small>A ${booking.type} for</small>

@@ -5,7 +5,7 @@ body { display: flex; flex-direction: column; min-height: 100dvh }
 h2 { font: 700 1.375rem/1.27 'Bricolage Grotesque', system-ui, sans-serif }
 fieldset { min-width: 0; padding: 0; border: 0 }
 .masthead, main { width: 100%; max-width: 640px; margin: 0 auto }
-.masthead .banner { max-width: none; height: min(62vw, 320px); margin: 0 0 -${radii.sheet}px; border-radius: 0; object-position: 50% 90% }
+.masthead .banner { max-width: none; height: min(74vw, 440px); margin: 0 0 -${radii.sheet}px; border-radius: 0; object-position: 50% 100% }
 .introduction { position: relative; display: grid; justify-items: start; gap: 6px; padding: ${spacing.xl}px ${spacing.lg}px 0; border-radius: ${radii.sheet}px ${radii.sheet}px 0 0; background: var(--background); white-space: pre-line }
 .licence { padding: ${spacing.xs}px 10px; border-radius: ${radii.field}px; background: var(--primaryContainer); color: var(--primary); font-size: .8125rem; font-weight: 700 }
 main { display: flex; flex: 1; flex-direction: column; padding: ${spacing.lg}px ${spacing.lg}px 0 }
@@ -33,11 +33,12 @@ main .day[aria-current] { border-color: var(--primary); background: var(--primar
 .times input { position: absolute; inset: 0; width: 100%; height: 100%; border-radius: inherit; appearance: none; cursor: pointer }
 .times label:has(:checked) { background: var(--primary); color: var(--onPrimary) }
 .empty { justify-items: center; gap: ${spacing.sm}px; padding: ${spacing.xxl}px ${spacing.lg}px; text-align: center }
+.empty svg { box-sizing: content-box; padding: ${spacing.md}px; border-radius: ${radii.button}px; background: var(--primaryContainer); color: var(--primary) }
 .summary { display: flex; align-items: center; gap: ${spacing.md}px; padding: ${spacing.lg}px; border-radius: ${radii.hero}px; background: var(--hero); color: var(--onHero) }
 .summary div { display: grid; flex: 1; gap: 2px }
 .summary small { color: var(--onHeroMuted) }
 .summary a { color: var(--accent); font-size: .875rem; outline-color: var(--accent) }
-.pair { display: grid; grid-template-columns: minmax(0, 4fr) minmax(0, 3fr); align-items: start; gap: ${spacing.md}px ${spacing.sm}px }
+.pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); align-items: start; gap: ${spacing.md}px ${spacing.sm}px }
 textarea { resize: vertical }
 .actions { display: grid; gap: ${spacing.sm}px; margin: auto -${spacing.lg}px 0; padding: ${spacing.md}px ${spacing.lg}px ${spacing.lg}px; text-align: center }
 .actions.pinned { position: sticky; bottom: 0; border-top: 1px solid var(--outline); background: var(--surface) }
@@ -48,11 +49,13 @@ textarea { resize: vertical }
 @media (min-width: 900px) {
   body { display: grid; grid-template-columns: minmax(0, 440px) minmax(0, 520px); align-items: start; justify-content: center; gap: 48px; padding: 56px ${spacing.xxxl}px }
   .masthead { position: sticky; top: 56px }
-  .masthead .banner { height: 340px; margin: 0; border-radius: ${radii.sheet}px }
+  .masthead .banner { height: 380px; margin: 0; border-radius: ${radii.sheet}px }
   .introduction { gap: ${spacing.md}px; padding: ${spacing.xxl}px ${spacing.xs}px 0; font-size: 1.125rem }
   h1 { font-size: 2.5rem }
   main { padding: ${spacing.xxl}px ${spacing.xxl}px ${spacing.xs}px; border: 1px solid var(--outline); background: var(--surface); scroll-margin-top: 56px }
-  .card:not(.empty) { padding: 0; border: 0 }
+  .days span.day { border-color: transparent; background: var(--background) }
+  .card { border: 0 }
+  .card:not(.empty) { padding: 0 }
   .actions.pinned { position: static; border: 0; background: none }
 }
 `;
