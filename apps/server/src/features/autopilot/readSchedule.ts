@@ -113,7 +113,8 @@ export function readSchedule(database: Database, walkerId: string, dateRange: Da
         clientsById: mapById(sourceRows.clients),
         dogsById: mapById(sourceRows.dogs),
         itemsById: mapById(sourceRows.priceListItems),
-        visitIdsByBookingId: await readVisitIds(transaction, walkerId, allBookings),
+        // Logging a visit stores a row for its occurrence.
+        visitIdsByBookingId: await readVisitIds(transaction, walkerId, sourceRows.bookings),
       });
       return { bookings: joinedBookings, timeOff: periods, sourceRows };
     },
