@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
+import { buyAutopilot } from '../support/autopilot.ts';
 import {
   addCharge,
   addInvoice,
@@ -12,7 +13,6 @@ import {
 import { createOfflineDevice, createSignedInDevice } from '../support/devices.ts';
 import { addClient, addLoggedVisit } from '../support/records.ts';
 import { openTab, press, renderApp, startServer } from '../support/renderApp.tsx';
-import { setSubscribed } from '../support/setSubscribed.ts';
 
 test('acceptance 7: "Invoice all" drafts two invoices with consecutive numbers', async () => {
   const device = await createOfflineDevice();
@@ -79,7 +79,7 @@ test('acceptance 10: WhatsApp is disabled for a client with no phone', async () 
 test('from the Ledger, invoicing and emailing 25 clients takes 3 taps', async () => {
   const server = await startServer();
   const device = await createSignedInDevice(server);
-  await setSubscribed(server, device, true);
+  await buyAutopilot(device);
   const addresses = Array.from({ length: 25 }, (_, index) => `client${index}@example.com`).sort();
   for (const email of addresses) await addCharge(device, await addClient(device, { email }), 1000);
   await renderApp(device);

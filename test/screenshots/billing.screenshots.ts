@@ -7,6 +7,7 @@ import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePai
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { sendReminders } from '@dog-walker/server/features/billing/emails/sendReminders.ts';
 import { expect } from '@playwright/test';
+import { buyAutopilot } from '../support/autopilot.ts';
 import {
   addInvoice,
   addMismatchedInvoice,
@@ -18,7 +19,6 @@ import {
 import { addLongInvoice, loadInvoiceDocument } from '../support/browser/invoiceDocuments.ts';
 import { createSignedInDevice, syncDevices } from '../support/devices.ts';
 import { addClient, addLoggedVisit } from '../support/records.ts';
-import { setSubscribed } from '../support/setSubscribed.ts';
 import { test } from './screenshotTest.ts';
 import { screenshotDirectory } from './writeIndex.ts';
 
@@ -208,7 +208,7 @@ test('pay page', async ({ page, server }) => {
 
 test('emails', async ({ page, server }) => {
   const { device, invoice } = await createSampleInvoice(server);
-  await setSubscribed(server, device, true);
+  await buyAutopilot(device);
   await requestInvoiceEmails(device, [invoice.id]);
   await expect.poll(() => server.queryRows('select id from invoices where "sentAt" is null')).toEqual([]);
   server.clock.advanceTime(15 * DAY_MS);

@@ -1,8 +1,8 @@
+import { buyAutopilot } from '@dog-walker/test/autopilot.ts';
 import { addCharge, addSentInvoice } from '@dog-walker/test/billing.ts';
 import { createOfflineDevice, createSignedInDevice } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
 import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
-import { setSubscribed } from '@dog-walker/test/setSubscribed.ts';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
@@ -60,7 +60,7 @@ test('invoicing one client opens the draft', async () => {
 test('a subscriber can switch reminders off for one client', async () => {
   const server = await startServer();
   const device = await createSignedInDevice(server);
-  await setSubscribed(server, device, true);
+  await buyAutopilot(device);
   await openStatement(device);
 
   await press('Automatic reminders', 'switch');

@@ -5,6 +5,7 @@ import { deleteClient } from '@dog-walker/mobile/data/clients/deleteClient.ts';
 import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { buyAutopilot, expireSubscription } from '@dog-walker/test/autopilot.ts';
 import {
   addMismatchedInvoice,
   addSentInvoice,
@@ -15,7 +16,6 @@ import {
 import { syncDevices } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
 import { test } from '@dog-walker/test/serverTest.ts';
-import { setSubscribed } from '@dog-walker/test/setSubscribed.ts';
 import { expect } from 'vitest';
 import { sendReminders } from './sendReminders.ts';
 
@@ -23,7 +23,7 @@ import { sendReminders } from './sendReminders.ts';
 async function createOverdueInvoice(server, time = '2027-01-12T10:00:00Z') {
   server.clock.setTime(Date.parse('2026-12-28T12:00:00Z'));
   const testContext = await createInvoicedDevice(server);
-  await setSubscribed(server, testContext.device, true);
+  await buyAutopilot(testContext.device);
   server.clock.setTime(Date.parse(time));
   return testContext;
 }
@@ -97,7 +97,7 @@ test('a reminder for a £50 invoice with £10 of credit quotes £40 and the pay 
 });
 
 test.for([
-  ['the subscription has lapsed', ({ server, device }) => setSubscribed(server, device, false)],
+  ['the subscription has lapsed', ({ device }) => expireSubscription(device)],
   [
     'the client’s reminders are off',
     ({ device, invoice }) => device.runCommand(updateClient, invoice.clientId, { areRemindersEnabled: false }),
