@@ -10,6 +10,7 @@ const untranspiledPackages = [
   '@noble',
   'lucide-react-native',
   'uuid',
+  'preact',
   'color',
 ];
 
