@@ -70,6 +70,12 @@ test('ledger and statement', async ({ phone }) => {
   await phone.press('Charge');
   await phone.press('Add charge');
   await phone.captureScreen('statement-charge-errors');
+  await phone.fillField('What it’s for', 'Worming tablets');
+  await phone.fillField('Amount', '8.50');
+  await phone.press('Add charge');
+  await phone.press('Statement', 'radio');
+  await phone.press(/^Worming tablets/);
+  await phone.captureScreen('statement-line-menu');
 });
 
 test('month end', async ({ phone }) => {

@@ -1,7 +1,7 @@
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
-import { and, eq, gt, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
-import { matchesIfSet } from '../../database/conditions.ts';
+import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, ledgerEntries, payments } from '../../database/tables/billing.ts';
 import { isNotVoid } from './invoiceSummaries.ts';
@@ -37,19 +37,20 @@ export async function listMismatchedInvoices(reader: Reader, clientId?: string):
 }
 
 async function listDoublyPaidInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
-  const mixedPayments = reader
-    .select({ invoiceId: payments.invoiceId, paidPence: sql<number>`sum(${payments.amountPence})`.as('paidPence') })
+  const mixedTotals = await reader
+    .select({ invoiceId: sql<string>`${payments.invoiceId}`, paidPence: sql<number>`sum(${payments.amountPence})` })
     .from(payments)
     .where(and(isNotNull(payments.invoiceId), isNull(payments.deletedAt), matchesIfSet(payments.clientId, clientId)))
     .groupBy(payments.invoiceId)
-    .having(sql`max(${eq(payments.method, 'card')}) and max(${ne(payments.method, 'card')})`)
-    .as('mixedPayments');
+    .having(sql`max(${eq(payments.method, 'card')}) and max(${ne(payments.method, 'card')})`);
+  const paidPenceById = new Map(mixedTotals.map((total) => [total.invoiceId, total.paidPence]));
   const rows = await reader
-    .select({ id, number })
-    .from(mixedPayments)
-    .innerJoin(invoices, eq(id, mixedPayments.invoiceId))
-    .where(and(isNotVoid, gt(mixedPayments.paidPence, invoices.totalPence)));
-  return rows.map((row) => ({ ...row, inconsistency: 'duplicatePayment' }));
+    .select({ id, number, totalPence: invoices.totalPence })
+    .from(invoices)
+    .where(and(isOneOf(id, [...paidPenceById.keys()]), isNotVoid));
+  return rows
+    .filter((row) => (paidPenceById.get(row.id) ?? 0) > row.totalPence)
+    .map((row) => ({ id: row.id, number: row.number, inconsistency: 'duplicatePayment' }));
 }
 
 /** The invoices under "Needs attention", for all clients or for `clientId`. `totalMismatch` takes precedence. */

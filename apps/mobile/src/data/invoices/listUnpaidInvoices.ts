@@ -3,7 +3,7 @@ import { settleInvoices, type Settlement } from '@dog-walker/domain/billing/sett
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
-import { matchesIfSet } from '../../database/conditions.ts';
+import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, payments } from '../../database/tables/billing.ts';
 import { sumAmountsByClient } from '../ledger/balances.ts';
@@ -11,39 +11,48 @@ import { isNotVoid, summaryColumns, type InvoiceSummary } from './invoiceSummari
 
 export type UnpaidInvoice = InvoiceSummary & Settlement;
 
+/** The sum of the amounts due by client id, for the clients whose invoices exceed their payments. */
+async function getTotalsDuePence(reader: Reader, clientId: string | undefined): Promise<Map<string, number>> {
+  const invoicedTotals = await reader
+    .select({ payerId: invoices.clientId, invoicedPence: sql<number>`sum(${invoices.totalPence})` })
+    .from(invoices)
+    .where(and(isNotVoid, matchesIfSet(invoices.clientId, clientId)))
+    .groupBy(invoices.clientId);
+  const paidTotalsPence = await sumAmountsByClient(reader, payments, clientId);
+
+  const totalsDuePence = new Map<string, number>();
+  for (const { payerId, invoicedPence } of invoicedTotals) {
+    const duePence = invoicedPence - (paidTotalsPence.get(payerId) ?? 0);
+    if (duePence > 0) totalsDuePence.set(payerId, duePence);
+  }
+  return totalsDuePence;
+}
+
 /**
- * The invoices with an amount due, for all clients or for `clientId`. SQL sums up those that their own payments settle,
- * which is nearly all of the history.
+ * The invoices with an amount due, for all clients or for `clientId`. It does not read the invoices that their own
+ * payments settle, which is nearly all of the history.
  */
 export async function listUnpaidInvoices(
   reader: Reader,
   currentDate: IsoDate,
   clientId?: string,
 ): Promise<UnpaidInvoice[]> {
-  const matchesClient = matchesIfSet(invoices.clientId, clientId);
+  const totalsDuePence = await getTotalsDuePence(reader, clientId);
   const paidPence = sql<number>`${reader
     .select({ paidPence: sql`coalesce(sum(${payments.amountPence}), 0)` })
     .from(payments)
     .where(and(eq(payments.invoiceId, invoices.id), isNull(payments.deletedAt)))}`;
-
   const openInvoices = await reader
     .select({ ...summaryColumns, paidPence })
     .from(invoices)
-    .where(and(isNull(invoices.voidedAt), matchesClient, gt(invoices.totalPence, paidPence)));
-  const invoicedTotals = await reader
-    .select({ clientId: invoices.clientId, totalPence: sql<number>`sum(${invoices.totalPence})` })
-    .from(invoices)
-    .where(and(isNotVoid, matchesClient))
-    .groupBy(invoices.clientId);
-  const openInvoicesByClientId = groupBy(openInvoices, (invoice) => invoice.clientId);
-  const paidPenceByClientId = await sumAmountsByClient(reader, payments, clientId);
+    .where(and(isOneOf(invoices.clientId, [...totalsDuePence.keys()]), isNotVoid, gt(invoices.totalPence, paidPence)));
 
-  return invoicedTotals
-    .flatMap((invoicedTotal) => {
-      const clientInvoices = openInvoicesByClientId[invoicedTotal.clientId] ?? [];
-      const settledPence = invoicedTotal.totalPence - sumBy(clientInvoices, (invoice) => invoice.totalPence);
-      const unallocatedPence = (paidPenceByClientId.get(invoicedTotal.clientId) ?? 0) - settledPence;
-      return settleInvoices(clientInvoices, unallocatedPence).invoices;
+  return Object.entries(groupBy(openInvoices, (invoice) => invoice.clientId))
+    .flatMap(([payerId, clientInvoices]) => {
+      // The part of the client's payments that the unread invoices have not used.
+      const remainingPaidPence =
+        sumBy(clientInvoices, (invoice) => invoice.totalPence) - (totalsDuePence.get(payerId) ?? 0);
+      return settleInvoices(clientInvoices, remainingPaidPence).invoices;
     })
     .filter((invoice) => invoice.amountDuePence > 0)
     .map((invoice) => ({ ...invoice, state: getInvoiceState(invoice, invoice.amountDuePence, currentDate) }));

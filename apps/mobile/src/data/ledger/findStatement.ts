@@ -22,6 +22,7 @@ interface AccountMovement {
   /** The effect on the balance, so a payment is negative. */
   amountPence: number;
   invoiceId: string | null;
+  visitId: string | null;
 }
 
 export interface StatementLine extends AccountMovement {
@@ -44,9 +45,9 @@ export interface Statement {
 
 /** In date order. On one date, entries precede payments. */
 async function listMovements(reader: Reader, clientId: string): Promise<AccountMovement[]> {
-  const { id, kind, description, serviceDate, amountPence, invoiceId } = ledgerEntries;
+  const { id, kind, description, serviceDate, amountPence, invoiceId, visitId } = ledgerEntries;
   const entryRows = await reader
-    .select({ id, kind, description, date: serviceDate, amountPence, invoiceId })
+    .select({ id, kind, description, date: serviceDate, amountPence, invoiceId, visitId })
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.clientId, clientId), isNull(ledgerEntries.deletedAt)))
     .orderBy(serviceDate, description);
@@ -65,6 +66,7 @@ async function listMovements(reader: Reader, clientId: string): Promise<AccountM
     date: payment.paymentDate,
     amountPence: -payment.amountPence,
     invoiceId: payment.invoiceId,
+    visitId: null,
   }));
   return sortBy([...entryMovements, ...paymentMovements], ['date']);
 }

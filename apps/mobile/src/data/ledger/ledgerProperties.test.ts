@@ -4,7 +4,8 @@ import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
 import { addCharge, getCurrentDate, readBalancePence } from '@dog-walker/test/billing.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
 import { addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
-import { pick, sumBy, uniq } from 'es-toolkit';
+import { applyEdits, buildAbsenceEdit } from '@dog-walker/test/walks.ts';
+import { sumBy, uniq } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { CommandError } from '../CommandError.ts';
@@ -14,7 +15,8 @@ import { listInconsistentInvoices } from '../invoices/listInconsistentInvoices.t
 import { listUnpaidInvoices } from '../invoices/listUnpaidInvoices.ts';
 import { markInvoicePaid } from '../payments/markInvoicePaid.ts';
 import { deletePayment, recordPayment } from '../payments/paymentCommands.ts';
-import { replaceCharges } from './replaceCharges.ts';
+import { deleteVisit, updateVisits } from '../visits/visitCommands.ts';
+import { findLoggedHousehold } from '../visits/visitLogQueries.ts';
 import { listUninvoicedEntries } from './uninvoicedEntries.ts';
 
 const PROPERTY_OPTIONS = { seed: 20_270_113, numRuns: 40 };
@@ -32,20 +34,19 @@ function createRowOperation(entity, applyToRow) {
   };
 }
 
-function repriceEntry(context, entry, amountPence) {
-  context.describeChange('Visit edited');
-  const source = pick(entry, ['clientId', 'bookingId', 'visitId', 'kind', 'serviceDate']);
-  return replaceCharges(context, source, [{ ...pick(entry, ['dogId', 'description', 'quantity']), amountPence }]);
+/** Records that the first dog stayed at home, which removes its charge. */
+async function removeDog(device, { id, dogIds }) {
+  if (dogIds.length === 1) return;
+  const household = await device.runQuery(findLoggedHousehold, id);
+  await device.runCommand(updateVisits, applyEdits([household], [buildAbsenceEdit({ visitId: id }, [dogIds[0]])]));
 }
 
 const operations = {
   logVisit: (device, { household }) => addLoggedVisit(device, household, { date: getCurrentDate(device) }),
   addDiscount: (device, { household, amountPence }) => addCharge(device, household, amountPence, { kind: 'discount' }),
   addCharge: (device, { household, amountPence }) => addCharge(device, household, amountPence),
-  editVisit: createRowOperation(
-    'ledgerEntry',
-    (device, entry, { amountPence }) => entry.visitId && device.runCommand(repriceEntry, entry, amountPence),
-  ),
+  editVisit: createRowOperation('visit', removeDog),
+  deleteVisit: createRowOperation('visit', (device, { id }) => device.runCommand(deleteVisit, id)),
   invoiceAll: (device) => device.runCommand(createInvoices),
   invoiceClient: (device, { household }) => device.runCommand(createInvoices, household.clientId),
   sendInvoice: createRowOperation('invoice', (device, { id }) => device.runCommand(markInvoiceSent, id, 'email')),
@@ -75,7 +76,10 @@ const stepsArbitrary = fc.array(
 /** Applies one step a day to two clients. A step that a command refuses changes nothing. */
 async function runSteps(steps, checkStep?) {
   const device = await createOfflineDevice();
-  const households = [await addClient(device, { name: 'Ada' }), await addClient(device, { name: 'Tom' })];
+  const households = [
+    await addClient(device, { name: 'Ada', dogNames: ['Fig', 'Moss', 'Nell'] }),
+    await addClient(device, { name: 'Tom', dogNames: ['Otis', 'Rolo'] }),
+  ];
   for (const step of steps) {
     device.clock.advanceTime(DAY_MS);
     try {

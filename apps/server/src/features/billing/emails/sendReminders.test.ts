@@ -6,13 +6,7 @@ import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { buyAutopilot, expireSubscription } from '@dog-walker/test/autopilot.ts';
-import {
-  addMismatchedInvoice,
-  addSentInvoice,
-  CLIENT_EMAIL,
-  createInvoicedDevice,
-  readInvoice,
-} from '@dog-walker/test/billing.ts';
+import { addMismatchedInvoice, addSentInvoice, CLIENT_EMAIL, createInvoicedDevice } from '@dog-walker/test/billing.ts';
 import { syncDevices } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
 import { test } from '@dog-walker/test/serverTest.ts';
