@@ -7,7 +7,7 @@ export function useEnablePush(): () => Promise<void> {
   const { notifications, reportError } = useServices();
   return async () => {
     await notifications.requestPermission().catch(reportError);
-    // A failed upload is repeated by `useNotifications` at the next reconnection or launch.
+    // A failed upload is repeated by `NotificationHandler` at the next reconnection or launch.
     void Promise.allSettled([uploadPushToken(runtime, notifications)]);
   };
 }

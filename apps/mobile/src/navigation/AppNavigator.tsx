@@ -1,12 +1,14 @@
-import { createStaticNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { createStaticNavigation, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { OnboardingStep } from '../data/session/getOnboardingStep.ts';
-import { useRuntime } from '../hooks/AppContext.ts';
+import { useRuntime, useServices } from '../hooks/AppContext.ts';
 import { useAppStateListener } from '../hooks/useAppStateListener.ts';
+import type { RouteParameters } from '../hooks/useStackNavigation.ts';
 import { navigationThemes } from '../theme/navigationThemes.ts';
 import { useActiveScheme } from '../theme/useColors.ts';
 import { AppPhaseContext } from './AppPhaseContext.ts';
+import { NotificationHandler } from './NotificationHandler.tsx';
 import { RootStack } from './RootStack.ts';
 
 const Navigation = createStaticNavigation(RootStack);
@@ -25,11 +27,26 @@ function useSyncScheduler(isSignedIn: boolean): void {
 }
 
 export function AppNavigator({ onboardingStep }: { onboardingStep: OnboardingStep }): ReactNode {
+  const { notifications, reportError } = useServices();
   const isSignedIn = useStore(useRuntime().credentialStore.state, (state) => state.credentials !== null);
+  const navigation = useNavigationContainerRef<RouteParameters>();
+  const [hasTabs, setHasTabs] = useState(false);
+  const updateHasTabs = (): void => setHasTabs(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);
+
   useSyncScheduler(isSignedIn);
+  useEffect(() => {
+    if (!isSignedIn) notifications.clearNotifications().catch(reportError);
+  }, [isSignedIn, notifications, reportError]);
+
   return (
     <AppPhaseContext value={isSignedIn ? onboardingStep : 'signedOut'}>
-      <Navigation theme={navigationThemes[useActiveScheme()]} />
+      <Navigation
+        ref={navigation}
+        theme={navigationThemes[useActiveScheme()]}
+        onReady={updateHasTabs}
+        onStateChange={updateHasTabs}
+      />
+      {hasTabs && <NotificationHandler navigation={navigation} />}
     </AppPhaseContext>
   );
 }

@@ -7,6 +7,7 @@ import type { RowChanges } from '../../sync/SyncedWriter.ts';
 import { replaceDogPhoto } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { deleteUnreferencedAttachments } from '../visits/deleteUnreferencedAttachments.ts';
+import { eraseUnloggedVisits } from '../visits/eraseUnloggedVisits.ts';
 
 type ClientEntity = 'emergencyContact' | 'dog' | 'series' | 'booking' | 'visit';
 
@@ -91,4 +92,5 @@ export async function eraseClientData(context: CommandContext, clientId: string)
   await overwriteClientRows(context, 'booking', clientId, (id) => ({ id, notes: '', requester: null }));
   await eraseDogs(context, clientId);
   await eraseVisits(context, clientId);
+  await eraseUnloggedVisits(context, clientId);
 }
