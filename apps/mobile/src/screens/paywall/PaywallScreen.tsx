@@ -89,7 +89,7 @@ export function PaywallScreen(): ReactNode {
     <View style={styles.screen}>
       {isFocused && <StatusBar style="dark" />}
       <ScrollView bounces={false}>
-        <Illustration style={{ height: height * 0.38 }} />
+        <Illustration style={{ height: height * (height < 700 ? 0.32 : 0.38) }} />
         <View style={styles.panel}>
           <View style={styles.intro}>
             {walker.isSubscribed ? (

@@ -9,7 +9,7 @@ export const privacySections: Record<string, string[]> = {
     'We store your email address, your business and bank details, the names of your signed-in phones, your subscription status, and a backup of what you enter: clients, dogs, bookings, notes, photos, invoices and payments.',
     'Your location is recorded only during a live walk that you start, and is saved as that walk’s route. From your phone’s contacts and photos, we store only the ones you pick.',
     'Entry instructions are encrypted on your phone and in our database. Our server holds the key, so that you can get them back on a new phone. This is not end-to-end encryption.',
-    'We keep your records until you delete your account in Settings. You can export them there first.',
+    'We keep your records until you delete your account in Settings. You can export them there first. Our database backups hold them until those backups expire. We keep one scrambled marker for each of your phones, so that it knows to erase itself.',
   ],
   'If you are a dog owner': [
     'What you enter on a booking page goes to that walker, and we use your email address to send you their answer.',

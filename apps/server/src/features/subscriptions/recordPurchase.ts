@@ -16,7 +16,7 @@ const INACTIVE_CHECK_INTERVAL_MS = 6 * HOUR_MS;
 /** Covers the stores' billing retry periods and Google Play's longest pause. */
 const REACTIVATION_PERIOD_MS = 100 * DAY_MS;
 
-export function matchesPurchase({ store, reference }: PurchaseKey): SQL | undefined {
+function matchesPurchase({ store, reference }: PurchaseKey): SQL | undefined {
   return and(eq(purchases.store, store), eq(purchases.reference, reference));
 }
 

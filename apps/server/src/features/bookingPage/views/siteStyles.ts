@@ -5,7 +5,7 @@ body { display: flex; flex-direction: column; min-height: 100dvh }
 h2 { font: 700 1.375rem/1.27 'Bricolage Grotesque', system-ui, sans-serif }
 fieldset { min-width: 0; padding: 0; border: 0 }
 .masthead, main { width: 100%; max-width: 640px; margin: 0 auto }
-.masthead .banner { max-width: none; height: min(74vw, 440px); margin: 0 0 -${radii.sheet}px; border-radius: 0; object-position: 50% 100% }
+.masthead .banner { max-width: none; height: min(81vw, 440px); margin: 0 0 -${radii.sheet}px; border-radius: 0; object-position: 50% 100% }
 .introduction { position: relative; display: grid; justify-items: start; gap: 6px; padding: ${spacing.xl}px ${spacing.lg}px 0; border-radius: ${radii.sheet}px ${radii.sheet}px 0 0; background: var(--background); white-space: pre-line }
 .licence { padding: ${spacing.xs}px 10px; border-radius: ${radii.field}px; background: var(--primaryContainer); color: var(--primary); font-size: .8125rem; font-weight: 700 }
 main { display: flex; flex: 1; flex-direction: column; padding: ${spacing.lg}px ${spacing.lg}px 0 }
@@ -40,11 +40,14 @@ main .day[aria-current] { border-color: var(--primary); background: var(--primar
 .summary a { color: var(--accent); font-size: .875rem; outline-color: var(--accent) }
 .pair { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); align-items: start; gap: ${spacing.md}px ${spacing.sm}px }
 textarea { resize: vertical }
+.pair .field select { appearance: none; background: linear-gradient(45deg, transparent 50%, currentColor 50%) right 20px center / 5px 5px no-repeat, linear-gradient(135deg, currentColor 50%, transparent 50%) right 15px center / 5px 5px no-repeat var(--background) }
 .actions { display: grid; gap: ${spacing.sm}px; margin: auto -${spacing.lg}px 0; padding: ${spacing.md}px ${spacing.lg}px ${spacing.lg}px; text-align: center }
 .actions.pinned { position: sticky; bottom: 0; border-top: 1px solid var(--outline); background: var(--surface) }
 .button.tonal { background: var(--primaryContainer); color: var(--primary) }
 @media (hover: hover) { main a.day:hover, .times label:hover { border-color: var(--primary) } }
 @media (forced-colors: active) { [aria-current], .times label:has(:checked) { outline: 3px solid } }
+@media (max-width: 359px) { .services a, .services small { font-size: .75rem } .services a { padding: 2px } }
+@media (max-height: 799px) { .masthead .banner { height: min(60vw, 380px) } .actions.pinned { position: static } }
 @media (max-width: 899px) { .compact .banner { display: none } .compact h1 { font-size: 1.375rem } .compact p { display: none } }
 @media (min-width: 900px) {
   body { display: grid; grid-template-columns: minmax(0, 440px) minmax(0, 520px); align-items: start; justify-content: center; gap: 48px; padding: 56px ${spacing.xxxl}px }
@@ -53,7 +56,7 @@ textarea { resize: vertical }
   .introduction { gap: ${spacing.md}px; padding: ${spacing.xxl}px ${spacing.xs}px 0; font-size: 1.125rem }
   h1 { font-size: 2.5rem }
   main { padding: ${spacing.xxl}px ${spacing.xxl}px ${spacing.xs}px; border: 1px solid var(--outline); background: var(--surface); scroll-margin-top: 56px }
-  .days span.day { border-color: transparent; background: var(--background) }
+  .days a.day:not([aria-current]) { background: var(--primaryContainer); color: var(--primary) }
   .card { border: 0 }
   .card:not(.empty) { padding: 0 }
   .actions.pinned { position: static; border: 0; background: none }
