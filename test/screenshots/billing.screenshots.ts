@@ -84,6 +84,7 @@ test('month end', async ({ phone }) => {
   await phone.press(/^See all \d clients/);
   await phone.captureScreen('ledger-ready-to-invoice');
   await phone.press(/^Invoice all/);
+  await phone.expectText(/^Send all/);
   await phone.captureScreen('ledger-drafted');
   await phone.press(/^Send all/);
   await phone.captureScreen('send-all');

@@ -6,6 +6,7 @@ import type { InvoiceSummary } from '../../data/invoices/invoiceSummaries.ts';
 import type { BadgeProps } from '../Badge.tsx';
 
 const HALF_YEAR_DAYS = 182;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function describeInvoiceState(
   { state, dueDate, sentAt, emailStatus }: InvoiceSummary,
@@ -28,5 +29,5 @@ export function describeInvoiceState(
 /** "due 6 Jan", with the year once the date is more than half a year from `currentDate`. */
 export function formatDueDate(dueDate: IsoDate, currentDate: IsoDate): string {
   const isNear = Math.abs(countDaysBetween(dueDate, currentDate)) <= HALF_YEAR_DAYS;
-  return `due ${formatDate(dueDate, isNear ? 'dayMonth' : 'dayMonthYear')}`;
+  return `due ${formatDate(dueDate, isNear ? 'dayMonth' : 'dayMonthYear')}`.replaceAll(' ', NO_BREAK_SPACE);
 }

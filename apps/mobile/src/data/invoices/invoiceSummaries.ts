@@ -23,9 +23,6 @@ export const summaryColumns = {
   emailStatus,
 };
 
-/** `likely` tells SQLite that nearly every invoice matches, so that it selects an index by the other conditions. */
-export const isNotVoid: SQL = sql`likely(${voidedAt} is null)`;
-
 export interface InvoiceSummary extends Pick<Invoice, keyof typeof summaryColumns> {
   amountDuePence: number;
   state: InvoiceState;

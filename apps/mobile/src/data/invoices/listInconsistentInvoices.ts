@@ -4,7 +4,6 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, ledgerEntries, payments } from '../../database/tables/billing.ts';
-import { isNotVoid } from './invoiceSummaries.ts';
 
 /**
  * `totalMismatch`: the total differs from the sum of the entries that reference the invoice.
@@ -45,11 +44,11 @@ async function listDoublyPaidInvoices(reader: Reader, clientId?: string): Promis
     .having(sql`max(${eq(payments.method, 'card')}) and max(${ne(payments.method, 'card')})`);
   const paidPenceById = new Map(mixedTotals.map((total) => [total.invoiceId, total.paidPence]));
   const rows = await reader
-    .select({ id, number, totalPence: invoices.totalPence })
+    .select({ id, number, totalPence: invoices.totalPence, voidedAt: invoices.voidedAt })
     .from(invoices)
-    .where(and(isOneOf(id, [...paidPenceById.keys()]), isNotVoid));
+    .where(isOneOf(id, [...paidPenceById.keys()]));
   return rows
-    .filter((row) => (paidPenceById.get(row.id) ?? 0) > row.totalPence)
+    .filter((row) => row.voidedAt === null && (paidPenceById.get(row.id) ?? 0) > row.totalPence)
     .map((row) => ({ id: row.id, number: row.number, inconsistency: 'duplicatePayment' }));
 }
 

@@ -7,9 +7,11 @@ import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, payments } from '../../database/tables/billing.ts';
 import { sumAmountsByClient } from '../ledger/balances.ts';
-import { isNotVoid, summaryColumns, type InvoiceSummary } from './invoiceSummaries.ts';
+import { summaryColumns, type InvoiceSummary } from './invoiceSummaries.ts';
 
 export type UnpaidInvoice = InvoiceSummary & Settlement;
+
+const isNotVoid = isNull(invoices.voidedAt);
 
 /** The sum of the amounts due by client id, for the clients whose invoices exceed their payments. */
 async function getTotalsDuePence(reader: Reader, clientId: string | undefined): Promise<Map<string, number>> {

@@ -1,12 +1,12 @@
 import { calculateOwedTotals, type OwedTotals } from '@dog-walker/domain/billing/calculateOwedTotals.ts';
 import type { InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { and, isNotNull, not, type SQL } from 'drizzle-orm';
+import { and, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { isOneOf } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices } from '../../database/tables/billing.ts';
-import { isNotVoid, readInvoiceListItems, type InvoiceListItem } from '../invoices/invoiceSummaries.ts';
+import { readInvoiceListItems, type InvoiceListItem } from '../invoices/invoiceSummaries.ts';
 import { listInconsistentInvoices, type InconsistentInvoice } from '../invoices/listInconsistentInvoices.ts';
 import { listUnpaidInvoices, type UnpaidInvoice } from '../invoices/listUnpaidInvoices.ts';
 import { listUnsentInvoiceIds } from '../invoices/sendList.ts';
@@ -53,7 +53,8 @@ async function getInvoiceList(
 
   if (filter === 'paid' || filter === 'void') {
     const maxCount = pageCount * PAGE_SIZE;
-    const isPaid = and(isNotVoid, not(matchInvoices(unpaidInvoices)));
+    // With `likely`, SQLite reads in number order and stops at the limit, instead of sorting every paid invoice.
+    const isPaid = and(sql`likely(${invoices.voidedAt} is null)`, not(matchInvoices(unpaidInvoices)));
     const condition = filter === 'paid' ? isPaid : isNotNull(invoices.voidedAt);
     const items = await readInvoiceListItems(reader, { ...listOptions, condition, maxCount: maxCount + 1 });
     return { invoices: items.slice(0, maxCount), hasOlderInvoices: items.length > maxCount };

@@ -20,9 +20,9 @@ CREATE TABLE `invoices` (
 	`lines` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `invoices_by_client_id` ON `invoices` (`clientId`,`voidedAt`,`totalPence`,`id`);--> statement-breakpoint
+CREATE INDEX `invoices_by_client_id` ON `invoices` (`clientId`);--> statement-breakpoint
 CREATE INDEX `invoices_by_sequence_number` ON `invoices` (`sequenceNumber`);--> statement-breakpoint
-CREATE INDEX `invoices_by_voided_at` ON `invoices` (`voidedAt`,`id`,`totalPence`,`clientId`);--> statement-breakpoint
+CREATE INDEX `invoices_by_voided_at` ON `invoices` (`voidedAt`,`clientId`,`totalPence`,`id`,`number`);--> statement-breakpoint
 CREATE INDEX `invoices_by_sent_at` ON `invoices` (`sentAt`,`voidedAt`);--> statement-breakpoint
 CREATE TABLE `ledger_entries` (
 	`id` text PRIMARY KEY NOT NULL,

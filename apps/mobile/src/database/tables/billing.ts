@@ -47,9 +47,9 @@ export const invoices = sqliteTable(
     lines: text({ mode: 'json' }).$type<Invoice['lines']>().notNull(),
   },
   (table) => [
-    index('invoices_by_client_id').on(table.clientId, table.voidedAt, table.totalPence, table.id),
+    index('invoices_by_client_id').on(table.clientId),
     index('invoices_by_sequence_number').on(table.sequenceNumber),
-    index('invoices_by_voided_at').on(table.voidedAt, table.id, table.totalPence, table.clientId),
+    index('invoices_by_voided_at').on(table.voidedAt, table.clientId, table.totalPence, table.id, table.number),
     index('invoices_by_sent_at').on(table.sentAt, table.voidedAt),
   ],
 );

@@ -2,7 +2,7 @@ import { spacing } from '@dog-walker/design/tokens.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Notice } from '../../components/Notice.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
@@ -17,11 +17,13 @@ interface Props {
   unloggedCount: number;
 }
 
-const PREVIEW_ROW_COUNT = 2;
+const SHORT_WINDOW_HEIGHT = 640;
 
 /** "Ready to invoice", with the unlogged bookings that an invoice run would miss. */
 export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
   const navigation = useStackNavigation();
+  // On a short window a second row would push "Invoice all" out of view.
+  const previewRowCount = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 1 : 2;
   const unloggedNotice = unloggedCount > 0 && (
     <Notice
       tone="warning"
@@ -37,7 +39,7 @@ export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
       <SectionHeader
         title="Ready to invoice"
         trailing={
-          totals.length > PREVIEW_ROW_COUNT && (
+          totals.length > previewRowCount && (
             <TextButton
               label={`See all ${totals.length} clients`}
               onPress={() => navigation.navigate('UninvoicedClients')}
@@ -46,7 +48,7 @@ export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
         }
       />
       <RowGroup>
-        {totals.slice(0, PREVIEW_ROW_COUNT).map((total) => (
+        {totals.slice(0, previewRowCount).map((total) => (
           <ClientAmountRow key={total.clientId} item={total} />
         ))}
         <View style={styles.actions}>

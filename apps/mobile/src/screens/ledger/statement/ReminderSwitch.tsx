@@ -15,7 +15,7 @@ export function ReminderSwitch({ client }: { client: Client }): ReactNode {
     <Card>
       <SwitchField
         label="Automatic reminders"
-        hint={client.email ? 'Emailed at 1, 7 and 14 days overdue' : 'These need an email address'}
+        hint={client.email ? 'At 1, 7 and 14 days overdue' : 'These need an email address'}
         isOn={client.areRemindersEnabled}
         onChange={change.run}
       />
