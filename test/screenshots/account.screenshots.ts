@@ -46,7 +46,7 @@ async function openSettingsRow(phone, name) {
 test('income', async ({ phone }) => {
   await phone.openAccount(addIncome);
   await openSettingsRow(phone, /^Import and export/);
-  await phone.press(/^Figures for your accountant/);
+  await phone.press(/^For your accountant/);
   await phone.captureScreen('income');
   await phone.press('Previous tax year');
   await phone.captureScreen('income-previous-year');
@@ -70,7 +70,7 @@ test('export', async ({ phone }) => {
   await phone.captureScreen('account-settings');
   await phone.press(/^Import and export/);
   await phone.captureScreen('export');
-  await phone.press(/^Figures for your accountant/);
+  await phone.press(/^For your accountant/);
   await phone.captureScreen('income-empty');
   await phone.press('Back');
   await phone.setConditions({ unlockResult: 'failed' });

@@ -11,7 +11,7 @@ const valueDescriptions = {
   openingBalancePence: 'opening balance',
   vetName: 'vet',
   vetPhone: 'vet’s phone number',
-  entryInstructions: 'way in',
+  entryInstructions: 'entry code',
 };
 
 type MergedField = keyof typeof valueDescriptions;

@@ -184,7 +184,7 @@ test('reads a file without headings by a custom mapping', () => {
 
 test.each([
   ['an empty file', '', 'This file has no clients in it.'],
-  ['a renamed workbook', 'PK\u0003\u0004\u0014\u0000', 'This isn’t a CSV file. In Excel, choose File, Save As'],
+  ['a renamed workbook', 'PK\u0003\u0004\u0014\u0000', 'This isn’t a CSV file. Save your list as CSV'],
   ['a vCard', 'BEGIN:VCARD\nFN:Ben Cole', 'This isn’t a CSV file.'],
   ['an unclosed quotation mark', 'Name,Dog\n"Ben Cole,Kit\nZoë Park,Bo', 'Row 2 has a quotation mark'],
   ['5,001 rows', `Name\n${'Ben Cole\n'.repeat(5001)}`, 'over the limit of 5,000 rows'],

@@ -2,7 +2,7 @@ import { compact, isEqual, maxBy, range, uniq } from 'es-toolkit';
 import Papa from 'papaparse';
 import { unescapeCsvCell } from '../export/formatCsv.ts';
 import { cleanText, formatCount } from '../text.ts';
-import { ImportFileError, SAVE_AS_CSV_ADVICE } from './ImportFileError.ts';
+import { createWrongFormatError, ImportFileError } from './ImportFileError.ts';
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from './importLimits.ts';
 import { recognizeHeading } from './recognizeColumns.ts';
 
@@ -83,7 +83,7 @@ function splitAtHeader(rows: CsvRow[]): CsvTable {
 
 /** Throws an ImportFileError if `text` is not CSV, has no data, or exceeds a limit. */
 export function readCsvTable(text: string): CsvTable {
-  if (OTHER_FORMAT_PATTERN.test(text)) throw new ImportFileError(`This isn’t a CSV file. ${SAVE_AS_CSV_ADVICE}`);
+  if (OTHER_FORMAT_PATTERN.test(text)) throw createWrongFormatError();
 
   const csv = text.normalize().replace(/\r\n?/g, '\n').replaceAll('\u00A0', ' ');
   const maxRowCount = MAX_IMPORT_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT;

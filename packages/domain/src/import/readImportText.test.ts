@@ -18,8 +18,8 @@ test.each([
 });
 
 test.each([
-  ['clients.xlsx', 10, 'This is a workbook, so it needs saving as CSV first. In Excel, choose File, Save As'],
-  ['clients.pdf', 10, 'This isn’t a CSV file. In Excel, choose File, Save As'],
+  ['clients.xlsx', 10, 'This is a workbook. Save your list as CSV'],
+  ['clients.pdf', 10, 'This isn’t a CSV file. Save your list as CSV'],
   ['clients.csv', 5_000_001, 'This file is over the 5 MB limit.'],
 ])('refuses %s of %i bytes without reading it', async (name, byteCount, message) => {
   const file = { name, byteCount, readBytes: () => expect.unreachable() };

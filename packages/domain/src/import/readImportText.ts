@@ -1,5 +1,5 @@
 import { analyse } from 'chardet';
-import { ImportFileError, SAVE_AS_CSV_ADVICE } from './ImportFileError.ts';
+import { createWrongFormatError, ImportFileError } from './ImportFileError.ts';
 import { MAX_IMPORT_MEGABYTES } from './importLimits.ts';
 
 export interface ImportFile {
@@ -21,10 +21,9 @@ function decodeText(bytes: Uint8Array): string {
 /** Throws an ImportFileError, without reading `file`, if its name or size rules it out. */
 export async function readImportText(file: ImportFile): Promise<string> {
   if (WORKBOOK_NAME_PATTERN.test(file.name)) {
-    throw new ImportFileError(`This is a workbook, so it needs saving as CSV first. ${SAVE_AS_CSV_ADVICE}`);
+    throw createWrongFormatError('This is a workbook.');
   }
-  if (OTHER_EXTENSION_PATTERN.test(file.name))
-    throw new ImportFileError(`This isn’t a CSV file. ${SAVE_AS_CSV_ADVICE}`);
+  if (OTHER_EXTENSION_PATTERN.test(file.name)) throw createWrongFormatError();
   if (file.byteCount > MAX_IMPORT_MEGABYTES * 1_000_000) {
     throw new ImportFileError(`This file is over the ${MAX_IMPORT_MEGABYTES} MB limit. Split it into smaller files.`);
   }

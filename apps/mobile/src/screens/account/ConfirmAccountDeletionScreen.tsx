@@ -52,7 +52,11 @@ export function ConfirmAccountDeletionScreen({ route }: StaticScreenProps<{ emai
           autoFocus
           {...form.bindText('code')}
         />
-        <Notice tone="warning" icon={TriangleAlert} message="Deleting your account can’t be undone." />
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          message="This can’t be undone, and it doesn’t cancel an Autopilot subscription."
+        />
       </Card>
       <TextButton label="Send a new code" onPress={resend.run} />
     </Screen>

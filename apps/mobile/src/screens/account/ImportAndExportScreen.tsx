@@ -65,7 +65,7 @@ export function ImportAndExportScreen(): ReactNode {
           onPress={() => navigation.navigate('ImportClients')}
         />
         <ListRow
-          title="Figures for your accountant"
+          title="For your accountant"
           subtitle="A tax year’s payments and invoices"
           leading={<IconTile icon={ChartColumn} />}
           onPress={() => navigation.navigate('Income')}

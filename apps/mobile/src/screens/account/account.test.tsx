@@ -14,7 +14,7 @@ async function openSettingsRow(device, name) {
 
 async function openIncome(device) {
   await openSettingsRow(device, /^Import and export/);
-  await press(/^Figures for your accountant/);
+  await press(/^For your accountant/);
 }
 
 function listSharedFileNames(device) {

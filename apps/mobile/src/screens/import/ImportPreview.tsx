@@ -1,7 +1,7 @@
 import { parseClientCsv } from '@dog-walker/domain/import/parseClientCsv.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -15,6 +15,7 @@ import { importClients, type ImportTarget } from '../../data/import/importClient
 import type { ClientFile } from '../../data/import/pickClientFile.ts';
 import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ColumnList } from './ColumnList.tsx';
 import { ImportedClientList } from './ImportedClientList.tsx';
@@ -36,13 +37,18 @@ export function ImportPreview({ file, target: { existingClients, remainingCount 
   const [section, setSection] = useState<'clients' | 'columns' | 'problems'>(
     file.clients.length > 0 ? 'clients' : 'columns',
   );
+  const [initialFile] = useState(file);
+  const isImported = useRef(false);
   const selection = useClientSelection(file.clients, existingClients, remainingCount);
   const selectedCount = selection.selectedClients.size;
   const problems = listProblems(file);
 
+  useDiscardConfirmation({ isDirty: selection.isEdited || file !== initialFile, isSaving: () => isImported.current });
+
   const clientImport = useAction(async () => {
     if (selectedCount === 0) return showToast({ message: 'Nobody is ticked, so there’s nobody to add.' });
     const addedCount = await importClients(runtime, [...selection.selectedClients]);
+    isImported.current = true;
     navigation.popTo('Tabs', { screen: 'Clients' });
     showToast({ message: `${formatCount(addedCount, 'client')} added` });
   });

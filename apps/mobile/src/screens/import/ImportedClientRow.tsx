@@ -44,7 +44,7 @@ export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props
   const contactText = compact([
     formatPhoneNumber(client.phone ?? ''),
     client.email ?? getStreet(client.addressText),
-  ]).join(' · ');
+  ]).join(', ');
   const badges = isNew ? listBadges(client) : [{ label: 'Already your client' }];
   const selectionIcon = isSelected ? CircleCheck : Circle;
   return (

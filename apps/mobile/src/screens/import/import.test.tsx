@@ -60,8 +60,17 @@ test('lets the walker choose who fits under the free cap', async () => {
   expect(await listNames(device, 'client')).toContain('Owner 11');
 });
 
+test('asks before discarding the choices of the preview', async () => {
+  await openPreview('Name\nBen Cole');
+  await press(/^Ben Cole/, 'checkbox');
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('says how to save a workbook as CSV', async () => {
   await openPreview('PK', 'Clients.xlsx');
 
-  expect(await screen.findByText(/In Excel, choose File, Save As, then CSV UTF-8/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Excel: File, Save As, CSV UTF-8/)).toBeOnTheScreen();
 });

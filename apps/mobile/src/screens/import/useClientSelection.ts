@@ -7,6 +7,7 @@ export interface ClientSelection {
   /** The clients of the file who are not in the account yet. */
   newClients: ReadonlySet<ImportedClient>;
   selectedClients: ReadonlySet<ImportedClient>;
+  isEdited: boolean;
   toggleClient: (client: ImportedClient) => void;
   /** Selects as many active clients as the cap allows, which is also the initial selection. */
   selectDefault: () => void;
@@ -31,6 +32,7 @@ export function useClientSelection(
   return {
     newClients: new Set(newClients),
     selectedClients: new Set(selectedClients),
+    isEdited: chosenRowNumbers !== null,
     toggleClient: (client) =>
       setChosenRowNumbers(new Set(xor(selectedClients, [client]).map(({ rowNumber }) => rowNumber))),
     selectDefault: () => setChosenRowNumbers(null),
