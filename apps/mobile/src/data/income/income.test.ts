@@ -33,7 +33,7 @@ test.each([
   ['ignores a write-off', { amountPence: 1000, method: 'writeOff' }, 5000],
 ])('the total %s', async (_description, fields, expectedPence) => {
   const device = await createOfflineDevice();
-  const household = await addClient(device);
+  const household = await addClient(device, { openingBalancePence: 9000 });
   await addPayment(device, household, { amountPence: 5000 });
 
   await addPayment(device, household, fields);
@@ -78,7 +78,7 @@ test('values the bookings of the 28 days from today', async () => {
 
 test('the payments file of a tax year has the money received and refunded in it', async () => {
   const device = await createOfflineDevice();
-  const household = await addClient(device);
+  const household = await addClient(device, { openingBalancePence: 9000 });
   await addPayment(device, household, { amountPence: 100, paymentDate: '2026-04-05' });
   await addPayment(device, household, { amountPence: 5000, paymentDate: '2026-04-06' });
   await addPayment(device, household, { amountPence: -1250, method: 'bankTransfer' });

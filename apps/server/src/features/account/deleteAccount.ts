@@ -6,9 +6,6 @@ import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { deleteEmailCodes } from '../auth/signInCodes.ts';
 import { withWalkerLock } from '../sync/withWalkerLock.ts';
 
-/** The largest page that pg-boss allows. */
-const MAX_FOUND_JOB_COUNT = 100_000;
-
 function calculateTombstoneDigest(
   { masterKey }: ServerDependencies,
   { email, deviceId }: DeletionStatusRequest,
@@ -25,15 +22,6 @@ export async function wasAccountDeleted(
   return (await dependencies.database.$count(deviceTombstones, eq(deviceTombstones.digest, digest))) > 0;
 }
 
-/** Deletes the jobs, finished ones included, whose data has `walkerId`. */
-async function deleteJobs({ jobQueue }: ServerDependencies, walkerId: string): Promise<void> {
-  for (const { name } of await jobQueue.getQueues()) {
-    const jobs = await jobQueue.findJobs(name, { data: { walkerId }, limit: MAX_FOUND_JOB_COUNT });
-    const jobIds = jobs.map((job) => job.id);
-    if (jobIds.length > 0) await jobQueue.deleteJob(name, jobIds);
-  }
-}
-
 async function deleteRateLimits({ database, masterKey }: ServerDependencies, keys: readonly string[]): Promise<void> {
   const conditions = keys.map((key) => like(rateLimits.key, `%:${masterKey.calculateDigest('rateLimit', key)}`));
   await database.delete(rateLimits).where(or(...conditions));
@@ -45,7 +33,6 @@ export async function deleteAccount(dependencies: ServerDependencies, email: str
   const [account] = await database.select({ id: accounts.id }).from(accounts).where(eq(accounts.email, email));
   if (!account) return false;
 
-  await deleteJobs(dependencies, account.id);
   await deleteEmailCodes(dependencies, email);
   await deleteRateLimits(dependencies, [email, account.id]);
   await withWalkerLock(dependencies, account.id, async ({ transaction }) => {
