@@ -6,13 +6,13 @@ import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import { hasPresentDogs, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
 import { compact, partition } from 'es-toolkit';
 import type { BookingDetails } from '../bookings/bookingDetails.ts';
-import { findBooking } from '../bookings/bookingQueries.ts';
 import { changeBookings } from '../bookings/bookingRows.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { saveDraftPhotos } from '../photos/photoCommands.ts';
 import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
 import { replaceDogNotes } from './dogNotes.ts';
 import { readPricedHouseholds } from './households.ts';
+import { listBookingsByKey } from './listBookingsByKey.ts';
 import { deleteRemovedSitPhotos } from './sitNotes.ts';
 import { deleteDrafts } from './storedDrafts.ts';
 import { chargeVisit, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
@@ -30,12 +30,8 @@ async function createRoute(
   return { routeId, distanceM };
 }
 
-async function listDraftBookings(
-  { transaction }: CommandContext,
-  drafts: readonly VisitDraft[],
-): Promise<BookingDetails[]> {
-  const keys = compact(drafts.map((draft) => draft.bookingKey));
-  return compact(await Promise.all(keys.map((key) => findBooking(transaction, key))));
+function listDraftBookings({ transaction }: CommandContext, drafts: readonly VisitDraft[]): Promise<BookingDetails[]> {
+  return listBookingsByKey(transaction, compact(drafts.map((draft) => draft.bookingKey)));
 }
 
 async function createVisits(

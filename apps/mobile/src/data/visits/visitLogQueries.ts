@@ -1,14 +1,14 @@
 import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { buildVisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
-import { compact, difference } from 'es-toolkit';
+import { difference } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { findRow } from '../../database/readRows.ts';
 import type { BookingKey } from '../bookings/bookingDetails.ts';
-import { findBooking } from '../bookings/bookingQueries.ts';
 import { findClientProfile } from '../clients/clientQueries.ts';
 import { findLiveWalk, isBookingOnWalk } from '../walks/liveWalkQueries.ts';
 import { getNotesByDogId } from './dogNotes.ts';
 import { readPricedHouseholds, type PricedHousehold } from './households.ts';
+import { listBookingsByKey } from './listBookingsByKey.ts';
 import { getBookedDrafts } from './newDrafts.ts';
 import { readDrafts } from './storedDrafts.ts';
 
@@ -20,7 +20,7 @@ export interface BookedVisitLog {
 
 /** For the first group among the unlogged bookings of `keys`. Null when there is none. */
 export async function findBookedVisitLog(reader: Reader, keys: readonly BookingKey[]): Promise<BookedVisitLog | null> {
-  const bookings = compact(await Promise.all(keys.map((key) => findBooking(reader, key))));
+  const bookings = await listBookingsByKey(reader, keys);
   const [group] = groupBookings(bookings.filter((booking) => booking.visitId === null));
   if (!group) return null;
   const walk = await findLiveWalk(reader);

@@ -53,6 +53,15 @@ describe('saveVisits', () => {
     expect(await device.listRows('ledgerEntry')).toMatchObject([{ description: 'Walk · Pepper', amountPence: 1500 }]);
   });
 
+  test('completes a series occurrence that had no row', async () => {
+    const device = await createOfflineDevice();
+    const hannah = await addBookedClient(device, {}, { intervalWeeks: 1, weekdays: [3] });
+
+    await logVisit(device, hannah);
+
+    expect(await device.listRows('booking')).toMatchObject([{ occurrenceDate: '2027-01-13', status: 'completed' }]);
+  });
+
   test('replaces the cancellation charge of the booking', async () => {
     const device = await createOfflineDevice();
     const hannah = await addBookedClient(device);

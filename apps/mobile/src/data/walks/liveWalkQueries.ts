@@ -2,10 +2,11 @@ import { deriveVisitId } from '@dog-walker/domain/ids.ts';
 import type { Booking } from '@dog-walker/domain/model/schedule.ts';
 import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import type { VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
+import { compact } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { liveWalk, liveWalkPoints, type LiveWalk } from '../../database/tables/liveWalk.ts';
-import { findBooking } from '../bookings/bookingQueries.ts';
 import { readHouseholds, readPricedHouseholds, type Household, type PricedHousehold } from '../visits/households.ts';
+import { listBookingsByKey } from '../visits/listBookingsByKey.ts';
 import { readDrafts } from '../visits/storedDrafts.ts';
 
 export interface WalkSummary {
@@ -51,8 +52,8 @@ export async function findWalkProgress(reader: Reader): Promise<WalkProgress | n
 }
 
 /** A price that was changed on the booking during the walk applies. The dogs remain those that were walked. */
-async function refreshPrice(reader: Reader, draft: VisitDraft): Promise<VisitDraft> {
-  const booking = draft.bookingKey && (await findBooking(reader, draft.bookingKey));
+function refreshPrice(draft: VisitDraft, bookings: readonly Booking[]): VisitDraft {
+  const booking = bookings.find(({ id }) => id === draft.bookingKey?.id);
   if (booking?.type !== 'walk') return draft;
   return { ...draft, plan: { ...draft.plan, ratePence: booking.ratePence, priceListItemId: booking.priceListItemId } };
 }
@@ -60,6 +61,7 @@ async function refreshPrice(reader: Reader, draft: VisitDraft): Promise<VisitDra
 export async function findWalkLog(reader: Reader): Promise<WalkLog | null> {
   const progress = await findWalkProgress(reader);
   if (!progress) return null;
-  const drafts = await Promise.all(progress.households.map(({ draft }) => refreshPrice(reader, draft)));
+  const bookings = await listBookingsByKey(reader, compact(progress.households.map(({ draft }) => draft.bookingKey)));
+  const drafts = progress.households.map(({ draft }) => refreshPrice(draft, bookings));
   return { ...progress, households: await readPricedHouseholds(reader, drafts) };
 }
