@@ -10,7 +10,10 @@ async function advanceClock(page, durationMin) {
     const getTime = Date.now;
     Date.now = () => getTime() + offsetMs;
   }, durationMin * MINUTE_MS);
-  await page.waitForTimeout(1500);
+  await expect(page.getByRole('progressbar', { name: 'Booked time used' })).toHaveAttribute(
+    'aria-valuenow',
+    /^\d{2,}$/,
+  );
 }
 
 async function openSharedReport(page, server) {
@@ -66,6 +69,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.scrollToEnd();
   await phone.captureScreen('visit-log-dictation');
   await phone.press('Save visit');
+  await phone.expectText('Walk saved');
   await phone.captureScreen('visit-saved');
   await phone.press('WhatsApp Hannah’s report');
   await phone.press(/^Hannah Clarke/);
@@ -104,7 +108,6 @@ test('group walk', async ({ phone, page, server }) => {
   await phone.press('Done');
   await phone.captureScreen('walk-group');
   await phone.press('Pick-ups');
-  await phone.press(/^Moss/);
   await phone.press('Not today: Moss');
   await phone.captureScreen('pick-ups-during-walk');
   await phone.press('Back');
@@ -168,8 +171,10 @@ test('long names', async ({ phone }) => {
   await phone.press('Start walk');
   await phone.captureScreen('walk-long-names');
   await phone.press('Stop');
+  await phone.expectText('Keep walking');
   await phone.captureScreen('visit-log-long-names');
   await phone.press('Save visit');
+  await phone.expectText('Walk saved');
   await phone.captureScreen('visit-saved-long-names');
 });
 

@@ -23,7 +23,7 @@ import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { useEntryInstructions } from '../../hooks/useEntryInstructions.ts';
-import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useOpenDirections } from '../../hooks/useOpenUrl.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useStartWalk } from '../../hooks/useStartWalk.ts';
@@ -58,11 +58,19 @@ function MainButton({ group: { bookings }, currentTime }: Props): ReactNode {
   const [booking] = bookings;
   const navigation = useStackNavigation();
   const startWalk = useStartWalk();
+  const hasIcon = !useIsNarrow();
   const bookingKeys = bookings.map(getBookingKey);
-  const buttonProps = { variant: 'accent', icon: NotebookPen, style: layout.fill } as const;
+  const buttonProps = { variant: 'accent', icon: hasIcon ? NotebookPen : undefined, style: layout.fill } as const;
 
   if (isTrackedWalk(booking))
-    return <Button {...buttonProps} label="Start walk" icon={Play} onPress={() => startWalk({ bookingKeys })} />;
+    return (
+      <Button
+        {...buttonProps}
+        label="Start walk"
+        icon={hasIcon ? Play : undefined}
+        onPress={() => startWalk({ bookingKeys })}
+      />
+    );
   if (booking.type === 'sit' && getLondonDate(booking.end) > getLondonDate(currentTime)) {
     return (
       <Button
@@ -86,7 +94,7 @@ export function NextVisitCard(props: Props): ReactNode {
   const { client } = bookings[0];
   const navigation = useStackNavigation();
   const openDirections = useOpenDirections();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const instructions = useEntryInstructions(client);
   const dogs = listGroupDogs(bookings);
   const isGroup = bookings.length > 1;
@@ -105,7 +113,7 @@ export function NextVisitCard(props: Props): ReactNode {
             {describeGroup(props)}
           </Text>
         </View>
-        {!isGroup && <DogAvatarStack dogs={dogs.slice(0, 2)} size={54} backgroundColor="hero" />}
+        {!isGroup && <DogAvatarStack dogs={dogs.slice(0, isNarrow ? 1 : 2)} size={54} backgroundColor="hero" />}
       </View>
       {isGroup && <DogAvatarStack dogs={dogs.slice(0, 6)} size={50} backgroundColor="hero" />}
       <MedicalAlerts dogs={dogs} maxLineCount={2} />
@@ -117,7 +125,7 @@ export function NextVisitCard(props: Props): ReactNode {
             label="Pick-ups"
             variant="hero"
             icon={KeyRound}
-            isIconOnly={hasLargeText}
+            isIconOnly={isNarrow}
             onPress={() => navigation.navigate('PickUps', { start })}
           />
         )}

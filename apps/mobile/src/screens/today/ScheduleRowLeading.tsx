@@ -1,16 +1,14 @@
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { TimeLabels } from '../../components/bookings/describeBookings.ts';
 import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { Text } from '../../components/Text.tsx';
-
-const MIN_WIDTH_FOR_AVATAR = 360;
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 
 /** The time column and the avatar of a row. The member of a group has no `time`. */
 export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; dogs: readonly Dog[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForBoth = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const hasRoomForBoth = !useIsNarrow();
   return (
     <>
       {(time !== null || hasRoomForBoth) && (

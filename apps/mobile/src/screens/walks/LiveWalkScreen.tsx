@@ -19,7 +19,7 @@ import { findWalkProgress, type WalkProgress } from '../../data/walks/liveWalkQu
 import { useRuntime, useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
-import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useVisitPhotos } from '../../hooks/useVisitPhotos.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
@@ -40,7 +40,7 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
   const insets = useSafeAreaInsets();
   const navigation = useStackNavigation();
   const { runCommand } = useRuntime();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const editDrafts = useEditWalkDrafts();
   const drafts = households.map(({ draft }) => draft);
   const photos = useVisitPhotos(drafts, editDrafts);
@@ -72,7 +72,7 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
             label={photoCount > 0 ? `Photo · ${photoCount}` : 'Photo'}
             variant="tonal"
             icon={Camera}
-            isIconOnly={hasLargeText}
+            isIconOnly={isNarrow}
             onPress={() => photos.addPhotos('camera', selectedDog?.visitId)}
           />
         </View>

@@ -1,6 +1,7 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 
 export const REPORT_STYLES = `
+h1 { font-size: 1.875rem; letter-spacing: -.02em }
 .gallery { display: flex; overflow-x: auto; scroll-snap-type: x mandatory; scrollbar-width: none; background: var(--surfaceVariant) }
 .gallery a { flex: 0 0 100%; min-width: 0; scroll-snap-align: center }
 .gallery img, .thumbnails img { display: block; width: 100%; height: 100%; object-fit: cover }

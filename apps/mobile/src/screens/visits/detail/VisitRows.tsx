@@ -12,6 +12,7 @@ import { TextButton } from '../../../components/TextButton.tsx';
 import type { VisitOverview } from '../../../data/visits/findVisitOverview.ts';
 import { withdrawReport } from '../../../data/visits/reportCommands.ts';
 import { useAction } from '../../../hooks/useAction.ts';
+import { useIsOnline } from '../../../hooks/useIsOnline.ts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation.ts';
 import { useUndoableCommand } from '../../../hooks/useUndoableCommand.ts';
 
@@ -20,7 +21,8 @@ export function VisitRows({ visit, chargedPence, invoiceNumber, groupVisitIds }:
   const { client } = visit;
   const navigation = useStackNavigation();
   const runUndoableCommand = useUndoableCommand();
-  const withdrawal = useAction(() => runUndoableCommand('Report link withdrawn', withdrawReport, visit.id));
+  const withdrawalMessage = useIsOnline() ? 'Report link withdrawn' : 'The link stops working once you’re back online';
+  const withdrawal = useAction(() => runUndoableCommand(withdrawalMessage, withdrawReport, visit.id));
   return (
     <RowGroup>
       <ListRow

@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button.tsx';
 import type { VisitDetails } from '../../../data/visits/visitDetails.ts';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.ts';
 import { layout } from '../../../theme/layout.ts';
 import { useSendReport } from './useSendReport.ts';
 
 export function SendReportButtons({ visit }: { visit: VisitDetails }): ReactNode {
   const sendReport = useSendReport();
+  const isNarrow = useIsNarrow();
   const firstName = getFirstName(visit.client.name);
   const shareReport = (): void => sendReport(visit, 'shareSheet');
   if (visit.client.phone === null)
@@ -18,7 +20,7 @@ export function SendReportButtons({ visit }: { visit: VisitDetails }): ReactNode
     <View style={layout.tightRow}>
       <Button
         label={`WhatsApp ${firstName}’s report`}
-        icon={MessageCircle}
+        icon={isNarrow ? undefined : MessageCircle}
         onPress={() => sendReport(visit, 'whatsApp')}
         style={layout.fill}
       />

@@ -13,7 +13,6 @@ import { Button } from '../../../components/Button.tsx';
 import { DogAvatar } from '../../../components/dogs/DogAvatar.tsx';
 import { DogAvatarStack } from '../../../components/dogs/DogAvatarStack.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
-import { IconTile } from '../../../components/IconTile.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { RowGroup } from '../../../components/RowGroup.tsx';
 import { QueryFallbackScreen } from '../../../components/screen/QueryFallbackScreen.tsx';
@@ -71,7 +70,23 @@ export function WalkReportsScreen({ route }: StaticScreenProps<{ visitIds: strin
   const footer = (
     <>
       {nextVisit && <SendReportButtons visit={nextVisit} />}
-      <Button label="Done" variant={nextVisit ? 'neutral' : 'primary'} onPress={() => navigation.goBack()} />
+      <View style={layout.tightRow}>
+        {isGroup && (
+          <Button
+            label="Drop-offs"
+            variant="neutral"
+            icon={KeyRound}
+            onPress={() => navigation.navigate('DropOffs', { visitIds })}
+            style={layout.fill}
+          />
+        )}
+        <Button
+          label="Done"
+          variant={nextVisit ? 'neutral' : 'primary'}
+          onPress={() => navigation.goBack()}
+          style={layout.fill}
+        />
+      </View>
     </>
   );
   const progress = (
@@ -105,16 +120,6 @@ export function WalkReportsScreen({ route }: StaticScreenProps<{ visitIds: strin
         A report is a private link to your notes and photos of that owner’s dogs. It shows the route’s shape, never a
         map.
       </Text>
-      {isGroup && (
-        <RowGroup>
-          <ListRow
-            title="Drop-offs"
-            subtitle="Entry codes and directions"
-            leading={<IconTile icon={KeyRound} tone="warning" />}
-            onPress={() => navigation.navigate('DropOffs', { visitIds })}
-          />
-        </RowGroup>
-      )}
     </Screen>
   );
 }
