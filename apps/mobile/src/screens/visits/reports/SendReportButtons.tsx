@@ -19,7 +19,7 @@ export function SendReportButtons({ visit }: { visit: VisitDetails }): ReactNode
   return (
     <View style={layout.tightRow}>
       <Button
-        label={`WhatsApp ${firstName}’s report`}
+        label={`${isNarrow ? 'Send' : 'WhatsApp'} ${firstName}’s report`}
         icon={isNarrow ? undefined : MessageCircle}
         onPress={() => sendReport(visit, 'whatsApp')}
         style={layout.fill}
