@@ -15,6 +15,7 @@ import { registerReportRoutes } from './features/reports/registerReportRoutes.ts
 import { registerSyncRoutes } from './features/sync/registerSyncRoutes.ts';
 import { handleError } from './http/handleError.ts';
 import { HttpError } from './http/HttpError.ts';
+import { registerJsonParser } from './http/registerJsonParser.ts';
 import { registerOpenApi } from './http/registerOpenApi.ts';
 import type { Server } from './http/Server.ts';
 import { registerAssetRoutes } from './pages/registerAssetRoutes.ts';
@@ -34,6 +35,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
 
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
+  registerJsonParser(server);
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
     throw new HttpError('not_found', 'No route matches the method and URL');
