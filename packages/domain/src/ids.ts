@@ -1,4 +1,5 @@
 import { v5 as createNameBasedUuid } from 'uuid';
+import type { LedgerEntry } from './model/billing.ts';
 import type { IsoDate } from './time/calendarDate.ts';
 
 // Stored ids depend on this value and on each name below, so none of them can change.
@@ -29,9 +30,12 @@ export function deriveDogNoteId(visitId: string, dogId: string): string {
   return deriveId('dogNote', visitId, dogId);
 }
 
-/** `sourceId` is the booking id, or the visit id when the visit has no booking. */
-export function deriveLedgerEntryId(sourceId: string, dogId: string): string {
-  return deriveId('ledgerEntry', sourceId, dogId);
+/**
+ * `sourceId` is the booking id, or the visit id when the visit has no booking. `kind` keeps a cancellation on one device
+ * from overwriting the charge of a visit on another. `dogId` is null for a sit's main charge, whichever dog is first.
+ */
+export function deriveLedgerEntryId(sourceId: string, kind: LedgerEntry['kind'], dogId: string | null): string {
+  return deriveId('ledgerEntry', sourceId, kind, dogId ?? 'stay');
 }
 
 /** The id of the payment that "Mark paid" records. */

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 import type { ZodError } from 'zod';
 import type { EntityName } from '../model/entities.ts';
 import type { EpochMs } from '../time/londonTime.ts';
+import { listRetractedOps } from './listRetractedOps.ts';
 import { payloadSchemas } from './payloadSchemas.ts';
 import {
   DEFAULT_VALUE_TIME,
@@ -38,11 +39,15 @@ interface MergeResult {
 
 type Outcome = { row: VersionedRow } | Pick<Rejection, 'code' | 'message'>;
 
+/** The message about unknown fields lists every one of them. */
+const MAX_MESSAGE_LENGTH = 500;
+
 export function describeIssues(error: ZodError): string {
   return error.issues
     .slice(0, 3)
     .map((issue) => [...issue.path.map(String), issue.message].join(': '))
-    .join('; ');
+    .join('; ')
+    .slice(0, MAX_MESSAGE_LENGTH);
 }
 
 /** The last write wins, field by field. A tie goes to `changes`, as the later arrival. */
@@ -56,13 +61,13 @@ export function mergeFields(row: VersionedRow, changes: FieldValues, time: Epoch
   return merged;
 }
 
-function createRow(syncOp: SyncOp): Outcome {
-  const { entity, recordId, createdAt } = syncOp;
+function createRow(syncOp: SyncOp, time: EpochMs): Outcome {
+  const { entity, recordId } = syncOp;
   const changes = getChangedFields(syncOp);
   const completeFields = payloadSchemas[entity].create.safeParse(changes);
   // The server creates the only Walker row of an account, at the first sign-in.
   if (completeFields.success && entity !== 'walker') {
-    const fieldTimes = mapValues(changes, () => createdAt);
+    const fieldTimes = mapValues(changes, () => time);
     return { row: { entity, id: recordId, fields: completeFields.data, fieldTimes } };
   }
   const { error } = payloadSchemas[entity].update.safeParse(changes);
@@ -70,25 +75,42 @@ function createRow(syncOp: SyncOp): Outcome {
   return { code: 'row_missing', message: `${entity} ${recordId} does not exist` };
 }
 
-function updateRow(row: VersionedRow, syncOp: SyncOp, isRepeated: boolean): Outcome {
+function updateRow(row: VersionedRow, syncOp: SyncOp, time: EpochMs, isRepeated: boolean): Outcome {
   if (isServerOwnedRow(row.entity, row.fields)) {
     return { code: 'row_read_only', message: `${row.entity} ${row.id} is owned by the server` };
   }
   const changes = payloadSchemas[row.entity].update.safeParse(getChangedFields(syncOp));
   if (!changes.success) return { code: 'invalid_payload', message: describeIssues(changes.error) };
-  return { row: isRepeated ? row : mergeFields(row, changes.data, syncOp.createdAt) };
+  return { row: isRepeated ? row : mergeFields(row, changes.data, time) };
+}
+
+/** Whether `retractedOps` must overwrite `row`, because it may hold older values from the same device. */
+function mustOverwriteRow(row: VersionedRow, retractedOps: readonly SyncOp[]): boolean {
+  if (row.fields.deletedAt !== null) return row.fieldTimes.deletedAt !== DEFAULT_VALUE_TIME;
+  return retractedOps.some((syncOp) => Object.values(row.fieldTimes).includes(syncOp.createdAt));
+}
+
+/** The operations that are merged at time zero, so that they lose to another device's row with the same id. */
+function findYieldingOps(newOps: readonly SyncOp[], rowsByKey: ReadonlyMap<string, VersionedRow>): Set<SyncOp> {
+  const yieldingOps = listRetractedOps(newOps).flatMap(([rowKey, retractedOps]) => {
+    const row = rowsByKey.get(rowKey);
+    return row && mustOverwriteRow(row, retractedOps) ? [] : retractedOps;
+  });
+  return new Set(yieldingOps);
 }
 
 /** Applies `syncOps` in order. A time after `serverTime` is clamped, and an invalid operation is rejected alone. */
 export function mergeSyncOps({ syncOps, storedRows, repeatedCount, serverTime }: MergeInput): MergeResult {
   const rowsByKey = new Map(storedRows.map((row) => [getRowKey(row.entity, row.id), row]));
+  const yieldingOps = findYieldingOps(syncOps.slice(repeatedCount), rowsByKey);
   const rejections: Rejection[] = [];
 
   for (const [index, receivedOp] of syncOps.entries()) {
     const syncOp = { ...receivedOp, createdAt: Math.min(receivedOp.createdAt, serverTime) };
     const rowKey = getRowKey(syncOp.entity, syncOp.recordId);
     const row = rowsByKey.get(rowKey);
-    const outcome = row ? updateRow(row, syncOp, index < repeatedCount) : createRow(syncOp);
+    const time = yieldingOps.has(receivedOp) ? DEFAULT_VALUE_TIME : syncOp.createdAt;
+    const outcome = row ? updateRow(row, syncOp, time, index < repeatedCount) : createRow(syncOp, time);
     if ('row' in outcome) rowsByKey.set(rowKey, outcome.row);
     else rejections.push({ syncOpId: syncOp.id, hasServerRow: row !== undefined, ...outcome });
   }

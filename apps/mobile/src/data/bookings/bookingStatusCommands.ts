@@ -44,9 +44,10 @@ async function setCancellationFee(
     clientId: booking.client.id,
     bookingId: booking.id,
     visitId: null,
+    serviceType: booking.type,
     serviceDate: getLondonDate(booking.start),
   };
-  await replaceCharges(context, { ...source, kind: 'cancellation' }, calculateCancellationCharges(bookedCharges, fee));
+  await replaceCharges(context, source, calculateCancellationCharges(bookedCharges, fee));
 }
 
 /** Whether `booking` was never edited on its own, and its series still has an occurrence on that date. */

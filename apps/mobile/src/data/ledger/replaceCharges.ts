@@ -1,14 +1,17 @@
 import type { Charge } from '@dog-walker/domain/billing/calculateCharges.ts';
 import { deriveLedgerEntryId } from '@dog-walker/domain/ids.ts';
 import type { LedgerEntry } from '@dog-walker/domain/model/billing.ts';
+import type { ServiceType } from '@dog-walker/domain/model/fieldSchemas.ts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
 import { invoices, ledgerEntries } from '../../database/tables/billing.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { createInvoicedEntryError } from './createInvoicedEntryError.ts';
 
-type ChargeSource = Pick<LedgerEntry, 'clientId' | 'kind' | 'serviceDate'> &
-  ({ bookingId: string; visitId: string | null } | { bookingId: null; visitId: string });
+/** `visitId` is null for a cancellation. */
+type ChargeSource = Pick<LedgerEntry, 'clientId' | 'serviceDate'> & { serviceType: ServiceType } & (
+    { bookingId: string; visitId: string | null } | { bookingId: null; visitId: string }
+  );
 
 /**
  * Makes `charges` the only ledger entries of a booking, or of a visit without one. Throws a CommandError that names
@@ -30,10 +33,13 @@ export async function replaceCharges(
   const invoiceNumber = storedEntries.find((entry) => entry.invoiceNumber)?.invoiceNumber;
   if (invoiceNumber) throw createInvoicedEntryError(invoiceNumber);
 
-  const entries = charges.map((charge) => ({
-    ...source,
+  const { serviceType, ...sourceFields } = source;
+  const kind: LedgerEntry['kind'] = source.visitId === null ? 'cancellation' : serviceType;
+  const entries = charges.map((charge, index) => ({
+    ...sourceFields,
     ...charge,
-    id: deriveLedgerEntryId(sourceId, charge.dogId),
+    id: deriveLedgerEntryId(sourceId, kind, serviceType === 'sit' && index === 0 ? null : charge.dogId),
+    kind,
     invoiceId: null,
   }));
   await context.writer.deleteRows(

@@ -21,9 +21,10 @@ export async function updateVisits(context: CommandContext, editedDrafts: readon
     const { draft, savedVisit } = household;
     if (!savedVisit) throw createMissingRowError('visit');
     context.describeChange(`Visit changed: ${describeHouseholdVisit(household)}`);
-    await chargeVisit(context, household, savedVisit.bookingId);
     await saveDraftPhotos(context, draft.photoIds);
     await context.writer.updateRows('visit', [{ id: savedVisit.id, ...getEditableFields(draft) }]);
+    // After the visit, because the server deletes a charge for a dog that the visit does not have.
+    await chargeVisit(context, household, savedVisit.bookingId);
     await deleteUnreferencedAttachments(context, [savedVisit]);
   }
   await replaceDogNotes(context, drafts);
@@ -37,7 +38,7 @@ export async function deleteVisit(context: CommandContext, visitId: string): Pro
   const serviceDate = getLondonDate(visit.start);
   context.describeChange(`Visit deleted: ${formatDate(serviceDate, 'weekdayDayMonth')}`);
 
-  await replaceCharges(context, { clientId, bookingId, visitId, kind: visit.type, serviceDate }, []);
+  await replaceCharges(context, { clientId, bookingId, visitId, serviceType: visit.type, serviceDate }, []);
   await deleteDogNotes(context, await listDogNotes(transaction, [visitId]));
   await writer.updateRows('visit', [{ id: visitId, reportToken: null, deletedAt: currentTime }]);
   await deleteUnreferencedAttachments(context, [visit]);

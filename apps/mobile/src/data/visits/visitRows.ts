@@ -28,7 +28,7 @@ export function chargeVisit(
   const serviceDate = getLondonDate(getDraftInterval(household.draft).start);
   return replaceCharges(
     context,
-    { clientId, bookingId, visitId, kind: plan.type, serviceDate },
+    { clientId, bookingId, visitId, serviceType: plan.type, serviceDate },
     calculateHouseholdCharges(household),
   );
 }

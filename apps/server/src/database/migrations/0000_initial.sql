@@ -419,6 +419,8 @@ CREATE INDEX "invoices_walkerId_clientId_index" ON "invoices" USING btree ("walk
 CREATE INDEX "invoices_pay_token_index" ON "invoices" USING btree (right("payLinkUrl", 32));--> statement-breakpoint
 CREATE INDEX "ledger_entries_walkerId_syncVersion_index" ON "ledger_entries" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "ledger_entries_walkerId_invoiceId_index" ON "ledger_entries" USING btree ("walkerId","invoiceId");--> statement-breakpoint
+CREATE INDEX "ledger_entries_walkerId_visitId_index" ON "ledger_entries" USING btree ("walkerId","visitId");--> statement-breakpoint
+CREATE INDEX "ledger_entries_walkerId_bookingId_index" ON "ledger_entries" USING btree ("walkerId","bookingId");--> statement-breakpoint
 CREATE INDEX "payments_walkerId_syncVersion_index" ON "payments" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "payments_walkerId_clientId_invoiceId_index" ON "payments" USING btree ("walkerId","clientId","invoiceId");--> statement-breakpoint
 CREATE INDEX "clients_walkerId_syncVersion_index" ON "clients" USING btree ("walkerId","syncVersion");--> statement-breakpoint

@@ -28,7 +28,12 @@ export const ledgerEntries = pgTable(
     amountPence: integer().notNull(),
     invoiceId: uuid(),
   },
-  (table) => [...buildSyncedKeys(table), index().on(table.walkerId, table.invoiceId)],
+  (table) => [
+    ...buildSyncedKeys(table),
+    index().on(table.walkerId, table.invoiceId),
+    index().on(table.walkerId, table.visitId),
+    index().on(table.walkerId, table.bookingId),
+  ],
 );
 
 export const invoices = pgTable(

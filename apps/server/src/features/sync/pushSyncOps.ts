@@ -6,6 +6,7 @@ import { devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import type { Device } from '../auth/registerPrivateRoutes.ts';
 import { addPayLink } from '../billing/addPayLink.ts';
+import { reconcileVisitCharges } from '../billing/reconcileVisitCharges.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
 import { withWalkerLock } from './withWalkerLock.ts';
@@ -49,6 +50,7 @@ export async function pushSyncOps(
       lock,
       rowsToWrite.map((row) => addPayLink(dependencies, device.walkerId, row)),
     );
+    await reconcileVisitCharges(lock, rowsToWrite);
     await lock.transaction
       .update(devices)
       .set({ lastSyncOpId: syncOps.at(-1)?.id ?? null })
