@@ -47,6 +47,7 @@ export interface FakeServices extends CoreServices {
 }
 
 export function createFakeServices({ controls, createStringStore, ...options }: FakeServiceOptions): FakeServices {
+  const storeAccount = createStringStore('appStore');
   const network = new FakeNetwork(controls);
   return {
     ...options,
@@ -70,7 +71,6 @@ export function createFakeServices({ controls, createStringStore, ...options }: 
     printer: new FakePrinter(),
     mailComposer: new FakeMailComposer(controls),
     documentPicker: new FakeDocumentPicker(),
-    createSubscriptionService: (apiClient) =>
-      new FakeSubscriptionService(apiClient, controls, createStringStore('appStore')),
+    createSubscriptionService: (apiClient) => new FakeSubscriptionService(apiClient, controls, storeAccount),
   };
 }

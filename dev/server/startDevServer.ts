@@ -80,7 +80,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     server,
     dependencies,
     close: async () => {
-      await server.close();
+      // A browser keeps sockets open that it has never used, and `close` would wait for them.
+      const closing = server.close();
+      const timer = setInterval(() => server.server.closeAllConnections(), 100);
+      await closing;
+      clearInterval(timer);
       await dependencies.jobQueue.stop();
       await database.$client.end();
     },

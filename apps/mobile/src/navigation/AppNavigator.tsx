@@ -5,6 +5,7 @@ import type { OnboardingStep } from '../data/session/getOnboardingStep.ts';
 import { useRuntime, useServices } from '../hooks/AppContext.ts';
 import { useAppStateListener } from '../hooks/useAppStateListener.ts';
 import type { RouteParameters } from '../hooks/useStackNavigation.ts';
+import { useSubscription } from '../hooks/useSubscription.ts';
 import { navigationThemes } from '../theme/navigationThemes.ts';
 import { useActiveScheme } from '../theme/useColors.ts';
 import { AppPhaseContext } from './AppPhaseContext.ts';
@@ -24,6 +25,12 @@ function useSyncScheduler(isSignedIn: boolean): void {
     if (status === 'background') syncScheduler.stop();
     if (status === 'active' && isSignedIn) syncScheduler.start();
   });
+}
+
+/** Completes an interrupted purchase without a visit to the Paywall. Google refunds one after three days. */
+function SubscriptionRefresher(): null {
+  useSubscription();
+  return null;
 }
 
 export function AppNavigator({ onboardingStep }: { onboardingStep: OnboardingStep }): ReactNode {
@@ -46,6 +53,7 @@ export function AppNavigator({ onboardingStep }: { onboardingStep: OnboardingSte
         onReady={updateHasTabs}
         onStateChange={updateHasTabs}
       />
+      {hasTabs && <SubscriptionRefresher />}
       {hasTabs && <NotificationHandler navigation={navigation} />}
     </AppPhaseContext>
   );
