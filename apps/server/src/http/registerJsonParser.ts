@@ -5,7 +5,8 @@ const MAX_DELIMITER_COUNT = 100_000;
 
 /** Each JSON value follows one of these characters. Those inside strings count too, so it is an upper bound. */
 function hasTooManyValues(json: string): boolean {
-  return !json.matchAll(/[,[{]/g).drop(MAX_DELIMITER_COUNT).next().done;
+  const delimiterCount = json.split(/[,[{]/, MAX_DELIMITER_COUNT + 2).length - 1;
+  return delimiterCount > MAX_DELIMITER_COUNT;
 }
 
 /**
