@@ -1,7 +1,8 @@
 import { getInvoiceState, type InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { orderBy } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { invoices } from '../../database/tables/billing.ts';
 import { clients } from '../../database/tables/client.ts';
@@ -37,13 +38,12 @@ interface ListOptions {
   /** The result of `listUnpaidInvoices`. Every other invoice has no amount due. */
   unpaidInvoices: readonly InvoiceSummary[];
   currentDate: IsoDate;
-  maxCount?: number;
 }
 
 /** The invoices that match `condition`, newest first. */
 export async function readInvoiceListItems(
   reader: Reader,
-  { condition, unpaidInvoices, currentDate, maxCount = Number.MAX_SAFE_INTEGER }: ListOptions,
+  { condition, unpaidInvoices, currentDate }: ListOptions,
 ): Promise<InvoiceListItem[]> {
   const amountsDuePence = new Map(unpaidInvoices.map((invoice) => [invoice.id, invoice.amountDuePence]));
   const rows = await reader
@@ -51,10 +51,8 @@ export async function readInvoiceListItems(
     .select({ ...summaryColumns, clientName: sql<string>`coalesce(${clients.name}, ${invoices.recipient} ->> 'name')` })
     .from(invoices)
     .leftJoin(clients, eq(clients.id, clientId))
-    .where(condition)
-    .orderBy(desc(sequenceNumber))
-    .limit(maxCount);
-  return rows.map((row) => {
+    .where(condition);
+  return orderBy(rows, ['sequenceNumber'], ['desc']).map((row) => {
     const amountDuePence = amountsDuePence.get(row.id) ?? 0;
     return { ...row, amountDuePence, state: getInvoiceState(row, amountDuePence, currentDate) };
   });

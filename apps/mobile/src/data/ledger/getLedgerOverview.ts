@@ -1,7 +1,7 @@
 import { calculateOwedTotals, type OwedTotals } from '@dog-walker/domain/billing/calculateOwedTotals.ts';
 import type { InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { and, isNotNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, desc, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { isOneOf } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
@@ -38,6 +38,11 @@ export const DEFAULT_INVOICE_SELECTION: InvoiceSelection = { filter: 'unpaid', p
 
 const PAGE_SIZE = 100;
 
+function matchInvoices(rows: readonly { id: string }[]): SQL {
+  const ids = rows.map((row) => row.id);
+  return isOneOf(invoices.id, ids);
+}
+
 /** Unpaid invoices are in order of urgency. Paid and void invoices are newest first. */
 async function getInvoiceList(
   reader: Reader,
@@ -45,19 +50,22 @@ async function getInvoiceList(
   listOptions: { unpaidInvoices: UnpaidInvoice[]; currentDate: IsoDate },
 ): Promise<InvoiceList> {
   const { unpaidInvoices } = listOptions;
-  const matchInvoices = (rows: UnpaidInvoice[]): SQL =>
-    isOneOf(
-      invoices.id,
-      rows.map((row) => row.id),
-    );
 
   if (filter === 'paid' || filter === 'void') {
     const maxCount = pageCount * PAGE_SIZE;
     // With `likely`, SQLite reads in number order and stops at the limit, instead of sorting every paid invoice.
     const isPaid = and(sql`likely(${invoices.voidedAt} is null)`, not(matchInvoices(unpaidInvoices)));
-    const condition = filter === 'paid' ? isPaid : isNotNull(invoices.voidedAt);
-    const items = await readInvoiceListItems(reader, { ...listOptions, condition, maxCount: maxCount + 1 });
-    return { invoices: items.slice(0, maxCount), hasOlderInvoices: items.length > maxCount };
+    const rows = await reader
+      .select({ id: invoices.id })
+      .from(invoices)
+      .where(filter === 'paid' ? isPaid : isNotNull(invoices.voidedAt))
+      .orderBy(desc(invoices.sequenceNumber))
+      .limit(maxCount + 1);
+    const items = await readInvoiceListItems(reader, {
+      ...listOptions,
+      condition: matchInvoices(rows.slice(0, maxCount)),
+    });
+    return { invoices: items, hasOlderInvoices: rows.length > maxCount };
   }
 
   const condition = matchInvoices(unpaidInvoices.filter(({ state }) => filter === 'unpaid' || state === filter));

@@ -38,6 +38,21 @@ test.each([
   expect(invoices.map(({ number }) => number)).toEqual(expectedNumbers);
 });
 
+test('paid invoices load 100 at a time, newest first', async () => {
+  const device = await createOfflineDevice();
+  const { clientId } = await addClient(device);
+  await device.runCommand(recordPayment, { clientId, amountPence: 10_100, method: 'cash' });
+  for (let count = 0; count < 101; count++) await addInvoice(device, { clientId }, 100);
+
+  const { invoices, hasOlderInvoices } = await device.runQuery(getLedgerOverview, TEST_DATE, {
+    filter: 'paid',
+    pageCount: 1,
+  });
+
+  expect([invoices[0].number, invoices.at(-1).number]).toEqual(['INV-0101', 'INV-0002']);
+  expect(hasOlderInvoices).toBe(true);
+});
+
 test('a deleted client’s money stays in the Ledger', async () => {
   const device = await createOfflineDevice();
   const household = await addClient(device);
