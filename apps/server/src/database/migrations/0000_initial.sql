@@ -17,7 +17,7 @@ CREATE TABLE "devices" (
 	"sessionTokenHash" text,
 	"sessionIssuedAt" bigint NOT NULL,
 	"pushToken" text,
-	"lastSyncOpId" uuid,
+	"recentPushes" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"createdAt" bigint NOT NULL,
 	CONSTRAINT "devices_walkerId_id_pk" PRIMARY KEY("walkerId","id"),
 	CONSTRAINT "devices_refreshTokenHash_unique" UNIQUE("refreshTokenHash"),

@@ -1,5 +1,10 @@
-import { bigint, index, integer, pgTable, primaryKey, text, unique, uuid, varchar } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid, varchar } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns.ts';
+
+export interface PushRange {
+  firstOpId: string;
+  lastOpId: string;
+}
 
 /** The part of a walker that never syncs. `id` is also the id and the `authSubject` of the Walker row. */
 export const accounts = pgTable('accounts', {
@@ -27,8 +32,8 @@ export const devices = pgTable(
     sessionTokenHash: text().unique(),
     sessionIssuedAt: epochMs().notNull(),
     pushToken: text(),
-    /** The last operation of the latest push, which identifies a repeat of that push. */
-    lastSyncOpId: uuid(),
+    /** Identifies a push that is repeated, or that arrives after its retry. */
+    recentPushes: jsonb().$type<PushRange[]>().notNull().default([]),
     createdAt: epochMs().notNull(),
   },
   (table) => [

@@ -8,6 +8,7 @@ import type { Device } from '../auth/registerPrivateRoutes.ts';
 import { addPayLink } from '../billing/addPayLink.ts';
 import { reconcileVisitCharges } from '../billing/reconcileVisitCharges.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
+import { recordPush } from './recordPush.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
 import { withWalkerLock } from './withWalkerLock.ts';
 
@@ -40,10 +41,11 @@ export async function pushSyncOps(
     if ((request.syncEpoch ?? syncEpoch) !== syncEpoch)
       return { syncEpoch, serverTime, rejections: [], writtenRows: [] };
 
+    const { repeatedCount, recentPushes } = recordPush(device.recentPushes, syncOps);
     const { rowsToWrite, rejections } = mergeSyncOps({
       syncOps,
       storedRows: await readVersionedRows(lock, syncOps),
-      repeatedCount: syncOps.findIndex((syncOp) => syncOp.id === device.lastSyncOpId) + 1,
+      repeatedCount,
       serverTime,
     });
     await writeVersionedRows(
@@ -53,7 +55,7 @@ export async function pushSyncOps(
     await reconcileVisitCharges(lock, rowsToWrite);
     await lock.transaction
       .update(devices)
-      .set({ lastSyncOpId: syncOps.at(-1)?.id ?? null })
+      .set({ recentPushes })
       .where(and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id)));
     return { syncEpoch, serverTime, rejections: [...parseRejections, ...rejections], writtenRows: rowsToWrite };
   });
