@@ -2,6 +2,7 @@ import { DrizzleQueryError, sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { Mutex } from 'es-toolkit';
 import type { SqliteConnection, SqliteValue } from '../services/SqliteConnection.ts';
+import { connectionPragmas } from './connectionPragmas.ts';
 import { migrateDatabase } from './migrateDatabase.ts';
 
 export type Reader = Pick<SqliteRemoteDatabase, 'select' | 'selectDistinct'>;
@@ -83,7 +84,7 @@ export class Database {
     const connection = drizzle(async (statement, parameters: SqliteValue[]) => ({
       rows: await sqlite.query(statement, parameters),
     }));
-    await connection.run('pragma journal_mode = wal');
+    for (const pragma of connectionPragmas) await connection.run(pragma);
     await runTransaction(connection, migrateDatabase);
     return connection;
   }

@@ -15,7 +15,8 @@ export async function replaceRows(
   const fields = Object.keys(getTableColumns(table));
   const columns = sql.raw(fields.map((field) => `"${field}"`).join(', '));
   const values = sql.raw(fields.map((field) => `value ->> '$.${field}'`).join(', '));
-  await transaction.run(
-    sql`replace into ${table} (${columns}) select ${values} from json_each(${JSON.stringify(rows)})`,
-  );
+  // Materialising each row as JSONB parses it once, instead of once for each column.
+  await transaction.run(sql`
+    with new_rows as materialized (select jsonb(value) as value from json_each(${JSON.stringify(rows)}))
+    replace into ${table} (${columns}) select ${values} from new_rows`);
 }

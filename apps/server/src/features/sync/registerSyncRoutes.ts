@@ -24,11 +24,23 @@ const routeSchemas = {
   },
 };
 
+/** These headers apply only to HTML documents, and would make up a third of a sync with no changes. */
+const helmet = {
+  contentSecurityPolicy: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xXssProtection: false,
+} as const;
+
 export function registerSyncRoutes(server: Server, dependencies: ServerDependencies): void {
   const pullPage = preparePull(dependencies);
 
-  server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES }, (request) =>
+  server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES, helmet }, (request) =>
     pushSyncOps(dependencies, request.device, request.body),
   );
-  server.get('/sync/pull', { schema: routeSchemas.pull }, (request) => pullPage(request.device, request.query.since));
+  server.get('/sync/pull', { schema: routeSchemas.pull, helmet }, (request) =>
+    pullPage(request.device, request.query.since),
+  );
 }
