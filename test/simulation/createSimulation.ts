@@ -48,6 +48,7 @@ export async function createSimulation(server, seed) {
     devices: [],
     requestIds: [],
     checkoutIds: [],
+    fullPayments: [],
     delayedPushes: [],
     unexpectedErrors: [],
     trace: [],

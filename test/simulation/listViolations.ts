@@ -4,7 +4,7 @@ import { listInconsistentInvoices } from '@dog-walker/mobile/data/invoices/listI
 import { syncedTables as deviceTables } from '@dog-walker/mobile/database/syncedTables.ts';
 import { syncedTables as serverTables } from '@dog-walker/server/database/syncedTables.ts';
 import { eq } from 'drizzle-orm';
-import { groupBy, keyBy, mapValues, pick, union } from 'es-toolkit';
+import { groupBy, keyBy, mapValues, pick, union, uniqBy } from 'es-toolkit';
 
 const ERROR_LOG_LEVEL = 50;
 
@@ -72,6 +72,16 @@ function listOrphanedCharges(rows) {
     .map(({ id, visitId }) => `Orphaned charge: entry ${id} belongs to the deleted visit ${visitId}`);
 }
 
+/** Devices that mark an invoice paid while they know the same payments must record one payment between them. */
+function listRepeatedFullPayments(rows, fullPayments) {
+  const storedPayments = uniqBy(fullPayments, ({ paymentId }) => paymentId).filter(({ paymentId }) =>
+    rows.payment.some(({ id }) => id === paymentId),
+  );
+  return listRepeatedGroups(storedPayments, ({ invoiceId, knownPaymentIds }) => `${invoiceId}/${knownPaymentIds}`).map(
+    ([, [{ invoiceId }]]) => `Repeated payment: invoice ${invoiceId} was marked paid more than once`,
+  );
+}
+
 function listRepeatedInvoiceNumbers(rows) {
   return listRepeatedGroups(rows.invoice, ({ number }) => number).map(
     ([number]) => `Repeated invoice number: ${number}`,
@@ -89,7 +99,7 @@ function listUnreportedDoubleInvoicing(rows, inconsistentInvoices) {
 }
 
 /** Returns one message for each violated invariant. Call it after every device has synced without faults. */
-export async function listViolations({ server, devices, history, unexpectedErrors }) {
+export async function listViolations({ server, devices, history, fullPayments, unexpectedErrors }) {
   const [walker] = await devices[0].listRows('walker');
   const snapshot = await readSnapshot((entity) => {
     const table = serverTables[entity];
@@ -106,6 +116,7 @@ export async function listViolations({ server, devices, history, unexpectedError
     ...listRepeatedCharges(rows),
     ...listMischargedVisits(rows),
     ...listOrphanedCharges(rows),
+    ...listRepeatedFullPayments(rows, fullPayments),
     ...listRepeatedInvoiceNumbers(rows),
     ...listUnreportedDoubleInvoicing(rows, await devices[0].runQuery(listInconsistentInvoices)),
   ];

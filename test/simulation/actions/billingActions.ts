@@ -2,12 +2,19 @@ import { createInvoices } from '@dog-walker/mobile/data/invoices/createInvoices.
 import { markInvoiceSent, voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { deletePayment, recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { difference } from 'es-toolkit';
 import { addCharge } from '../../support/billing.ts';
 import { pickRow } from '../pickRecords.ts';
 import { runWithUndo } from './undoActions.ts';
 
 function pickInvoice(simulation, device) {
   return pickRow(simulation, device, 'invoice', ({ voidedAt }) => voidedAt === null);
+}
+
+/** Bypasses the app's connection, so that a kill cannot interrupt it. */
+function listPaymentIds({ sqlite }, invoiceId) {
+  const statement = sqlite.prepare('select id from payments where invoiceId = ? and deletedAt is null order by id');
+  return statement.all(invoiceId).map(({ id }) => id);
 }
 
 async function addManualEntry(simulation, device) {
@@ -32,7 +39,11 @@ async function voidActiveInvoice(simulation, device) {
 }
 
 async function recordFullPayment(simulation, device) {
-  await runWithUndo(device, markInvoicePaid, (await pickInvoice(simulation, device)).id);
+  const { id: invoiceId } = await pickInvoice(simulation, device);
+  const knownPaymentIds = listPaymentIds(device, invoiceId);
+  await runWithUndo(device, markInvoicePaid, invoiceId);
+  const [paymentId] = difference(listPaymentIds(device, invoiceId), knownPaymentIds);
+  simulation.fullPayments.push({ invoiceId, knownPaymentIds, paymentId });
 }
 
 async function recordPartPayment(simulation, device) {
