@@ -9,6 +9,7 @@ import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
 import { openExpoSqliteConnection } from '@dog-walker/mobile/native/openExpoSqliteConnection.ts';
 import { connectFakes } from './connectFakes.ts';
 import { apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
+import { simulateFontScale } from './simulateFontScale.ts';
 
 async function openDemoAccount(runtime: AppRuntime): Promise<void> {
   const response = await fetch(`${apiUrl}/dev/demo-code`, { method: 'POST' });
@@ -20,8 +21,9 @@ async function openDemoAccount(runtime: AppRuntime): Promise<void> {
   await signIn(runtime, email, code);
 }
 
-/** Runs the app with fakes. The `time` parameter, an ISO instant, is where its clock starts. */
+/** Runs the app with fakes. Its clock starts at the `time` parameter, an ISO instant; `fontScale` is its text size. */
 export function startPhone(): void {
+  simulateFontScale(Number(urlParameters.get('fontScale') ?? 1));
   const startTime = urlParameters.get('time');
   const clockOffsetMs = startTime ? Date.parse(startTime) - Date.now() : 0;
   const services = createFakeServices({

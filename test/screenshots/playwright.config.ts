@@ -1,15 +1,22 @@
 import { defineConfig } from '@playwright/test';
 import { playwrightDefaults } from '../support/browser/playwrightDefaults.ts';
 
-const viewports = { large: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const largeViewport = { width: 390, height: 844 };
+const smallViewport = { width: 320, height: 568 };
+
+const optionsByProject = {
+  'light-large': { colorScheme: 'light', viewport: largeViewport },
+  'dark-large': { colorScheme: 'dark', viewport: largeViewport },
+  'light-small': { colorScheme: 'light', viewport: smallViewport },
+  'dark-small': { colorScheme: 'dark', viewport: smallViewport },
+  'text-200': { colorScheme: 'light', viewport: largeViewport, fontScale: 2 },
+};
 
 export default defineConfig(playwrightDefaults, {
   testMatch: '*.screenshots.ts',
   globalTeardown: './writeIndex.ts',
-  projects: Object.entries(viewports).flatMap(([size, viewport]) =>
-    ['light', 'dark'].map((colorScheme) => ({
-      name: `${colorScheme}-${size}`,
-      use: { viewport, colorScheme, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
-    })),
-  ),
+  projects: Object.entries(optionsByProject).map(([name, options]) => ({
+    name,
+    use: { ...options, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  })),
 });

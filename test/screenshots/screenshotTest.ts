@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
+import { expect } from '@playwright/test';
 import { test as browserTest, createPhoneDriver, getPreviewUrl } from '../support/browser/browserTest.ts';
 import { createSignedInDevice, syncDevices, WALKER_EMAIL } from '../support/devices.ts';
+import { listScreenViolations } from './listScreenViolations.ts';
 import { screenshotDirectory } from './writeIndex.ts';
 
 /** Long enough for a query, a layout pass and the double-tap interval. */
@@ -9,8 +11,9 @@ const SETTLE_DELAY_MS = 450;
 
 /** Adds a `phone` fixture: the app alone, filling the viewport. */
 export const test = browserTest.extend({
-  phone: async ({ page, server }, provide, testInfo) => {
-    await page.goto(`${getPreviewUrl(server)}&phone`);
+  fontScale: [1, { option: true }],
+  phone: async ({ page, server, fontScale }, provide, testInfo) => {
+    await page.goto(`${getPreviewUrl(server)}&phone&fontScale=${fontScale}`);
     const driver = createPhoneDriver(page);
     await driver.expectText('Sign in with email');
 
@@ -19,6 +22,7 @@ export const test = browserTest.extend({
       async captureScreen(state) {
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({ path: join(screenshotDirectory, `${state}.${testInfo.project.name}.png`) });
+        expect.soft(await listScreenViolations(page), state).toEqual([]);
       },
       async scrollToEnd() {
         await page.mouse.move(8, 300);
