@@ -4,7 +4,7 @@ import { updateClient } from '@dog-walker/mobile/data/clients/clientCommands.ts'
 import { createDog } from '@dog-walker/mobile/data/dogs/dogCommands.ts';
 import { createInvoices } from '@dog-walker/mobile/data/invoices/createInvoices.ts';
 import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
-import { pullNextPage } from '@dog-walker/mobile/sync/pullNextPage.ts';
+import { pullChanges } from '@dog-walker/mobile/sync/pullChanges.ts';
 import { range } from 'es-toolkit';
 import { expect, vi } from 'vitest';
 import { createDevice, createSignedInDevice, restartDevice, syncDevices, WALKER_EMAIL } from '../support/devices.ts';
@@ -67,7 +67,7 @@ test('a pulled row keeps the fields of pending operations', async ({ server }) =
   await syncDevices(first);
   await second.runCommand(updateClient, clientId, { name: 'Anna' });
 
-  await pullNextPage(second, new AbortController().signal);
+  await pullChanges(second, new AbortController().signal);
 
   expect(await second.listRows('client')).toMatchObject([{ name: 'Anna', vetName: 'Ashgrove' }]);
 });

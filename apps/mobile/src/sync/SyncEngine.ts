@@ -2,7 +2,7 @@ import { Mutex } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { ApiError, hasErrorCode } from '../services/api/ApiError.ts';
 import { deleteUnusedPhotoFiles, listQueuedPhotoIds, uploadPhoto } from './photoTransfer.ts';
-import { pullNextPage } from './pullNextPage.ts';
+import { pullChanges } from './pullChanges.ts';
 import { pushPendingOps } from './pushPendingOps.ts';
 import type { SyncContext } from './SyncContext.ts';
 
@@ -72,12 +72,13 @@ export class SyncEngine {
   }
 
   async #exchangeChanges(signal: AbortSignal): Promise<void> {
-    let downloadedFraction = 0;
-    while (downloadedFraction < 1) {
+    const reportProgress = (downloadedFraction: number): void => this.progress.setState({ downloadedFraction });
+    let isUpToDate = false;
+    while (!isUpToDate) {
       await pushPendingOps(this.#context, signal);
-      downloadedFraction = await pullNextPage(this.#context, signal);
-      this.progress.setState({ downloadedFraction });
+      isUpToDate = await pullChanges(this.#context, signal, reportProgress);
     }
+    reportProgress(1);
 
     await deleteUnusedPhotoFiles(this.#context);
     for (const photoId of await this.#context.database.read(listQueuedPhotoIds)) {

@@ -1,6 +1,6 @@
 import type { PullResponse } from '@dog-walker/domain/api/sync.ts';
 import { entityNames, entitySchemas, type EntityName } from '@dog-walker/domain/model/entities.ts';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { syncedTables } from '../../database/syncedTables.ts';
 import { accounts } from '../../database/tables/accounts.ts';
 import { HttpError } from '../../http/HttpError.ts';
@@ -20,28 +20,40 @@ function selectChangedRows(entity: EntityName): SQL {
     ) changed having count(*) > 0`;
 }
 
-/** Returns a function that reads one page. The page is one statement, and therefore comes from one snapshot. */
+/**
+ * Returns a function that reads one page as the JSON text of a PullResponse, which is sent without being parsed. The
+ * page is one statement, and therefore comes from one snapshot.
+ */
 export function preparePull({
   database,
   clock,
-}: ServerDependencies): (device: Device, since: number) => Promise<PullResponse> {
+}: ServerDependencies): (device: Device, since: number) => Promise<string> {
+  const changedRows = sql.join(entityNames.map(selectChangedRows), sql` union all `);
+  const responseFields: Record<keyof PullResponse, SQLWrapper> = {
+    syncEpoch: accounts.syncEpoch,
+    latestSyncVersion: accounts.latestSyncVersion,
+    cursor: sql`least(${sql.placeholder('until')}, ${accounts.latestSyncVersion})`,
+    serverTime: sql`${sql.placeholder('serverTime')}::bigint`,
+    invoiceNumberSuffix: sql`${sql.placeholder('invoiceNumberSuffix')}::text`,
+    rows: sql`(select coalesce(json_object_agg(entity, rows), '{}') from (${changedRows}) page)`,
+  };
+  const namesAndValues = Object.entries(responseFields).map(([name, value]) => sql`${name}::text, ${value}`);
   const pageQuery = database
-    .select({
-      syncEpoch: accounts.syncEpoch,
-      latestSyncVersion: accounts.latestSyncVersion,
-      rows: sql<PullResponse['rows'] | null>`(
-        select json_object_agg(entity, rows) from (${sql.join(entityNames.map(selectChangedRows), sql` union all `)}) page
-      )`,
-    })
+    .select({ json: sql<string>`json_build_object(${sql.join(namesAndValues, sql`, `)})::text` })
     .from(accounts)
     .where(eq(accounts.id, sql.placeholder('walkerId')))
     .prepare('pull_page');
 
   return async ({ walkerId, invoiceNumberSuffix }, since) => {
     const until = since + PAGE_VERSION_COUNT;
-    const [page] = await pageQuery.execute({ walkerId, since, until });
+    const [page] = await pageQuery.execute({
+      walkerId,
+      since,
+      until,
+      invoiceNumberSuffix,
+      serverTime: clock.getTime(),
+    });
     if (!page) throw new HttpError('not_found', `Walker ${walkerId} does not exist`);
-    const cursor = Math.min(until, page.latestSyncVersion);
-    return { ...page, rows: page.rows ?? {}, cursor, invoiceNumberSuffix, serverTime: clock.getTime() };
+    return page.json;
   };
 }

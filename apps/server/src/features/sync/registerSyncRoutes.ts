@@ -6,6 +6,7 @@ import {
   pushResponseSchema,
 } from '@dog-walker/domain/api/sync.ts';
 import { MAX_PUSH_BYTES } from '@dog-walker/domain/limits.ts';
+import type { z } from 'zod';
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { preparePull } from './preparePull.ts';
@@ -40,7 +41,12 @@ export function registerSyncRoutes(server: Server, dependencies: ServerDependenc
   server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES, helmet }, (request) =>
     pushSyncOps(dependencies, request.device, request.body),
   );
-  server.get('/sync/pull', { schema: routeSchemas.pull, helmet }, (request) =>
-    pullPage(request.device, request.query.since),
+  server.get<{ Querystring: z.infer<typeof pullQuerySchema>; Reply: string }>(
+    '/sync/pull',
+    { schema: routeSchemas.pull, helmet },
+    async ({ device, query }, reply) => {
+      const pageJson = await pullPage(device, query.since);
+      return reply.type('application/json').send(pageJson);
+    },
   );
 }
