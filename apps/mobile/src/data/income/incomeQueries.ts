@@ -3,7 +3,7 @@ import { summarizeIncome, type IncomeSummary } from '@dog-walker/domain/income/s
 import { getTaxYear, getTaxYearRange, type TaxYear } from '@dog-walker/domain/income/taxYear.ts';
 import type { Payment } from '@dog-walker/domain/model/billing.ts';
 import { addDays, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { and, between, desc, eq, isNull, max, min, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, payments } from '../../database/tables/billing.ts';
@@ -64,20 +64,28 @@ export async function getIncomeReport(reader: Reader, taxYear: TaxYear): Promise
   return { ...summarizeIncome(dailyTotals, taxYear), taxYear, clientTotals, methodTotals };
 }
 
+/** The date of the first income in the order of `sortDirection`. */
+async function findIncomeDate(reader: Reader, sortDirection: typeof asc): Promise<IsoDate | undefined> {
+  const { paymentDate } = payments;
+  const [row] = await reader
+    .select({ paymentDate })
+    .from(payments)
+    .where(isIncome)
+    .orderBy(sortDirection(paymentDate))
+    .limit(1);
+  return row?.paymentDate;
+}
+
 /** The figures that are the same whichever tax year is selected. */
 export async function getIncomeOutline(reader: Reader, currentDate: IsoDate): Promise<IncomeOutline> {
-  const [paymentDates] = await reader
-    .select({ first: min(payments.paymentDate), last: max(payments.paymentDate) })
-    .from(payments)
-    .where(isIncome);
+  const firstIncomeDate = await findIncomeDate(reader, asc);
+  const lastIncomeDate = await findIncomeDate(reader, desc);
   const [firstInvoice] = await reader
     .select({ issueDate: invoices.issueDate })
     .from(invoices)
     .orderBy(invoices.sequenceNumber)
     .limit(1);
-  const taxYears = compact([paymentDates?.first, paymentDates?.last, firstInvoice?.issueDate, currentDate]).map(
-    getTaxYear,
-  );
+  const taxYears = compact([firstIncomeDate, lastIncomeDate, firstInvoice?.issueDate, currentDate]).map(getTaxYear);
 
   const walker = await getWalker(reader);
   const endDate = addDays(currentDate, FORECAST_DAY_COUNT - 1);

@@ -57,6 +57,7 @@ CREATE TABLE `payments` (
 );
 --> statement-breakpoint
 CREATE INDEX `payments_by_client_id` ON `payments` (`clientId`,`deletedAt`,`amountPence`);--> statement-breakpoint
+CREATE INDEX `payments_by_payment_date` ON `payments` (`paymentDate`);--> statement-breakpoint
 CREATE INDEX `payments_by_invoice_id` ON `payments` (`invoiceId`,`deletedAt`,`amountPence`,`method`);--> statement-breakpoint
 CREATE TABLE `clients` (
 	`id` text PRIMARY KEY NOT NULL,

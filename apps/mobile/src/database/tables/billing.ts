@@ -67,6 +67,7 @@ export const payments = sqliteTable(
   },
   (table) => [
     index('payments_by_client_id').on(table.clientId, table.deletedAt, table.amountPence),
+    index('payments_by_payment_date').on(table.paymentDate),
     index('payments_by_invoice_id').on(table.invoiceId, table.deletedAt, table.amountPence, table.method),
   ],
 );
