@@ -8,7 +8,7 @@ const content = {
   data: { type: 'invoice_paid', invoiceId: 'inv_82', amountPence: 4500 },
 };
 const respondToPush = vi.fn();
-const expoServer = fastify().post('/--/api/v2/push/send', async (request) =>
+const expoServer = fastify({ forceCloseConnections: true }).post('/--/api/v2/push/send', async (request) =>
   respondToPush(request.body, request.headers.authorization),
 );
 let pushService;
@@ -42,4 +42,10 @@ test('rejects an error ticket without repeating the push token', async () => {
   await expect(pushService.sendMessage(PUSH_TOKEN, content)).rejects.toThrow(
     /^Expo refused the push message: DeviceNotRegistered$/,
   );
+});
+
+test('rejects when the service does not respond', async () => {
+  respondToPush.mockReturnValue(new Promise(() => {}));
+
+  await expect(pushService.sendMessage(PUSH_TOKEN, content)).rejects.toThrow('timed out');
 });

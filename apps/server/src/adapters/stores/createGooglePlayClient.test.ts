@@ -20,7 +20,7 @@ const activeSubscription = {
   ],
 };
 
-async function startMockStore({ status = 200, ...subscriptionFields } = {}) {
+async function startMockStore({ status = 200, acknowledgementStatus = 204, ...subscriptionFields } = {}) {
   const tokenRequests = [];
   const acknowledgedPaths = [];
   const store = fastify().register(formBody);
@@ -36,7 +36,7 @@ async function startMockStore({ status = 200, ...subscriptionFields } = {}) {
   );
   store.post(`${PURCHASES_PATH}/*`, ({ params }, reply) => {
     acknowledgedPaths.push(params['*']);
-    return reply.status(204).send();
+    return reply.status(acknowledgementStatus).send();
   });
   const apiUrl = await store.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => store.close());
@@ -103,6 +103,15 @@ test.each([
   await storeClient.findPurchase('secret-token');
 
   expect(acknowledgedPaths).toEqual(expectedPaths);
+});
+
+test('verifies a purchase that a concurrent request is acknowledging', async () => {
+  const { storeClient } = await startMockStore({
+    acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
+    acknowledgementStatus: 409,
+  });
+
+  expect(await storeClient.findPurchase('secret-token')).toMatchObject({ state: 'active' });
 });
 
 test.each([{ status: 400 }, { status: 410 }, { lineItems: [{ productId: 'other' }] }])(

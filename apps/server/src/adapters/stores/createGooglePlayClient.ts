@@ -69,11 +69,9 @@ export function createGooglePlayClient(options: GooglePlayOptions): StoreClient 
       const state = purchaseStates[subscription.subscriptionState] ?? 'inactive';
       // Google refunds a purchase that is unacknowledged after three days, and the app may stay closed for that long.
       if (state === 'active' && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
-        await sendStoreRequest(`${purchasesUrl}/subscriptions/${AUTOPILOT}/${tokenPath}:acknowledge`, {
-          method: 'POST',
-          headers: { ...headers, 'content-type': 'application/json' },
-          body: '{}',
-        });
+        const request = { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: '{}' };
+        // Status 409 means that a concurrent request is acknowledging it. Should that one fail, the daily check repeats it.
+        await sendStoreRequest(`${purchasesUrl}/subscriptions/${AUTOPILOT}/${tokenPath}:acknowledge`, request, [409]);
       }
       return {
         reference: purchaseToken,
