@@ -1,4 +1,5 @@
 import { errorResponseSchema } from '@dog-walker/domain/api/errorResponse.ts';
+import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import type { CoreServices } from '../CoreServices.ts';
 import { ApiError } from './ApiError.ts';
@@ -42,28 +43,20 @@ async function parseResponse<Result>(response: Response, responseSchema: z.ZodTy
 
 /** Sends one request. Every failure is an ApiError. */
 export async function sendRequest<Result>(services: CoreServices, request: ApiRequest<Result>): Promise<Result> {
-  const { method, path, sessionToken, signal } = request;
+  const { method, path, sessionToken } = request;
   const body = request.jpegBody ?? (request.body && JSON.stringify(request.body));
   const headers = {
     ...(body && { 'content-type': request.jpegBody ? 'image/jpeg' : 'application/json' }),
     ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),
   };
-
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timeoutMs = request.timeoutMs ?? BASE_TIMEOUT_MS + (body?.length ?? 0) / SLOWEST_UPLOAD_BYTES_PER_MS;
-  const timer = setTimeout(abortRequest, timeoutMs);
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
+  const timeoutMs = request.timeoutMs ?? BASE_TIMEOUT_MS + Math.ceil((body?.length ?? 0) / SLOWEST_UPLOAD_BYTES_PER_MS);
+  const signal = AbortSignal.any(compact([AbortSignal.timeout(timeoutMs), request.signal]));
 
   try {
-    const response = await services.fetch(services.apiUrl + path, { method, headers, body, signal: controller.signal });
+    const response = await services.fetch(services.apiUrl + path, { method, headers, body, signal });
     return await parseResponse(response, request.responseSchema);
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError({ code: 'no_connection', message: `${method} ${path} received no response` }, { cause: error });
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
   }
 }
