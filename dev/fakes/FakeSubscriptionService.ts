@@ -1,5 +1,5 @@
 import { emptyResponseSchema } from '@dog-walker/domain/api/auth.ts';
-import { ApiClient } from '@dog-walker/mobile/services/api/ApiClient.ts';
+import type { ApiClient } from '@dog-walker/mobile/services/api/ApiClient.ts';
 import type { Storefront, StorePurchase } from '@dog-walker/mobile/services/Storefront.ts';
 import { StoreSubscriptionService } from '@dog-walker/mobile/services/StoreSubscriptionService.ts';
 import type { DeviceControls } from './deviceControls.ts';

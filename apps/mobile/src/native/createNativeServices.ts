@@ -40,7 +40,7 @@ export function createNativeServices(apiUrl: string): Services {
     deviceUnlock: nativeDeviceUnlock,
     contactPicker: nativeContactPicker,
     photoPicker: nativePhotoPicker,
-    haptics: { playSuccess: () => void notificationAsync(NotificationFeedbackType.Success) },
+    haptics: { playSuccess: () => void notificationAsync(NotificationFeedbackType.Success).catch(console.error) },
     linking: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
     systemUi: {
       setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),

@@ -90,3 +90,10 @@ test.each([
 
   expect(await createService().service.purchase('walker-id')).toBe(expectedResult);
 });
+
+test('reads the status from the server when the store is unavailable', async () => {
+  const status = { entitlement: 'autopilot', expiresAt: 5000, willRenew: true };
+  iap.initConnection.mockRejectedValue({ code: 'billing-unavailable' });
+
+  expect(await createNativeSubscriptionService({ sendRequest: async () => status }).getStatus()).toEqual(status);
+});

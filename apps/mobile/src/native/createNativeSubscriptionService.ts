@@ -13,10 +13,11 @@ import {
   type RequestSubscriptionPropsByPlatforms,
 } from 'expo-iap';
 import { Linking, Platform } from 'react-native';
-import { ApiClient } from '../services/api/ApiClient.ts';
+import type { ApiClient } from '../services/api/ApiClient.ts';
 import type { Storefront, StorePurchase, StoreRefusal } from '../services/Storefront.ts';
 import { StoreSubscriptionService } from '../services/StoreSubscriptionService.ts';
 import type { SubscriptionService } from '../services/SubscriptionService.ts';
+import { findErrorCode } from './findErrorCode.ts';
 
 const MANAGEMENT_URL =
   Platform.OS === 'ios'
@@ -32,8 +33,7 @@ const refusalsByErrorCode = new Map<unknown, StoreRefusal>([
 ]);
 
 function convertError(error: unknown): StoreRefusal {
-  const code = error instanceof Object && 'code' in error ? error.code : undefined;
-  return refusalsByErrorCode.get(code) ?? 'failed';
+  return refusalsByErrorCode.get(findErrorCode(error)) ?? 'failed';
 }
 
 function convertPurchase(purchase: Purchase): StorePurchase {

@@ -83,6 +83,17 @@ test('the network monitor reports the initial state', async () => {
   expect(await new Promise((resolve) => nativeNetworkMonitor.subscribe(resolve))).toBe(false);
 });
 
+test('the network monitor ignores an event that does not change the connection state', () => {
+  Network.getNetworkStateAsync.mockReturnValue(new Promise(() => {}));
+  const listener = jest.fn();
+  nativeNetworkMonitor.subscribe(listener);
+  const [emitState] = Network.addNetworkStateListener.mock.lastCall;
+
+  for (const isConnected of [true, true, false]) emitState({ isConnected });
+
+  expect(listener.mock.calls).toEqual([[true], [false]]);
+});
+
 test('the background task reports a failed sync to the system', async () => {
   nativeBackgroundScheduler.registerSyncTask(async () => false);
 
@@ -91,18 +102,39 @@ test('the background task reports a failed sync to the system', async () => {
   expect(await runTask()).toBe(BackgroundTask.BackgroundTaskResult.Failed);
 });
 
-test('a failed SQLite statement is finalised, and its own error is the one thrown', async () => {
-  const finalizeAsync = jest.fn().mockRejectedValue(new Error('finalize failed'));
-  const statement = {
-    executeForRawResultAsync: jest.fn().mockRejectedValue(new Error('database or disk is full')),
-    finalizeAsync,
+describe('the SQLite connection', () => {
+  function openConnection(statement) {
+    SQLite.openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+    return openExpoSqliteConnection();
+  }
+
+  const failingStatement = {
+    executeForRawResultAsync: () => Promise.reject(new Error('database or disk is full')),
+    finalizeAsync: jest.fn(() => Promise.reject(new Error('finalize failed'))),
   };
-  SQLite.openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
-  const connection = await openExpoSqliteConnection();
 
-  await expect(connection.query('commit', [])).rejects.toThrow('disk is full');
+  test('returns the raw rows for the bound parameters', async () => {
+    const connection = await openConnection({
+      executeForRawResultAsync: async (parameters) => ({ getAllAsync: async () => [parameters] }),
+      finalizeAsync: async () => {},
+    });
 
-  expect(finalizeAsync).toHaveBeenCalled();
+    expect(await connection.query('select ?, ?', [1, 'Biscuit'])).toEqual([[1, 'Biscuit']]);
+  });
+
+  test('throws the error of a failed statement, not that of finalising it', async () => {
+    const connection = await openConnection(failingStatement);
+
+    await expect(connection.query('commit', [])).rejects.toThrow('disk is full');
+  });
+
+  test('finalises a failed statement', async () => {
+    const connection = await openConnection(failingStatement);
+
+    await Promise.allSettled([connection.query('commit', [])]);
+
+    expect(failingStatement.finalizeAsync).toHaveBeenCalled();
+  });
 });
 
 describe('the contact picker', () => {
@@ -116,24 +148,38 @@ describe('the contact picker', () => {
     expect(await nativeContactPicker.pickContact()).toBe(expected);
   });
 
-  test('prefers the mobile number and leaves missing fields empty', async () => {
+  function mockPickedContact(getters) {
     Contacts.requestPermissionsAsync.mockResolvedValue({ granted: true });
     Contacts.Contact.presentPicker.mockResolvedValue({
-      getFullName: async () => 'Zoë Marsh',
+      getFullName: async () => null,
+      getPhones: async () => [],
+      getEmails: async () => [],
+      getAddresses: async () => [],
+      ...getters,
+    });
+  }
+
+  test('prefers the mobile number', async () => {
+    mockPickedContact({
       getPhones: async () => [
         { label: 'home', number: '0117 496 0123' },
         { label: 'Mobile', number: '07700 900456' },
       ],
-      getEmails: async () => [],
-      getAddresses: async () => [],
     });
 
-    expect(await nativeContactPicker.pickContact()).toEqual({
-      name: 'Zoë Marsh',
-      phone: '07700 900456',
-      email: '',
-      addressText: '',
-    });
+    expect(await nativeContactPicker.pickContact()).toMatchObject({ phone: '07700 900456' });
+  });
+
+  test('leaves missing fields empty', async () => {
+    mockPickedContact({});
+
+    expect(await nativeContactPicker.pickContact()).toEqual({ name: '', phone: '', email: '', addressText: '' });
+  });
+
+  test('reports denied for a contact outside limited access', async () => {
+    mockPickedContact({ getFullName: () => Promise.reject({ code: 'ERR_CONTACT_NOT_FOUND' }) });
+
+    expect(await nativeContactPicker.pickContact()).toBe('denied');
   });
 });
 
@@ -150,19 +196,33 @@ describe('the photo picker', () => {
     expect(await nativePhotoPicker.pickPhotos('library', 1)).toEqual([]);
   });
 
-  test('resizes the longer edge to 1,600 pixels', async () => {
-    const savedFile = new FileSystem.File(FileSystem.Paths.cache, 'resized.jpg');
-    savedFile.create({ intermediates: true });
-    const image = { saveAsync: async () => ({ uri: savedFile.uri, width: 1200, height: 1600 }), release: jest.fn() };
-    const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
-    ImageManipulator.manipulate.mockReturnValue(context);
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue({
-      assets: [{ uri: 'file:///photo.heic', width: 3000, height: 4000 }],
+  /** Returns the picker's copy of the photo. */
+  function mockPickedPhoto() {
+    const [pickedFile, resizedFile] = ['picked.heic', 'resized.jpg'].map((name) => {
+      const file = new FileSystem.File(FileSystem.Paths.cache, name);
+      file.create({ intermediates: true });
+      return file;
     });
+    const image = { saveAsync: async () => ({ uri: resizedFile.uri, width: 1200, height: 1600 }), release: jest.fn() };
+    ImageManipulator.manipulate.mockReturnValue({ renderAsync: async () => image, release: jest.fn() });
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: pickedFile.uri }] });
+    return pickedFile;
+  }
+
+  test('decodes a photo at no more than 1,600 pixels', async () => {
+    const { uri } = mockPickedPhoto();
 
     await nativePhotoPicker.pickPhotos('library', 1);
 
-    expect(context.resize).toHaveBeenCalledWith({ height: 1600 });
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(uri, { maxWidth: 1600, maxHeight: 1600 });
+  });
+
+  test('deletes the full-size copy', async () => {
+    const pickedFile = mockPickedPhoto();
+
+    await nativePhotoPicker.pickPhotos('library', 1);
+
+    expect(pickedFile.exists).toBe(false);
   });
 });
 
@@ -171,6 +231,14 @@ describe('the file store', () => {
     await nativeFileStore.writeFile('photo.jpg', new Uint8Array([1, 2]));
 
     expect([...(await nativeFileStore.readFile('photo.jpg'))]).toEqual([1, 2]);
+  });
+
+  test('has no file after a failed write', async () => {
+    jest.spyOn(FileSystem.File.prototype, 'write').mockRejectedValueOnce(new Error('No space left on device'));
+
+    await Promise.allSettled([nativeFileStore.writeFile('partial.jpg', new Uint8Array([1, 2]))]);
+
+    expect(await nativeFileStore.findFileUri('partial.jpg')).toBeNull();
   });
 
   test('has no file after deleting all', async () => {

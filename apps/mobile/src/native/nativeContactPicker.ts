@@ -1,6 +1,27 @@
 import { compact } from 'es-toolkit';
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
-import type { ContactPicker } from '../services/ContactPicker.ts';
+import type { ContactPicker, PickedContact } from '../services/ContactPicker.ts';
+import { findErrorCode } from './findErrorCode.ts';
+
+/** With limited access, the iOS picker lists every contact, and reading one that is not shared rejects with this. */
+const CONTACT_NOT_SHARED_CODE = 'ERR_CONTACT_NOT_FOUND';
+
+async function readContact(contact: Contact): Promise<PickedContact> {
+  const [name, phones, [email], [address]] = await Promise.all([
+    contact.getFullName(),
+    contact.getPhones(),
+    contact.getEmails(),
+    contact.getAddresses(),
+  ]);
+  const phone = phones.find(({ label }) => /mobile|iphone/i.test(label ?? '')) ?? phones[0];
+  return {
+    // Despite its declared type, `name` is null on Android for a contact without one.
+    name: name || '',
+    phone: phone?.number ?? '',
+    email: email?.address ?? '',
+    addressText: compact([address?.street, address?.city, address?.postcode]).join('\n'),
+  };
+}
 
 export const nativeContactPicker: ContactPicker = {
   async pickContact() {
@@ -8,19 +29,11 @@ export const nativeContactPicker: ContactPicker = {
     if (!(await requestPermissionsAsync()).granted) return 'denied';
     const contact = await Contact.presentPicker();
     if (!contact) return 'cancelled';
-
-    const [name, phones, [email], [address]] = await Promise.all([
-      contact.getFullName(),
-      contact.getPhones(),
-      contact.getEmails(),
-      contact.getAddresses(),
-    ]);
-    const phone = phones.find(({ label }) => /mobile|iphone/i.test(label ?? '')) ?? phones[0];
-    return {
-      name,
-      phone: phone?.number ?? '',
-      email: email?.address ?? '',
-      addressText: compact([address?.street, address?.city, address?.postcode]).join('\n'),
-    };
+    try {
+      return await readContact(contact);
+    } catch (error) {
+      if (findErrorCode(error) === CONTACT_NOT_SHARED_CODE) return 'denied';
+      throw error;
+    }
   },
 };

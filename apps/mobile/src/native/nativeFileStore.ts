@@ -1,18 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../services/FileStore.ts';
+import { writeCacheFile } from './writeCacheFile.ts';
 
 const directory = new Directory(Paths.document, 'files');
 
-function deleteIfPresent(entry: File | Directory): Promise<void> {
+async function deleteIfPresent(entry: File | Directory): Promise<void> {
   if (entry.exists) entry.delete();
-  return Promise.resolve();
 }
 
 export const nativeFileStore: FileStore = {
   async writeFile(name, bytes) {
-    const file = new File(directory, name);
-    file.create({ intermediates: true, overwrite: true });
-    await file.write(bytes);
+    // An interrupted write must leave no partial file under `name`, which `findFileUri` would report as present.
+    const temporaryFile = await writeCacheFile(name, bytes);
+    directory.create({ idempotent: true });
+    await temporaryFile.move(new File(directory, name), { overwrite: true });
   },
   readFile: (name) => new File(directory, name).bytes(),
   findFileUri(name) {
@@ -23,6 +24,6 @@ export const nativeFileStore: FileStore = {
   async deleteAllFiles() {
     await deleteIfPresent(directory);
     // The system keeps entries of its own in the cache directory, and can refuse to delete them.
-    await Promise.allSettled(Paths.cache.list().map(async (entry) => deleteIfPresent(entry)));
+    await Promise.allSettled(Paths.cache.list().map(deleteIfPresent));
   },
 };

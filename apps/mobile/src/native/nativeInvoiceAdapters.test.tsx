@@ -62,7 +62,7 @@ test('composeEmail attaches a file in the cache directory', async () => {
 
   expect(composeAsync.mock.calls[0][0]).toMatchObject({
     recipients: ['hannah@example.com'],
-    attachments: ['cache/shared/Invoice-1.pdf'],
+    attachments: ['cache/temporary/Invoice-1.pdf'],
   });
 });
 

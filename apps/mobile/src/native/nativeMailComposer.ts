@@ -5,12 +5,8 @@ import { writeCacheFile } from './writeCacheFile.ts';
 export const nativeMailComposer: MailComposer = {
   isAvailable: isAvailableAsync,
   async composeEmail({ to, subject, body, attachment }) {
-    const { status } = await composeAsync({
-      recipients: [to],
-      subject,
-      body,
-      attachments: [await writeCacheFile(attachment)],
-    });
+    const { uri } = await writeCacheFile(attachment.name, attachment.bytes);
+    const { status } = await composeAsync({ recipients: [to], subject, body, attachments: [uri] });
     return status !== MailComposerStatus.CANCELLED && status !== MailComposerStatus.SAVED;
   },
 };

@@ -12,11 +12,9 @@ import type { PhotoPicker, PickedPhoto } from '../services/PhotoPicker.ts';
 const JPEG_QUALITY = 0.8;
 
 /** Rendering the pixels into a new file also drops the metadata. */
-async function resizePhoto({ uri, width, height }: ImagePickerAsset): Promise<PickedPhoto> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_EDGE_PX) {
-    context.resize(width > height ? { width: MAX_PHOTO_EDGE_PX } : { height: MAX_PHOTO_EDGE_PX });
-  }
+async function resizePhoto({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
+  // These bounds apply while decoding. At full size, a 50-megapixel photo would take 200 MB.
+  const context = ImageManipulator.manipulate(uri, { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX });
   const image = await context.renderAsync();
   const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
   image.release();
@@ -25,6 +23,8 @@ async function resizePhoto({ uri, width, height }: ImagePickerAsset): Promise<Pi
   const file = new File(result.uri);
   const bytes = await file.bytes();
   file.delete();
+  // `uri` is the picker's own full-size copy in the cache directory, which still has the location.
+  new File(uri).delete();
   return { bytes, widthPx: result.width, heightPx: result.height };
 }
 
@@ -41,7 +41,7 @@ export const nativePhotoPicker: PhotoPicker = {
             selectionLimit: maxCount,
           });
 
-    // One at a time, because a decoded photo takes tens of megabytes.
+    // One at a time, because each decoded photo takes about 8 MB.
     const photos: PickedPhoto[] = [];
     for (const asset of assets?.slice(0, maxCount) ?? []) photos.push(await resizePhoto(asset));
     return photos;

@@ -6,8 +6,9 @@ import { writeCacheFile } from './writeCacheFile.ts';
 
 export const nativeSharing: Sharing = {
   shareText: async (text) => (await Share.share({ message: text })).action === Share.sharedAction,
-  async shareFile(file) {
-    await shareAsync(await writeCacheFile(file), { mimeType: file.mimeType });
+  async shareFile({ name, bytes, mimeType }) {
+    const { uri } = await writeCacheFile(name, bytes);
+    await shareAsync(uri, { mimeType });
   },
   async copyText(text) {
     await setStringAsync(text);

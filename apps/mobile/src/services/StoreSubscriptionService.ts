@@ -3,7 +3,7 @@ import {
   subscriptionStatusSchema,
   type SubscriptionStatus,
 } from '@dog-walker/domain/api/subscription.ts';
-import { ApiClient } from './api/ApiClient.ts';
+import type { ApiClient } from './api/ApiClient.ts';
 import type { Storefront, StorePurchase, StoreRefusal } from './Storefront.ts';
 import type { PurchaseResult, SubscriptionService } from './SubscriptionService.ts';
 
@@ -22,7 +22,8 @@ export class StoreSubscriptionService implements SubscriptionService {
   }
 
   async getStatus(): Promise<SubscriptionStatus> {
-    await this.#confirmPurchase(await this.#storefront.findPurchase());
+    // The server's status applies even when this fails, as it does on a phone without a store account.
+    await Promise.allSettled([this.#confirmCurrentPurchase()]);
     return this.#apiClient.sendRequest({
       method: 'GET',
       path: '/subscription',
@@ -42,9 +43,13 @@ export class StoreSubscriptionService implements SubscriptionService {
     return this.#storefront.openManagement();
   }
 
+  async #confirmCurrentPurchase(): Promise<PurchaseResult> {
+    return this.#confirmPurchase(await this.#storefront.findPurchase());
+  }
+
   async #confirmPurchase(purchase: StorePurchase | StoreRefusal | null): Promise<PurchaseResult> {
     if (purchase === null) return 'inactive';
-    if (purchase === 'alreadyOwned') return this.#confirmPurchase(await this.#storefront.findPurchase());
+    if (purchase === 'alreadyOwned') return this.#confirmCurrentPurchase();
     if (typeof purchase === 'string') return purchase;
 
     const { result } = await this.#apiClient.sendRequest({

@@ -1,5 +1,5 @@
 import type { ConfirmationResult, SubscriptionStatus } from '@dog-walker/domain/api/subscription.ts';
-import { ApiClient } from './api/ApiClient.ts';
+import type { ApiClient } from './api/ApiClient.ts';
 
 /** The server's answer, or why the store made no purchase. `inactive` also means that there is nothing to restore. */
 export type PurchaseResult = ConfirmationResult | 'cancelled' | 'failed';
