@@ -1,9 +1,9 @@
-import { v5 as createNameBasedUuid } from 'uuid';
+import { v5 as createNameBasedUuid, parse as parseUuid } from 'uuid';
 import type { LedgerEntry } from './model/billing.ts';
 import type { IsoDate } from './time/calendarDate.ts';
 
 // Stored ids depend on this value and on each name below, so none of them can change.
-const ID_NAMESPACE = '6f1d2c0e-8a57-4b1b-9a43-52d7c1e0b9aa';
+const ID_NAMESPACE = parseUuid('6f1d2c0e-8a57-4b1b-9a43-52d7c1e0b9aa');
 
 /** Two devices that perform the same action derive the same id, and therefore write the same row. */
 function deriveId(...nameParts: string[]): string {

@@ -2,6 +2,7 @@ import type { PushRequest, PushResponse } from '@dog-walker/domain/api/sync.ts';
 import { describeIssues, mergeSyncOps } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import { syncOpSchema, type Rejection, type SyncOp } from '@dog-walker/domain/sync/syncOp.ts';
 import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
 import { devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import type { Device } from '../auth/registerPrivateRoutes.ts';
@@ -12,11 +13,13 @@ import { recordPush } from './recordPush.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
 import { withWalkerLock } from './withWalkerLock.ts';
 
+const compiledSyncOpSchema = z.compile(syncOpSchema);
+
 function parseSyncOps(receivedOps: PushRequest['ops']): { syncOps: SyncOp[]; rejections: Rejection[] } {
   const syncOps: SyncOp[] = [];
   const rejections: Rejection[] = [];
   for (const receivedOp of receivedOps) {
-    const result = syncOpSchema.safeParse(receivedOp);
+    const result = compiledSyncOpSchema.safeParse(receivedOp);
     if (result.success) {
       syncOps.push(result.data);
     } else {
