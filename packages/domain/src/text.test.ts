@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { cleanText } from './text.ts';
+import { cleanText, getFirstName, getStreet } from './text.ts';
 
 test.each([
   ['U+0000', 'Bis\0cuit', 'Biscuit'],
@@ -11,4 +11,27 @@ test.each([
 
 test('keeps emoji, accents and inner line breaks', () => {
   expect(cleanText('Siân 🐕\nRolo')).toBe('Siân 🐕\nRolo');
+});
+
+test.each([
+  ['Hannah Clarke', 'Hannah'],
+  ['Drew Clarke', 'Drew'],
+  ['Mrs Patel', 'Mrs Patel'],
+  ['Mr & Mrs Jones', 'Mr & Mrs Jones'],
+  ['Dr. Okafor', 'Dr. Okafor'],
+  ['The Clarkes', 'The Clarkes'],
+  ['J Smith', 'J Smith'],
+  ['Clarke, Hannah', 'Clarke, Hannah'],
+])('%j is addressed as %j', (name, expected) => {
+  expect(getFirstName(name)).toBe(expected);
+});
+
+test.each([
+  ['14 Elm Road, Bristol', '14 Elm Road'],
+  ['14, Elm Road, Bristol', '14, Elm Road'],
+  ['Flat 2b\n14 Elm Road\nBristol', 'Flat 2b, 14 Elm Road'],
+  ['Flat 2 Elm Court, Bristol', 'Flat 2 Elm Court'],
+  ['', ''],
+])('the street of %j is %j', (addressText, expected) => {
+  expect(getStreet(addressText)).toBe(expected);
 });
