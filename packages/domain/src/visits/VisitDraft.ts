@@ -2,7 +2,7 @@ import { difference, union } from 'es-toolkit';
 import { z } from 'zod';
 import { dogIdsSchema, idSchema, instantSchema } from '../model/fieldSchemas.ts';
 import { bookingSchema } from '../model/schedule.ts';
-import { dogNoteSchema, visitSchema } from '../model/visit.ts';
+import { dogNoteSchema } from '../model/visit.ts';
 import type { Interval } from '../time/londonTime.ts';
 
 const dogNoteFieldsSchema = dogNoteSchema.pick({
@@ -35,7 +35,8 @@ export const visitDraftSchema = z.object({
   addedDogIds: dogIdsSchema,
   absentDogIds: dogIdsSchema,
   notesByDogId: z.record(idSchema, dogNoteFieldsSchema),
-  photoIds: visitSchema.shape.photoIds,
+  /** Limited only on saving, because the photos that two devices add to one sit can exceed the limit together. */
+  photoIds: z.array(idSchema),
 });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
