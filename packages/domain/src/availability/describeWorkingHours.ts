@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import type { Walker } from '../model/walker.ts';
-import { WEEKDAY_NAMES } from '../schedule/describeSchedule.ts';
+import { listShortWeekdayNames } from '../schedule/describeSchedule.ts';
 import { joinNames } from '../text.ts';
 
 function describeWeekdays(weekdays: readonly number[]): string {
-  const names = WEEKDAY_NAMES.filter((_name, index) => weekdays.includes(index + 1)).map((name) => name.slice(0, 3));
+  const names = listShortWeekdayNames(weekdays);
   const isConsecutive = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
   return isConsecutive && names.length > 2 ? [names[0], names.at(-1)].join('–') : joinNames(names);
 }

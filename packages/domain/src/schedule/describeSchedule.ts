@@ -16,10 +16,14 @@ export const WEEKDAY_NAMES: readonly string[] = [
 
 const PREVIEW_DATE_COUNT = 6;
 
+/** From Monday, whatever the order of `weekdays`. */
+export function listShortWeekdayNames(weekdays: readonly number[]): string[] {
+  return WEEKDAY_NAMES.filter((_name, index) => weekdays.includes(index + 1)).map((name) => name.slice(0, 3));
+}
+
 /** "Every 2 weeks on Mon, Wed & Fri, until 5 Mar". */
 export function describeRecurrence({ weekdays, intervalWeeks, endDate }: Recurrence): string {
-  const dayNames = WEEKDAY_NAMES.filter((_name, index) => weekdays.includes(index + 1)).map((name) => name.slice(0, 3));
-  const rule = `${intervalWeeks === 1 ? 'Every week' : 'Every 2 weeks'} on ${joinNames(dayNames)}`;
+  const rule = `${intervalWeeks === 1 ? 'Every week' : 'Every 2 weeks'} on ${joinNames(listShortWeekdayNames(weekdays))}`;
   return endDate ? `${rule}, until ${formatDate(endDate, 'dayMonth')}` : rule;
 }
 

@@ -2,7 +2,8 @@ import { emptyResponseSchema } from '@dog-walker/domain/api/auth.ts';
 import { hasErrorCode } from '../../services/api/ApiError.ts';
 import { getSyncState } from '../../sync/syncState.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
-import { wipeDeletedAccount, wipeDevice } from './wipeDeletedAccount.ts';
+import { wipeDevice } from '../session/wipeDevice.ts';
+import { wipeDeletedAccount } from './wipeDeletedAccount.ts';
 
 export async function requestDeletionCode({ apiClient }: AppRuntime): Promise<void> {
   await apiClient.sendRequest({ method: 'POST', path: '/account/deletion-code', responseSchema: emptyResponseSchema });

@@ -2,13 +2,7 @@ import { deletionStatusResponseSchema, type DeletionStatusRequest } from '@dog-w
 import { sendRequest } from '../../services/api/sendRequest.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
 import { getDeviceId } from '../session/getDeviceId.ts';
-import { wipeLocalData } from '../session/wipeLocalData.ts';
-
-/** Deletes the credentials and all local data, without the request that signing out makes. */
-export async function wipeDevice(runtime: AppRuntime): Promise<void> {
-  await runtime.syncEngine.disable();
-  await Promise.all([wipeLocalData(runtime), runtime.credentialStore.deleteCredentials()]);
-}
+import { wipeDevice } from '../session/wipeDevice.ts';
 
 /**
  * Wipes the device if it was signed in as `email` when that account was deleted, and resolves to whether it did. A

@@ -40,9 +40,14 @@ describe('editing', () => {
     ]);
   });
 
+  test('alternate Mondays anchored on a Wednesday start in the week after next', async () => {
+    const { device } = await createSeries({ intervalWeeks: 2, weekdays: [1] });
+
+    expect(await describeSchedule(device, '2027-01-11', '2027-02-14')).toEqual(['01-25 11:00', '02-08 11:00']);
+  });
+
   test('alternate Mondays anchored on a Wednesday have the same dates when saved again', async () => {
     const { device, occurrences, editSeriesFrom } = await createSeries({ intervalWeeks: 2, weekdays: [1] });
-    expect(await describeSchedule(device, '2027-01-11', '2027-02-14')).toEqual(['01-25 11:00', '02-08 11:00']);
 
     await editSeriesFrom(occurrences[0], {});
 

@@ -26,17 +26,17 @@ export async function readNames(reader: Reader): Promise<Names> {
   return names;
 }
 
-function formatInstant(instant: EpochMs): string {
+function formatTimestamp(instant: EpochMs): string {
   return `${getLondonDate(instant)} ${getLondonTime(instant)}`;
 }
 
-function formatTick(isTicked: boolean | undefined): string {
-  return isTicked ? 'Yes' : '';
+function formatFlag(isSet: boolean | undefined): string {
+  return isSet ? 'Yes' : '';
 }
 
 const intervalColumns: CsvColumns<Interval> = {
-  Start: (row) => formatInstant(row.start),
-  End: (row) => formatInstant(row.end),
+  Start: (row) => formatTimestamp(row.start),
+  End: (row) => formatTimestamp(row.end),
 };
 
 function buildServiceColumns(names: Names): CsvColumns<ServiceRow> {
@@ -62,10 +62,10 @@ export async function buildVisitsCsv(reader: Reader, names: Names): Promise<stri
     ...buildServiceColumns(names),
     Miles: (row) => (row.distanceM === 0 ? null : round(convertToMiles(row.distanceM), 2)),
     Note: (row) => row.note?.text,
-    Wee: (row) => formatTick(row.note?.hasUrinated),
-    Poo: (row) => formatTick(row.note?.hasDefecated),
-    Water: (row) => formatTick(row.note?.wasGivenWater),
-    Fed: (row) => formatTick(row.note?.wasFed),
+    Wee: (row) => formatFlag(row.note?.hasUrinated),
+    Poo: (row) => formatFlag(row.note?.hasDefecated),
+    Water: (row) => formatFlag(row.note?.wasGivenWater),
+    Fed: (row) => formatFlag(row.note?.wasFed),
   });
 }
 

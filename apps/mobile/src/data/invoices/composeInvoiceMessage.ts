@@ -3,6 +3,7 @@ import { buildInvoiceMessage, type MessagePurpose } from '@dog-walker/domain/bil
 import { buildWhatsAppUrl } from '@dog-walker/domain/contactUrls.ts';
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import { withTimeout } from 'es-toolkit';
 import { findRow } from '../../database/readRows.ts';
 import type { Linking } from '../../services/Linking.ts';
 import type { MailComposer } from '../../services/MailComposer.ts';
@@ -33,13 +34,7 @@ const PAY_LINK_TIMEOUT_MS = 3000;
 async function waitForPayLink({ database, syncEngine }: AppRuntime, invoiceId: string): Promise<void> {
   const invoice = await database.read((reader) => findRow(reader, 'invoice', invoiceId));
   if (invoice?.payLinkUrl) return;
-  await new Promise((resolve) => {
-    const timer = setTimeout(resolve, PAY_LINK_TIMEOUT_MS);
-    void syncEngine
-      .runSync()
-      .then(resolve)
-      .finally(() => clearTimeout(timer));
-  });
+  await Promise.allSettled([withTimeout(() => syncEngine.runSync(), PAY_LINK_TIMEOUT_MS)]);
 }
 
 async function openWhatsApp({ linking }: MessageServices, { client }: InvoiceDetail, text: string): Promise<void> {

@@ -33,11 +33,19 @@ test('a £50 invoice with £10 of credit has £40 due', async () => {
   });
 });
 
-test('£75 against invoices of £30 and £60 leaves £15 owed, and £90 once it is undone', async () => {
+test('£75 against invoices of £30 and £60 leaves £15 owed', async () => {
+  const { device, household, clientId } = await createSentInvoice(3000);
+  await addSentInvoice(device, household, 6000);
+
+  await device.runCommand(recordPayment, { clientId, amountPence: 7500, method: 'bankTransfer' });
+
+  expect(await readBalancePence(device, household)).toBe(1500);
+});
+
+test('undoing £75 against invoices of £30 and £60 leaves £90 owed', async () => {
   const { device, household, clientId } = await createSentInvoice(3000);
   await addSentInvoice(device, household, 6000);
   const paymentId = await device.runCommand(recordPayment, { clientId, amountPence: 7500, method: 'bankTransfer' });
-  expect(await readBalancePence(device, household)).toBe(1500);
 
   await device.runCommand(deletePayment, paymentId);
 

@@ -2,7 +2,7 @@ import { emptyResponseSchema, type SignOutRequest } from '@dog-walker/domain/api
 import { sendRequest } from '../../services/api/sendRequest.ts';
 import { countSyncOps } from '../../sync/syncOpQueue.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
-import { wipeLocalData } from './wipeLocalData.ts';
+import { wipeDevice } from './wipeDevice.ts';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -23,5 +23,5 @@ export async function signOut(runtime: AppRuntime): Promise<void> {
     });
     await Promise.allSettled([revocation]);
   }
-  await Promise.all([wipeLocalData(runtime), credentialStore.deleteCredentials()]);
+  await wipeDevice(runtime);
 }

@@ -9,7 +9,7 @@ import type { CodePurpose } from './signInCodes.ts';
 const colors = colorsByScheme.light;
 const CODE_STYLE = `padding:${spacing.lg}px;border-radius:${radii.field}px;background:${colors.primaryContainer};color:${colors.primary};font-size:36px;line-height:44px;font-weight:700;letter-spacing:8px;text-align:center`;
 
-const wordingByPurpose: Record<CodePurpose, { codeName: string; action: string }> = {
+const textsByPurpose: Record<CodePurpose, { codeName: string; action: string }> = {
   signIn: { codeName: 'sign-in code', action: 'Enter this code in the app.' },
   accountDeletion: {
     codeName: 'account deletion code',
@@ -18,7 +18,7 @@ const wordingByPurpose: Record<CodePurpose, { codeName: string; action: string }
 };
 
 export function buildCodeEmail(purpose: CodePurpose, to: string, code: string): Email {
-  const { codeName, action } = wordingByPurpose[purpose];
+  const { codeName, action } = textsByPurpose[purpose];
   const instruction = `${action} It works once, for the next ${SIGN_IN_CODE_LIFETIME_MIN} minutes.`;
   const footer = 'If you didn’t ask for a code, you can ignore this email. Never share the code with anyone.';
   return {

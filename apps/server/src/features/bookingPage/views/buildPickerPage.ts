@@ -2,7 +2,7 @@ import { html, type Html } from '@dog-walker/design/html.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { Page } from '../../../pages/sendPage.ts';
 import type { PageContext } from '../PageContext.ts';
-import { buildSitePage, getPickerUrl, reassurance } from './buildSitePage.ts';
+import { buildSitePage, getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import { renderSitPicker } from './renderSitPicker.ts';
 import { renderStateCard } from './renderStateCard.ts';
 import { renderWalkPicker } from './renderWalkPicker.ts';
@@ -23,7 +23,7 @@ function renderServices(context: PageContext): Html {
 
 const fullyBookedNotice = html`
   ${renderStateCard({ icon: 'calendar', title: 'Fully booked', message: 'There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.' })}
-  <div class="actions">${reassurance}</div>
+  <div class="actions">${noAccountCaption}</div>
 `;
 
 /** `requestedDate` is unvalidated input. A picker ignores a date that it does not offer. */

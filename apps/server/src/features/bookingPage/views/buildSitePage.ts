@@ -10,7 +10,7 @@ interface SitePage extends Pick<Page, 'title' | 'styles' | 'isIndexable'> {
   isCompact?: boolean;
 }
 
-export const reassurance: Html = html`<p class="caption">No account needed. You’ll get an answer by email.</p>`;
+export const noAccountCaption: Html = html`<p class="caption">No account needed. You’ll get an answer by email.</p>`;
 
 /** The fragment keeps the picker in view on a small screen, where each choice loads a page. */
 export function getPickerUrl({ path, service }: Pick<PageContext, 'path' | 'service'>, date?: IsoDate): string {

@@ -4,7 +4,7 @@ import { WEEKDAY_NAMES } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { addDays, getWeekday, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import type { PageContext } from '../PageContext.ts';
-import { getPickerUrl, reassurance } from './buildSitePage.ts';
+import { getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import type { Picker } from './Picker.ts';
 
 /** A date for which `getUrl` returns null is unavailable. */
@@ -65,6 +65,6 @@ export function renderSitPicker(context: PageContext, requestedDate: string): Pi
       `;
   return {
     content: html`${step}
-      <div class="actions">${reassurance}</div>`,
+      <div class="actions">${noAccountCaption}</div>`,
   };
 }

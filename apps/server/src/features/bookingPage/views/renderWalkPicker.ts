@@ -9,7 +9,7 @@ import {
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { listWalkDays, type WalkDay } from '../listWalkDays.ts';
 import type { PageContext } from '../PageContext.ts';
-import { getPickerUrl, reassurance } from './buildSitePage.ts';
+import { getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import type { Picker } from './Picker.ts';
 
 function isWorkingDay({ walker }: PageContext, date: IsoDate): boolean {
@@ -82,7 +82,7 @@ export function renderWalkPicker(context: PageContext, requestedDate: string): P
       </form>
       <div class="actions pinned">
         <button class="button" form="slot"><span>Request ${formatDate(date, 'weekdayDayMonth')}</span></button>
-        ${reassurance}
+        ${noAccountCaption}
       </div>
     `,
   };
