@@ -5,8 +5,8 @@ import { joinBookingDetails, type JoinedBooking } from '@dog-walker/domain/sched
 import { listComputedOccurrences } from '@dog-walker/domain/schedule/occurrences.ts';
 import { addDays, type DateRange } from '@dog-walker/domain/time/calendarDate.ts';
 import { getLondonInterval } from '@dog-walker/domain/time/londonTime.ts';
-import { and, between, eq, gt, gte, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
+import { and, between, eq, gt, gte, isNull, or } from 'drizzle-orm';
+import { isOneOf } from '../../database/isOneOf.ts';
 import type { Database, Transaction } from '../../database/openDatabase.ts';
 import { clients, dogs } from '../../database/tables/client.ts';
 import { bookings, series, timeOff } from '../../database/tables/schedule.ts';
@@ -27,10 +27,6 @@ export interface StoredSchedule {
   timeOff: TimeOff[];
   /** The rows that `bookings` derive from, deleted ones included. */
   sourceRows: SourceRows;
-}
-
-function isOneOf(column: Column, ids: readonly (string | null)[]): SQL {
-  return sql`${column} = any(${sql.param(uniq(compact(ids)))})`;
 }
 
 function isNotDeleted(row: { deletedAt: number | null }): boolean {
