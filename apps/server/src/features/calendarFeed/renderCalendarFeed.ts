@@ -16,6 +16,8 @@ interface Revision {
 }
 
 const REFRESH_INTERVAL_S = 3600;
+/** RFC 5545 allows no control character in a value, apart from a tab, and ical-generator escapes only line breaks. */
+const FORBIDDEN_CHARACTER_PATTERN = /(?![\t\r\n])\p{Cc}/gu;
 
 /** Returns a function that lists every row that can change a booking's event. Every segment of its series counts. */
 function indexRevisions({
@@ -69,5 +71,7 @@ export function renderCalendarFeed(schedule: StoredSchedule): string {
       ...buildEvent(booking, listRevisions(booking)),
       ...describeClientOnce(booking.client),
     })),
-  }).toString();
+  })
+    .toString()
+    .replace(FORBIDDEN_CHARACTER_PATTERN, ' ');
 }
