@@ -44,7 +44,10 @@ export async function pushSyncOps(
     if ((request.syncEpoch ?? syncEpoch) !== syncEpoch)
       return { syncEpoch, serverTime, rejections: [], writtenRows: [] };
 
-    const { repeatedCount, recentPushes } = recordPush(device.recentPushes, syncOps);
+    // `device` was read before the body arrived, and a retry may have committed since.
+    const isCaller = and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id));
+    const [caller = device] = await lock.transaction.select().from(devices).where(isCaller);
+    const { repeatedCount, recentPushes } = recordPush(caller.recentPushes, syncOps);
     const { rowsToWrite, rejections } = mergeSyncOps({
       syncOps,
       storedRows: await readVersionedRows(lock, syncOps),
@@ -56,10 +59,7 @@ export async function pushSyncOps(
       rowsToWrite.map((row) => addPayLink(dependencies, device.walkerId, row)),
     );
     await reconcileVisitCharges(lock, rowsToWrite);
-    await lock.transaction
-      .update(devices)
-      .set({ recentPushes })
-      .where(and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id)));
+    await lock.transaction.update(devices).set({ recentPushes }).where(isCaller);
     return { syncEpoch, serverTime, rejections: [...parseRejections, ...rejections], writtenRows: rowsToWrite };
   });
 
