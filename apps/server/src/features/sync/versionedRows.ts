@@ -8,26 +8,29 @@ import type { WalkerLock } from './withWalkerLock.ts';
 
 type StoredRow = FieldValues & Pick<VersionedRow, 'id' | 'fieldTimes'>;
 
-/** Reads the rows of `targets` that exist, with one query for each entity. */
+/** Reads the rows of `targets` that exist, with one statement. */
 export async function readVersionedRows(
   { transaction, account }: WalkerLock,
   targets: readonly { entity: EntityName; recordId: string }[],
 ): Promise<VersionedRow[]> {
-  const versionedRows: VersionedRow[] = [];
-  for (const [entity, entityTargets] of Map.groupBy(targets, (target) => target.entity)) {
+  if (targets.length === 0) return [];
+  const selects = [...Map.groupBy(targets, (target) => target.entity)].map(([entity, entityTargets]) => {
     const ids = entityTargets.map((target) => target.recordId);
-    const { rows } = await transaction.execute<StoredRow>(
-      sql`select * from ${syncedTables[entity]} where "walkerId" = ${account.id} and id = any(${sql.param(ids)})`,
-    );
-    versionedRows.push(...rows.map((row) => ({ entity, id: row.id, fields: row, fieldTimes: row.fieldTimes })));
-  }
-  return versionedRows;
+    return sql`
+      select ${entity}::text as entity, to_json(stored) as fields from ${syncedTables[entity]} stored
+      where "walkerId" = ${account.id} and id = any(${sql.param(ids)})`;
+  });
+  const { rows } = await transaction.execute<{ entity: EntityName; fields: StoredRow }>(
+    sql.join(selects, sql` union all `),
+  );
+  return rows.map(({ entity, fields }) => ({ entity, id: fields.id, fields, fieldTimes: fields.fieldTimes }));
 }
 
-/** Gives each of `rows` the walker's next syncVersion and stores it, with one statement for each entity. */
+/** Gives each of `rows` the walker's next syncVersion and stores it, with one statement. */
 export async function writeVersionedRows(lock: WalkerLock, rows: readonly VersionedRow[]): Promise<void> {
   const { transaction, account } = lock;
-  for (const [entity, entityRows] of Map.groupBy(rows, (row) => row.entity)) {
+  if (rows.length === 0) return;
+  const upserts = [...Map.groupBy(rows, (row) => row.entity)].map(([entity, entityRows]) => {
     const records = entityRows.map(({ id, fields, fieldTimes }) => ({
       ...fields,
       walkerId: account.id,
@@ -36,12 +39,11 @@ export async function writeVersionedRows(lock: WalkerLock, rows: readonly Versio
       updatedAt: Math.max(0, ...Object.values(fieldTimes)),
       syncVersion: ++account.latestSyncVersion,
     }));
-    await transaction.execute(buildUpsert(entity, records));
-  }
-  await transaction
-    .update(accounts)
-    .set({ latestSyncVersion: account.latestSyncVersion })
-    .where(eq(accounts.id, account.id));
+    return sql`${sql.identifier(`${entity}Upsert`)} as (${buildUpsert(entity, records)})`;
+  });
+  await transaction.execute(sql`
+    with ${sql.join(upserts, sql`, `)}
+    update ${accounts} set "latestSyncVersion" = ${account.latestSyncVersion} where id = ${account.id}`);
 }
 
 /** Stores a row that originates on the server. */
@@ -74,6 +76,6 @@ function buildUpsert(entity: EntityName, records: readonly FieldValues[]): SQL {
   const table = syncedTables[entity];
   const assignments = Object.keys(getTableColumns(table)).map((column) => `"${column}" = excluded."${column}"`);
   return sql`
-    insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
+    insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${JSON.stringify(records)})
     on conflict ("walkerId", id) do update set ${sql.raw(assignments.join(', '))}`;
 }
