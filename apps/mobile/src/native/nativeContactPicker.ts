@@ -8,15 +8,15 @@ const CONTACT_NOT_SHARED_CODE = 'ERR_CONTACT_NOT_FOUND';
 
 async function readContact(contact: Contact): Promise<PickedContact> {
   const [name, phones, [email], [address]] = await Promise.all([
-    contact.getFullName(),
+    // Despite its declared type, it is null on Android for a contact without a name.
+    contact.getFullName() as Promise<string | null>,
     contact.getPhones(),
     contact.getEmails(),
     contact.getAddresses(),
   ]);
   const phone = phones.find(({ label }) => /mobile|iphone/i.test(label ?? '')) ?? phones[0];
   return {
-    // Despite its declared type, `name` is null on Android for a contact without one.
-    name: name || '',
+    name: name ?? '',
     phone: phone?.number ?? '',
     email: email?.address ?? '',
     addressText: compact([address?.street, address?.city, address?.postcode]).join('\n'),
