@@ -47,7 +47,7 @@ async function setCancellationFee(
     serviceType: booking.type,
     serviceDate: getLondonDate(booking.start),
   };
-  await replaceCharges(context, source, calculateCancellationCharges(bookedCharges, fee));
+  await replaceCharges(context, [{ ...source, charges: calculateCancellationCharges(bookedCharges, fee) }]);
 }
 
 /** Whether `booking` was never edited on its own, and its series still has an occurrence on that date. */

@@ -8,6 +8,7 @@ import { compact, partition } from 'es-toolkit';
 import type { BookingDetails } from '../bookings/bookingDetails.ts';
 import { changeBookings } from '../bookings/bookingRows.ts';
 import type { CommandContext } from '../executeCommand.ts';
+import { replaceCharges } from '../ledger/replaceCharges.ts';
 import { saveDraftPhotos } from '../photos/photoCommands.ts';
 import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
 import { replaceDogNotes } from './dogNotes.ts';
@@ -15,7 +16,7 @@ import { readPricedHouseholds } from './households.ts';
 import { listBookingsByKey } from './listBookingsByKey.ts';
 import { deleteRemovedSitPhotos } from './sitNotes.ts';
 import { deleteDrafts } from './storedDrafts.ts';
-import { chargeVisit, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
+import { buildVisitChargeSet, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
 
 async function createRoute(
   { writer, createId }: CommandContext,
@@ -69,8 +70,11 @@ async function createVisits(
     context.describeChange(
       groupId ? `Group walk logged for ${drafts.length} clients` : `Visit logged: ${describeHouseholdVisit(household)}`,
     );
-    await chargeVisit(context, household, household.draft.bookingKey?.id ?? null);
   }
+  await replaceCharges(
+    context,
+    households.map((household) => buildVisitChargeSet(household, household.draft.bookingKey?.id ?? null)),
+  );
 }
 
 /**

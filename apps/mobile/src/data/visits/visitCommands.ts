@@ -10,7 +10,7 @@ import { saveDraftPhotos } from '../photos/photoCommands.ts';
 import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
 import { deleteDogNotes, listDogNotes, replaceDogNotes } from './dogNotes.ts';
 import { readPricedHouseholds } from './households.ts';
-import { chargeVisit, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
+import { buildVisitChargeSet, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
 
 // `replaceCharges` blocks both commands while the visit is invoiced.
 
@@ -24,7 +24,7 @@ export async function updateVisits(context: CommandContext, editedDrafts: readon
     await saveDraftPhotos(context, draft.photoIds);
     await context.writer.updateRows('visit', [{ id: savedVisit.id, ...getEditableFields(draft) }]);
     // After the visit, because the server deletes a charge for a dog that the visit does not have.
-    await chargeVisit(context, household, savedVisit.bookingId);
+    await replaceCharges(context, [buildVisitChargeSet(household, savedVisit.bookingId)]);
     await deleteUnreferencedAttachments(context, [savedVisit]);
   }
   await replaceDogNotes(context, drafts);
@@ -38,7 +38,7 @@ export async function deleteVisit(context: CommandContext, visitId: string): Pro
   const serviceDate = getLondonDate(visit.start);
   context.describeChange(`Visit deleted: ${formatDate(serviceDate, 'weekdayDayMonth')}`);
 
-  await replaceCharges(context, { clientId, bookingId, visitId, serviceType: visit.type, serviceDate }, []);
+  await replaceCharges(context, [{ clientId, bookingId, visitId, serviceType: visit.type, serviceDate, charges: [] }]);
   await deleteDogNotes(context, await listDogNotes(transaction, [visitId]));
   await writer.updateRows('visit', [{ id: visitId, reportToken: null, deletedAt: currentTime }]);
   await deleteUnreferencedAttachments(context, [visit]);

@@ -3,8 +3,7 @@ import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import { getDraftInterval, listPresentDogIds, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
 import { formatDogNames } from '../bookings/describeBooking.ts';
-import type { CommandContext } from '../executeCommand.ts';
-import { replaceCharges } from '../ledger/replaceCharges.ts';
+import type { ChargeSet } from '../ledger/replaceCharges.ts';
 import { calculateHouseholdCharges, listPresentDogs, type Household, type PricedHousehold } from './households.ts';
 
 /** The fields of a Visit that the Visit log edits. */
@@ -18,17 +17,9 @@ export function describeHouseholdVisit(household: Household): string {
   return `${formatDogNames(listPresentDogs(household))}, ${formatDate(date, 'weekdayDayMonth')}`;
 }
 
-/** Throws a CommandError that names the invoice if the visit has been invoiced. */
-export function chargeVisit(
-  context: CommandContext,
-  household: PricedHousehold,
-  bookingId: string | null,
-): Promise<void> {
+export function buildVisitChargeSet(household: PricedHousehold, bookingId: string | null): ChargeSet {
   const { visitId, clientId, plan } = household.draft;
   const serviceDate = getLondonDate(getDraftInterval(household.draft).start);
-  return replaceCharges(
-    context,
-    { clientId, bookingId, visitId, serviceType: plan.type, serviceDate },
-    calculateHouseholdCharges(household),
-  );
+  const charges = calculateHouseholdCharges(household);
+  return { clientId, bookingId, visitId, serviceType: plan.type, serviceDate, charges };
 }
