@@ -1,6 +1,6 @@
 import type { EntityName, EntityRow } from '@dog-walker/domain/model/entities.ts';
 import { sql } from 'drizzle-orm';
-import { mapValues, memoize } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 import { isInJsonArray } from './conditions.ts';
 import type { Reader } from './Database.ts';
 import { syncedTables } from './syncedTables.ts';

@@ -1,7 +1,7 @@
 import type { EntityName, EntityRow } from '@dog-walker/domain/model/entities.ts';
 import { mergeFields, type VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { syncedTables } from '../../database/syncedTables.ts';
 import { accounts } from '../../database/tables/accounts.ts';
 import type { WalkerLock } from './withWalkerLock.ts';
