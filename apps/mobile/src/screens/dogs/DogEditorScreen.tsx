@@ -3,6 +3,7 @@ import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '../../components/Card.tsx';
 import { DateButton } from '../../components/form/DateButton.tsx';
 import { FormScreen } from '../../components/form/FormScreen.tsx';
@@ -20,6 +21,7 @@ import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useForm } from '../../hooks/useForm.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { DogArchiveButton } from './DogArchiveButton.tsx';
+import { DogDeleteButton } from './DogDeleteButton.tsx';
 import { DogPhotoField } from './DogPhotoField.tsx';
 
 const ageOptions = [
@@ -79,7 +81,12 @@ function DogForm({ clientId, dog }: { clientId: string; dog: Dog | null }): Reac
         />
         <TextField label="Diet" kind="paragraph" placeholder="Meals and treats" {...form.bindText('diet')} />
       </Card>
-      {dog && <DogArchiveButton dog={dog} />}
+      {dog && (
+        <View>
+          <DogArchiveButton dog={dog} />
+          <DogDeleteButton dog={dog} />
+        </View>
+      )}
     </FormScreen>
   );
 }
