@@ -1,30 +1,31 @@
 interface DogAppearance {
-  background: string;
   coat: string;
   shade: string;
   muzzle: string;
   ears: 'floppy' | 'upright';
 }
 
+const backgrounds = ['#FBE3B0', '#CFE3F2', '#F8D9D2', '#D5EBDA', '#E3DDF6', '#D3ECEA', '#F6DCEA'];
+
 const appearances: DogAppearance[] = [
-  { background: '#FBE3B0', coat: '#DFA254', shade: '#B97830', muzzle: '#FBEBD0', ears: 'floppy' },
-  { background: '#CFE3F2', coat: '#3D4247', shade: '#24282C', muzzle: '#F4F1EA', ears: 'upright' },
-  { background: '#F8D9D2', coat: '#8A5636', shade: '#5E3820', muzzle: '#F0DCC6', ears: 'floppy' },
-  { background: '#D5EBDA', coat: '#FFFDF8', shade: '#C99A62', muzzle: '#F1E7D6', ears: 'floppy' },
-  { background: '#E3DDF6', coat: '#9AA3AB', shade: '#6B747C', muzzle: '#FFFFFF', ears: 'upright' },
-  { background: '#D3ECEA', coat: '#CB7538', shade: '#9C5222', muzzle: '#FFF3E2', ears: 'upright' },
-  { background: '#FBE3B0', coat: '#4A4542', shade: '#2B2725', muzzle: '#D9A566', ears: 'floppy' },
-  { background: '#CFE3F2', coat: '#EBCB96', shade: '#CFA463', muzzle: '#FFF6E6', ears: 'floppy' },
-  { background: '#F8D9D2', coat: '#FFFDF8', shade: '#CDBFA9', muzzle: '#F1E7D6', ears: 'upright' },
-  { background: '#D5EBDA', coat: '#A8683C', shade: '#3B2A20', muzzle: '#E9CBA4', ears: 'upright' },
-  { background: '#E3DDF6', coat: '#B9562B', shade: '#853A1A', muzzle: '#F8E0C8', ears: 'floppy' },
-  { background: '#D3ECEA', coat: '#A9AFB5', shade: '#565D64', muzzle: '#F4F1EA', ears: 'floppy' },
+  { coat: '#DFA254', shade: '#B97830', muzzle: '#FBEBD0', ears: 'floppy' },
+  { coat: '#3D4247', shade: '#24282C', muzzle: '#F4F1EA', ears: 'upright' },
+  { coat: '#8A5636', shade: '#5E3820', muzzle: '#F0DCC6', ears: 'floppy' },
+  { coat: '#FFFDF8', shade: '#C99A62', muzzle: '#F1E7D6', ears: 'floppy' },
+  { coat: '#9AA3AB', shade: '#6B747C', muzzle: '#FFFFFF', ears: 'upright' },
+  { coat: '#CB7538', shade: '#9C5222', muzzle: '#FFF3E2', ears: 'upright' },
+  { coat: '#4A4542', shade: '#2B2725', muzzle: '#D9A566', ears: 'floppy' },
+  { coat: '#EBCB96', shade: '#CFA463', muzzle: '#FFF6E6', ears: 'floppy' },
+  { coat: '#FFFDF8', shade: '#CDBFA9', muzzle: '#F1E7D6', ears: 'upright' },
+  { coat: '#A8683C', shade: '#3B2A20', muzzle: '#E9CBA4', ears: 'upright' },
+  { coat: '#B9562B', shade: '#853A1A', muzzle: '#F8E0C8', ears: 'floppy' },
+  { coat: '#A9AFB5', shade: '#565D64', muzzle: '#F4F1EA', ears: 'floppy' },
 ];
 
 const UPRIGHT_EARS_PATH = 'M15 30Q12 14 17 10Q25 13 29 21ZM49 30Q52 14 47 10Q39 13 35 21Z';
 const FLOPPY_EARS_PATH = 'M23 17Q11 16 9 32Q9 42 15 41Q20 38 23 17ZM41 17Q53 16 55 32Q55 42 49 41Q44 38 41 17Z';
 
-function drawDog({ background, coat, shade, muzzle, ears }: DogAppearance): string {
+function drawDog({ coat, shade, muzzle, ears }: DogAppearance, background: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64">
     <rect width="64" height="64" fill="${background}"/>
     <path d="M17 64Q18 46 32 46Q46 46 47 64Z" fill="${shade}"/>
@@ -43,11 +44,12 @@ function drawDog({ background, coat, shade, muzzle, ears }: DogAppearance): stri
   </svg>`;
 }
 
-const avatarSvgs = appearances.map(drawDog);
-
 /** The drawing for a dog without a photo. `dogId` is a UUID, and selects the same drawing everywhere. */
 export function getDogAvatarSvg(dogId: string): string {
-  const svg = avatarSvgs[Number.parseInt(dogId.slice(-6), 16) % avatarSvgs.length];
-  if (!svg) throw new RangeError(`dogId must be a UUID, received ${dogId}`);
-  return svg;
+  const index = Number.parseInt(dogId.slice(-6), 16);
+  // The two lengths are coprime, so every combination occurs.
+  const appearance = appearances[index % appearances.length];
+  const background = backgrounds[index % backgrounds.length];
+  if (!appearance || !background) throw new RangeError(`dogId must be a UUID, received ${dogId}`);
+  return drawDog(appearance, background);
 }
