@@ -5,7 +5,7 @@ type RenderText = ForwardRefRenderFunction<unknown, TextProps>;
 
 /** The sizes that iOS and Android give a text with these props at the system's `fontScale`. */
 function getScaledStyle(props: TextProps, fontScale: number): TextStyle {
-  const { fontSize, lineHeight } = StyleSheet.flatten([props.style]);
+  const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
   if (props.allowFontScaling === false || fontSize === undefined) return {};
   const multiplier = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
   return { fontSize: fontSize * multiplier, lineHeight: lineHeight && lineHeight * multiplier };

@@ -8,6 +8,7 @@ import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
 import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
 import { openExpoSqliteConnection } from '@dog-walker/mobile/native/openExpoSqliteConnection.ts';
 import { connectFakes } from './connectFakes.ts';
+import { injectStorageFaults } from './injectStorageFaults.ts';
 import { apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
 import { simulateFontScale } from './simulateFontScale.ts';
 
@@ -31,7 +32,7 @@ export function startPhone(): void {
     controls,
     clock: { getTime: () => Date.now() + clockOffsetMs },
     createStringStore: (name) => createSharedStore(name, {}),
-    openSqliteConnection: openExpoSqliteConnection,
+    openSqliteConnection: () => openExpoSqliteConnection().then(injectStorageFaults),
   });
   const runtime = registerApp({ ...services, ...fakeViews });
 

@@ -60,6 +60,15 @@ test('first client', async ({ phone }) => {
   await phone.press('Save client');
   await phone.press('Open');
   await phone.captureScreen('clients-detail-no-dogs');
+  await phone.press('Add dog');
+  await phone.fillField('Name', 'Juno');
+  await phone.captureScreen('clients-dog-new');
+  await phone.press('Save dog');
+  await phone.press(/^Juno/);
+  await phone.press('Added by mistake? Delete');
+  await phone.captureScreen('clients-dog-delete');
+  await phone.press('Delete Juno');
+  await phone.expectText('No dogs yet');
 });
 
 test('long names and the cap', async ({ phone }) => {

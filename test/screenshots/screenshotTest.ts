@@ -9,6 +9,11 @@ import { screenshotDirectory } from './writeIndex.ts';
 /** Long enough for a query, a layout pass and the double-tap interval. */
 const SETTLE_DELAY_MS = 450;
 
+async function scrollBy(page, deltaY) {
+  await page.mouse.move(8, 300);
+  await page.mouse.wheel(0, deltaY);
+}
+
 /** Adds a `phone` fixture: the app alone, filling the viewport. */
 export const test = browserTest.extend({
   fontScale: [1, { option: true }],
@@ -19,18 +24,27 @@ export const test = browserTest.extend({
 
     await provide({
       ...driver,
-      async captureScreen(state) {
-        await page.waitForTimeout(SETTLE_DELAY_MS);
+      async captureScreen(state, { isLoading = false } = {}) {
+        await page.waitForTimeout(SETTLE_DELAY_MS / 2);
+        if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+        await page.waitForTimeout(SETTLE_DELAY_MS / 2);
         await page.screenshot({ path: join(screenshotDirectory, `${state}.${testInfo.project.name}.png`) });
         expect.soft(await listScreenViolations(page), state).toEqual([]);
       },
-      async scrollToEnd() {
-        await page.mouse.move(8, 300);
-        await page.mouse.wheel(0, 10_000);
-      },
+      scrollToStart: () => scrollBy(page, -10_000),
+      scrollToEnd: () => scrollBy(page, 10_000),
+      /** Moves the phone's clock, and has the app read it as it does on a return to the foreground. */
+      advanceTime: (durationMs) =>
+        page.evaluate((offsetMs) => {
+          const getTime = Date.now;
+          Date.now = () => getTime() + offsetMs;
+          document.dispatchEvent(new Event('visibilitychange'));
+        }, durationMs),
       /** Changes DeviceConditions, as the preview's panel does. */
       setConditions: (conditions) =>
         page.evaluate((detail) => dispatchEvent(new CustomEvent('setConditions', { detail })), conditions),
+      setStorageFault: (fault) =>
+        page.evaluate((detail) => dispatchEvent(new CustomEvent('setStorageFault', { detail })), fault),
       async openDemoAccount() {
         await seedDemoAccount(server);
         await page.evaluate(() => dispatchEvent(new Event('openDemoAccount')));

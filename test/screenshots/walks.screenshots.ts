@@ -5,12 +5,9 @@ import { addBookedClient } from '../support/walks.ts';
 import { test } from './screenshotTest.ts';
 
 /** Moves the preview's clock, which makes the fake location service deliver the fixes of that period. */
-async function advanceClock(page, durationMin) {
-  await page.evaluate((offsetMs) => {
-    const getTime = Date.now;
-    Date.now = () => getTime() + offsetMs;
-  }, durationMin * MINUTE_MS);
-  await expect(page.getByRole('progressbar', { name: 'Booked time used' })).toHaveAttribute(
+async function advanceWalk(phone, durationMin) {
+  await phone.advanceTime(durationMin * MINUTE_MS);
+  await expect(phone.root.getByRole('progressbar', { name: 'Booked time used' })).toHaveAttribute(
     'aria-valuenow',
     /^\d{2,}$/,
   );
@@ -44,10 +41,12 @@ test('walk for one household', async ({ phone, page, server }) => {
 
   await phone.setConditions({ location: 'allowed' });
   await phone.expectText('Recording route');
-  await advanceClock(page, 48);
+  await advanceWalk(phone, 48);
   await phone.press('Biscuit: Wee', 'checkbox');
   await phone.press('Biscuit: Poo', 'checkbox');
   await phone.press('Pepper: Wee', 'checkbox');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expect(page.getByText('0.00', { exact: true })).toHaveCount(0);
   await phone.captureScreen('walk');
   await phone.press('Photo');
   await phone.setConditions({ location: 'blocked' });
@@ -71,7 +70,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.press('Save visit');
   await phone.expectText('Walk saved');
   await phone.captureScreen('visit-saved');
-  await phone.press('WhatsApp Hannah’s report');
+  await phone.press(/Hannah’s report$/);
   await phone.press(/^Hannah Clarke/);
   await phone.captureScreen('visit-detail');
   await phone.scrollToEnd();
@@ -99,15 +98,19 @@ test('group walk', async ({ phone, page, server }) => {
   await phone.press(/^Rolo/);
   await phone.captureScreen('walk-add-booked-dog');
   await phone.press(/^Use the 15:00 booking/);
-  await advanceClock(page, 62);
+  await advanceWalk(phone, 62);
   await phone.press(/^Pepper/, 'radio');
   await phone.press('Pepper: Wee', 'checkbox');
   await phone.press('Photo');
+  await phone.press('Done');
+  await phone.captureScreen('walk-photo-no-recipient');
+  await phone.press('Choose who gets it');
   await phone.press(/^Mabel/, 'checkbox');
   await phone.captureScreen('walk-photo-recipients');
   await phone.press('Done');
   await phone.captureScreen('walk-group');
   await phone.press('Pick-ups');
+  await phone.press(/^Moss/);
   await phone.press('Not today: Moss');
   await phone.captureScreen('pick-ups-during-walk');
   await phone.press('Back');
@@ -169,6 +172,7 @@ test('long names', async ({ phone }) => {
     }),
   );
   await phone.press('Start walk');
+  await phone.expectText('Recording route');
   await phone.captureScreen('walk-long-names');
   await phone.press('Stop');
   await phone.expectText('Keep walking');

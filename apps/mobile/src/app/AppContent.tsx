@@ -10,7 +10,7 @@ import { getOnboardingStep } from '../data/session/getOnboardingStep.ts';
 import { restoreSession } from '../data/session/restoreSession.ts';
 import { findWalker } from '../data/walker/walkerQueries.ts';
 import { useRuntime, useServices } from '../hooks/AppContext.ts';
-import { useDatabaseQuery } from '../hooks/useDatabaseQuery.ts';
+import { useDatabaseQuery, useRefreshOnCommit } from '../hooks/useDatabaseQuery.ts';
 import { AppNavigator } from '../navigation/AppNavigator.tsx';
 import { fontAssets } from '../theme/fonts.ts';
 import { ThemeProvider } from './ThemeProvider.tsx';
@@ -27,6 +27,7 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
 export function AppContent(): ReactNode {
   const runtime = useRuntime();
   const { systemUi, reportError } = useServices();
+  useRefreshOnCommit();
   const startup = useQuery({
     queryKey: ['startup'],
     queryFn: () => Promise.all([loadFonts(fontAssets), restoreSession(runtime)]),

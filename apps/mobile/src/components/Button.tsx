@@ -2,6 +2,7 @@ import { radii, spacing, type ColorRole } from '@dog-walker/design/tokens.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.ts';
 import { useColors } from '../theme/useColors.ts';
 import { Icon } from './Icon.tsx';
 import { Text } from './Text.tsx';
@@ -29,6 +30,7 @@ interface Props {
 
 export function Button({ label, onPress, variant = 'primary', icon, isIconOnly, isPending, style }: Props): ReactNode {
   const colors = useColors();
+  const hasRoomForIcon = !useHasLargeText() || isIconOnly;
   const { container, content } = variants[variant];
   return (
     <Touchable
@@ -38,7 +40,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isIconOnly, 
       style={[styles.button, { backgroundColor: colors[container] }, style]}
     >
       {isPending && <ActivityIndicator color={colors[content]} />}
-      {icon && !isPending && <Icon icon={icon} color={content} />}
+      {icon && hasRoomForIcon && !isPending && <Icon icon={icon} color={content} />}
       {!isIconOnly && (
         <Text variant="rowTitle" color={content} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}

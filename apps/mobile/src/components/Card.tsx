@@ -6,11 +6,13 @@ import { createThemedStyles } from '../theme/createThemedStyles.ts';
 interface Props extends ViewProps {
   /** The dark green card that leads a screen. Its content uses the `onHero` colours. */
   isHero?: boolean;
+  /** Less vertical space, for rows of controls. */
+  isCompact?: boolean;
 }
 
-export function Card({ isHero, style, ...viewProps }: Props): ReactNode {
+export function Card({ isHero, isCompact, style, ...viewProps }: Props): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.card, isHero && styles.hero, style]} {...viewProps} />;
+  return <View style={[styles.card, isHero && styles.hero, isCompact && styles.compact, style]} {...viewProps} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -22,5 +24,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  compact: { paddingVertical: 10, gap: spacing.sm },
   hero: { borderRadius: radii.hero, borderWidth: 2, borderColor: colors.hero, backgroundColor: colors.hero },
 }));

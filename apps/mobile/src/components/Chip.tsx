@@ -2,6 +2,7 @@ import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
+import { useIsNarrow } from '../hooks/useIsNarrow.ts';
 import { createThemedStyles } from '../theme/createThemedStyles.ts';
 import { layout } from '../theme/layout.ts';
 import { Icon } from './Icon.tsx';
@@ -10,7 +11,7 @@ import { Touchable } from './Touchable.tsx';
 
 interface Props {
   label: string;
-  /** A `checkbox` toggles on its own; a `radio` is one choice of several. */
+  /** A `checkbox` toggles on its own and has an icon; a `radio` is one choice of several and is filled when selected. */
   role: 'checkbox' | 'radio';
   isSelected: boolean;
   onPress: () => void;
@@ -18,13 +19,13 @@ interface Props {
   accessibleLabel?: string;
 }
 
-const ICON_SIZE = 15;
-const PADDING = 9;
+const selectedColorsByRole = { checkbox: 'primary', radio: 'onPrimary' } as const;
 
+/** It has the same width in both states, so selecting a chip moves no other chip. */
 export function Chip({ label, role, isSelected, onPress, accessibleLabel = label }: Props): ReactNode {
   const styles = useStyles();
-  const color = isSelected ? 'primary' : 'text';
-  const hasIcon = isSelected || role === 'checkbox';
+  const isCompact = useIsNarrow() && role === 'checkbox';
+  const color = isSelected ? selectedColorsByRole[role] : 'text';
   return (
     <Touchable
       role={role}
@@ -32,10 +33,10 @@ export function Chip({ label, role, isSelected, onPress, accessibleLabel = label
       aria-checked={isSelected}
       onPress={onPress}
       hitSlop={spacing.xs}
-      style={[styles.chip, isSelected && styles.selected, !hasIcon && styles.withoutIcon]}
+      style={[styles.chip, isCompact && styles.compactChip, isSelected && styles[role]]}
     >
-      {hasIcon && <Icon icon={isSelected ? Check : Plus} color={color} size={ICON_SIZE} />}
-      <Text variant="control" color={color} numberOfLines={1} style={layout.shrink}>
+      {role === 'checkbox' && <Icon icon={isSelected ? Check : Plus} color={color} size={isCompact ? 13 : 15} />}
+      <Text variant="control" color={color} numberOfLines={1} maxFontSizeMultiplier={1.6} style={layout.shrink}>
         {label}
       </Text>
     </Touchable>
@@ -46,7 +47,8 @@ const useStyles = createThemedStyles((colors) => ({
   chip: {
     minHeight: 36,
     maxWidth: '100%',
-    paddingHorizontal: PADDING,
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.outline,
@@ -54,7 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.xs,
   },
-  selected: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
-  // The padding takes the icon's width, so selecting a chip moves no other chip.
-  withoutIcon: { paddingHorizontal: PADDING + (ICON_SIZE + spacing.xs) / 2 },
+  compactChip: { paddingLeft: 5, paddingRight: 7, gap: 2 },
+  checkbox: { borderColor: colors.primaryContainer, backgroundColor: colors.primaryContainer },
+  radio: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -14,12 +14,14 @@ interface Props {
   /** Replaces the illustration. */
   icon?: LucideIcon;
   tone?: Tone;
+  /** Shrinks the illustration, for a screen that has other content. */
+  isCompact?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ title, message, icon, tone, children }: Props): ReactNode {
-  const size = useWindowDimensions().height < 700 ? 112 : 196;
+export function EmptyState({ title, message, icon, tone, isCompact, children }: Props): ReactNode {
+  const size = useWindowDimensions().height < 700 || isCompact ? 112 : 196;
   return (
     <View style={[layout.centered, styles.container]}>
       {icon ? (

@@ -1,4 +1,5 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,14 +14,17 @@ interface Props {
   leading?: ReactNode;
   /** By default a chevron, if the row has `onPress`. */
   trailing?: ReactNode;
+  /** Replaces the chevron. Unlike `trailing`, it stays at the end of the row at a large text size. */
+  trailingIcon?: LucideIcon;
   /** A control of its own beside the row, which screen readers reach separately. */
   action?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, action, onPress }: Props): ReactNode {
+export function ListRow({ title, subtitle, leading, trailing, trailingIcon, action, onPress }: Props): ReactNode {
   const hasLargeText = useHasLargeText();
   const maxLineCount = hasLargeText ? 4 : 2;
+  const hasChevron = onPress !== undefined && trailing === undefined && !trailingIcon && !action;
   const content = (
     <>
       {leading}
@@ -36,7 +40,8 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
         {hasLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!hasLargeText && trailing}
-      {trailing === undefined && !action && onPress && <Icon icon={ChevronRight} color="textMuted" />}
+      {trailingIcon && <Icon icon={trailingIcon} color="primary" />}
+      {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </>
   );
   return (

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useOverlays } from '../hooks/AppContext.ts';
 import { layout } from '../theme/layout.ts';
@@ -10,7 +11,15 @@ import { Text } from './Text.tsx';
 /** Displays the current confirmation above `children`, and hides them from screen readers behind any sheet. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { state } = useOverlays();
-  const { confirmation, openSheetCount } = useStore(state);
+  const { toast, confirmation, openSheetCount } = useStore(state);
+
+  // A timer in `ToastOutlet` would restart on each screen that the toast moves to.
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT;
+    const timer = setTimeout(() => state.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timer);
+  }, [state, toast]);
 
   return (
     <>

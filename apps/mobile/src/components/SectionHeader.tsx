@@ -21,6 +21,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
   },
 });

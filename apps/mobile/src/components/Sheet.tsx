@@ -1,12 +1,14 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOverlays } from '../hooks/AppContext.ts';
+import { useBackHandler } from '../hooks/useBackHandler.ts';
 import { createThemedStyles } from '../theme/createThemedStyles.ts';
 import { layout } from '../theme/layout.ts';
 import { IconButton } from './IconButton.tsx';
@@ -24,21 +26,20 @@ const ANIMATION_DURATION_MS = 180;
 const backdropAnimation = FadeIn.duration(ANIMATION_DURATION_MS);
 const panelAnimation = FadeInDown.duration(ANIMATION_DURATION_MS);
 
-/** While mounted, handles Android's back button and has `OverlayHost` hide the screen from screen readers. */
+/**
+ * While mounted, has `OverlayHost` hide the screen from screen readers. Calls `onDismiss` on Android's back button, and
+ * when another screen opens, such as that of a tapped notification.
+ */
 function useModalBehavior(onDismiss: () => void): void {
   const { state } = useOverlays();
+  const navigation = use(NavigationContext);
   const dismissSheet = useEffectEvent(onDismiss);
+  useBackHandler(onDismiss);
+  useEffect(() => navigation?.addListener('blur', () => dismissSheet()), [navigation]);
   useEffect(() => {
     Keyboard.dismiss();
     state.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount + 1, toast: null }));
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismissSheet();
-      return true;
-    });
-    return () => {
-      subscription.remove();
-      state.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
-    };
+    return () => state.setState(({ openSheetCount }) => ({ openSheetCount: openSheetCount - 1 }));
   }, [state]);
 }
 

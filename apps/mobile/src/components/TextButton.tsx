@@ -33,5 +33,12 @@ export function TextButton({ label, onPress, accessibleLabel = label, icon, colo
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  button: {
+    maxWidth: '100%',
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
 });

@@ -2,8 +2,8 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 import type { AppRuntime } from '../data/createAppRuntime.ts';
 import { isExpectedError } from './describeError.ts';
 
-export function createQueryClient({ database, services }: AppRuntime): QueryClient {
-  const queryClient = new QueryClient({
+export function createQueryClient({ services }: AppRuntime): QueryClient {
+  return new QueryClient({
     queryCache: new QueryCache({
       onError: (error) => {
         if (!isExpectedError(error)) services.reportError(error);
@@ -11,6 +11,4 @@ export function createQueryClient({ database, services }: AppRuntime): QueryClie
     }),
     defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false } },
   });
-  database.subscribeToCommits(() => void queryClient.invalidateQueries({ queryKey: ['database'] }));
-  return queryClient;
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useId } from 'react';
+import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useId } from 'react';
 import type { Reader } from '../database/Database.ts';
 import { useRuntime } from './AppContext.ts';
 
@@ -40,4 +40,14 @@ export function useScreenQuery<Arguments extends unknown[], Result>(
   ...queryArguments: Arguments
 ): UseQueryResult<Result> {
   return useQueryWhile(useIsFocused(), query, queryArguments);
+}
+
+/** Refreshes the queries of this module after each commit. Called once, at the root. */
+export function useRefreshOnCommit(): void {
+  const { database } = useRuntime();
+  const queryClient = useQueryClient();
+  useEffect(
+    () => database.subscribeToCommits(() => void queryClient.invalidateQueries({ queryKey: ['database'] })),
+    [database, queryClient],
+  );
 }

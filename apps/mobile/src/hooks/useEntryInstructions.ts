@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { decryptEntryInstructions } from '../data/clients/entryInstructions.ts';
 import { useRuntime } from './AppContext.ts';
 import { useAction } from './useAction.ts';
-import { useAppStateListener } from './useAppStateListener.ts';
+import { useAppBlurListener } from './useAppBlurListener.ts';
 import { useDeviceUnlock } from './useDeviceUnlock.ts';
 
 export interface EntryInstructions {
@@ -22,7 +22,7 @@ export function useEntryInstructions(client: Pick<Client, 'id' | 'name' | 'entry
   const [unlockedClientId, setUnlockedClientId] = useState<string | null>(null);
   const isRevealed = unlockedClientId === client.id;
 
-  useAppStateListener((status) => status !== 'active' && setUnlockedClientId(null));
+  useAppBlurListener(() => setUnlockedClientId(null));
   if (!useIsFocused() && unlockedClientId !== null) setUnlockedClientId(null);
 
   const reveal = useAction(async () => {

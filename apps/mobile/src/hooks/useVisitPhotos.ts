@@ -13,35 +13,47 @@ interface PhotoAssignment {
 }
 
 export interface VisitPhotos {
-  /** Gives the photos to the visit of `preferredVisitId`, or else to the first one with room. */
-  addPhotos: (source: PhotoSource, preferredVisitId: string | undefined) => void;
+  /** With several households the photos have no recipient until the walker chooses one in `PhotoSheet`. */
+  addPhotos: (source: PhotoSource) => void;
   /** What `PhotoSheet` shows, or null while it is closed. */
   openAssignment: PhotoAssignment | null;
   openSheet: (photoId: string) => void;
+  /** Asks first if the photos have no recipient, because no visit would keep them. */
   closeSheet: () => void;
+  removePhotos: (photoIds: string[]) => void;
   changeAssignment: (assignment: PhotoAssignment) => void;
 }
 
 export function useVisitPhotos(drafts: readonly VisitDraft[], onEdit: (edit: DraftEdit) => void): VisitPhotos {
-  const { showToast } = useOverlays();
+  const { showToast, requestConfirmation } = useOverlays();
   const pickPhotos = usePhotoPicker();
   // State of its own, because on Live walk `drafts` follows an edit only after a commit and a query.
   const [openAssignment, setOpenAssignment] = useState<PhotoAssignment | null>(null);
 
-  const addition = useAction(async (source: PhotoSource, preferredVisitId: string | undefined) => {
+  const addition = useAction(async (source: PhotoSource) => {
     const presentDrafts = drafts.filter(hasPresentDogs);
-    const draftsWithRoom = presentDrafts.filter((draft) => draft.photoIds.length < MAX_VISIT_PHOTO_COUNT);
-    const recipient = draftsWithRoom.find((draft) => draft.visitId === preferredVisitId) ?? draftsWithRoom[0];
     if (presentDrafts.length === 0) return showToast({ message: 'Include a dog before you add a photo.' });
-    if (!recipient) return showToast({ message: `A visit can have up to ${MAX_VISIT_PHOTO_COUNT} photos.` });
+    const maxCount = MAX_VISIT_PHOTO_COUNT - Math.min(...presentDrafts.map((draft) => draft.photoIds.length));
+    if (maxCount <= 0) return showToast({ message: `A visit can have up to ${MAX_VISIT_PHOTO_COUNT} photos.` });
 
-    const photoIds = await pickPhotos(source, MAX_VISIT_PHOTO_COUNT - recipient.photoIds.length);
+    const photoIds = await pickPhotos(source, maxCount);
     if (photoIds.length === 0) return;
-    // Assigned before the walker chooses the recipients, so that the photos survive if the app is killed.
-    const assignment = { photoIds, visitIds: [recipient.visitId] };
-    onEdit({ type: 'assignPhotos', ...assignment });
-    if (presentDrafts.length > 1) setOpenAssignment(assignment);
+    if (presentDrafts.length > 1) setOpenAssignment({ photoIds, visitIds: [] });
+    else onEdit({ type: 'assignPhotos', photoIds, visitIds: presentDrafts.map((draft) => draft.visitId) });
   });
+
+  async function closeSheet(): Promise<void> {
+    if (openAssignment?.visitIds.length === 0) {
+      const isConfirmed = await requestConfirmation({
+        title: `Discard ${openAssignment.photoIds.length === 1 ? 'this photo' : 'these photos'}?`,
+        message: 'A photo is only kept when you choose who gets it.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Choose who gets it',
+      });
+      if (!isConfirmed) return;
+    }
+    setOpenAssignment(null);
+  }
 
   return {
     addPhotos: addition.run,
@@ -50,7 +62,11 @@ export function useVisitPhotos(drafts: readonly VisitDraft[], onEdit: (edit: Dra
       const visitIds = drafts.filter((draft) => draft.photoIds.includes(photoId)).map((draft) => draft.visitId);
       setOpenAssignment({ photoIds: [photoId], visitIds });
     },
-    closeSheet: () => setOpenAssignment(null),
+    closeSheet: () => void closeSheet(),
+    removePhotos: (photoIds) => {
+      setOpenAssignment(null);
+      onEdit({ type: 'assignPhotos', photoIds, visitIds: [] });
+    },
     changeAssignment: (assignment) => {
       setOpenAssignment(assignment);
       onEdit({ type: 'assignPhotos', ...assignment });

@@ -6,18 +6,20 @@ import { formatBookingTime, getBookingTitle } from './describeBookings.ts';
 
 interface Props {
   booking: BookingDetails;
+  /** By default the start date and time. */
+  subtitle?: string;
   trailing?: ReactNode;
   action?: ReactNode;
   onPress?: () => void;
 }
 
 /** A booking in a list that spans several days. */
-export function BookingListRow({ booking, ...rowProps }: Props): ReactNode {
+export function BookingListRow({ booking, subtitle, ...rowProps }: Props): ReactNode {
   const startText = formatBookingTime(booking.start);
   return (
     <ListRow
       title={getBookingTitle(booking)}
-      subtitle={booking.type === 'sit' ? `Sit from ${startText}` : startText}
+      subtitle={subtitle ?? (booking.type === 'sit' ? `Sit from ${startText}` : startText)}
       leading={<HouseholdAvatar dogs={booking.dogs} />}
       {...rowProps}
     />

@@ -2,7 +2,7 @@ import { spacing } from '@dog-walker/design/tokens.ts';
 import { getFirstName } from '@dog-walker/domain/text.ts';
 import { intersection, xor } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ClientWithDogs } from '../../data/clients/clientQueries.ts';
 import { useAddClient } from '../../hooks/useAddClient.ts';
@@ -10,8 +10,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 import { Button } from '../Button.tsx';
 import { Chip } from '../Chip.tsx';
-import { DogAvatarStack } from '../dogs/DogAvatarStack.tsx';
-import { MedicalAlerts } from '../dogs/MedicalAlerts.tsx';
+import { HouseholdAvatar } from '../dogs/HouseholdAvatar.tsx';
 import { FieldError } from '../form/FieldError.tsx';
 import { ListRow } from '../ListRow.tsx';
 import { RowGroup } from '../RowGroup.tsx';
@@ -50,20 +49,17 @@ function DogChips({ client, selection, onChange }: Props & { client: ClientWithD
     );
   }
   return (
-    <>
-      <View style={layout.wrappingRow}>
-        {client.dogs.map((dog) => (
-          <Chip
-            key={dog.id}
-            role="checkbox"
-            label={dog.name}
-            isSelected={selection.dogIds.includes(dog.id)}
-            onPress={() => toggleDog(dog.id)}
-          />
-        ))}
-      </View>
-      <MedicalAlerts dogs={client.dogs.filter((dog) => selection.dogIds.includes(dog.id))} maxLineCount={1} />
-    </>
+    <View style={layout.wrappingRow}>
+      {client.dogs.map((dog) => (
+        <Chip
+          key={dog.id}
+          role="checkbox"
+          label={dog.name}
+          isSelected={selection.dogIds.includes(dog.id)}
+          onPress={() => toggleDog(dog.id)}
+        />
+      ))}
+    </View>
   );
 }
 
@@ -72,18 +68,25 @@ export function ClientAndDogsField(props: Props): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const addClient = useAddClient();
   const client = clients.find(({ id }) => id === selection.clientId);
-  const avatars = <DogAvatarStack dogs={client?.dogs.slice(0, 3) ?? []} size={38} />;
+  const avatar = <HouseholdAvatar dogs={client?.dogs ?? []} size={38} />;
+
+  // The walker can leave the form to add the first client, or the client's first dog, which is then selected.
+  const defaultClient = client ?? (clients.length === 1 ? clients[0] : undefined);
+  const selectDefaults = useEffectEvent(() => {
+    if (defaultClient && selection.dogIds.length === 0) onChange(selectAllDogs(defaultClient));
+  });
+  useEffect(() => selectDefaults(), [defaultClient?.id, defaultClient?.dogs.length]);
 
   return (
     <>
       <RowGroup>
         <View>
           {clients.length === 0 ? (
-            <ListRow title="Add your first client" leading={avatars} onPress={addClient} />
+            <ListRow title="Add your first client" leading={avatar} onPress={addClient} />
           ) : (
             <ListRow
               title={client?.name ?? 'Choose a client'}
-              leading={avatars}
+              leading={avatar}
               onPress={isClientFixed ? undefined : () => setIsPickerOpen(true)}
             />
           )}
@@ -107,5 +110,5 @@ export function ClientAndDogsField(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dogs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
+  dogs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
 });

@@ -14,7 +14,7 @@ interface Props {
 export function PickerButton({ label, valueText, onPress }: Props): ReactNode {
   return (
     <Touchable aria-label={`${label}, ${valueText}`} onPress={onPress} style={useStyles().button}>
-      <Text variant="rowTitle" isTabular>
+      <Text variant="rowTitle" isTabular maxFontSizeMultiplier={1.6}>
         {valueText}
       </Text>
     </Touchable>

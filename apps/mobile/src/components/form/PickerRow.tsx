@@ -19,7 +19,7 @@ export function PickerRow({ label, error, children }: Props): ReactNode {
         <Text color="textMuted" style={styles.label}>
           {label}
         </Text>
-        {children}
+        <View style={[layout.wrappingRow, layout.shrink]}>{children}</View>
       </View>
       <FieldError message={error} />
     </View>

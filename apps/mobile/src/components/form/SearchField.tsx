@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
 import { Icon } from '../Icon.tsx';
@@ -17,13 +18,14 @@ interface Props {
 
 export function SearchField({ label, value, onChangeText }: Props): ReactNode {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[layout.tightRow, styles.box]}>
       <Icon icon={Search} color="textMuted" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? 'Search' : label}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { use, type ReactNode } from 'react';
@@ -9,6 +9,7 @@ import { FailureState } from '../FailureState.tsx';
 import { LoadingIndicator } from '../LoadingIndicator.tsx';
 import { Screen } from './Screen.tsx';
 import { StackHeader } from './StackHeader.tsx';
+import { TabHeader } from './TabHeader.tsx';
 
 interface Props {
   query: UseQueryResult;
@@ -19,9 +20,10 @@ interface Props {
 /** The screen for a query without data: loading, failed, or null because the record has been deleted. */
 export function QueryFallbackScreen({ query, recordName = 'record' }: Props): ReactNode {
   const navigation = useNavigation();
-  const isStackScreen = use(BottomTabBarHeightContext) === undefined && navigation.canGoBack();
+  const route = useRoute();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <Screen header={isStackScreen && <StackHeader />}>
+    <Screen header={isTab ? <TabHeader title={route.name} /> : navigation.canGoBack() && <StackHeader />}>
       {query.isPending && <LoadingIndicator />}
       {query.isError && <FailureState onRetry={() => void query.refetch()} />}
       {query.isSuccess && (

@@ -19,7 +19,7 @@ export function ToastOutlet(): ReactNode {
     <Snackbar
       key={toast.key}
       visible
-      duration={toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+      duration={Infinity}
       action={toast.action && { label: toast.action.label, onPress: () => toastAction.run() }}
       // The action may already have shown the next toast.
       onDismiss={() => state.setState((current) => (current.toast === toast ? { toast: null } : current))}

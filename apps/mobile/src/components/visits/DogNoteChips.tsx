@@ -1,7 +1,9 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
 import type { DogNoteFlag } from '@dog-walker/domain/visits/dogNoteFlags.ts';
 import type { DogNoteFields } from '@dog-walker/domain/visits/VisitDraft.ts';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { layout } from '../../theme/layout.ts';
 import { Chip } from '../Chip.tsx';
 
@@ -13,8 +15,9 @@ interface Props {
 }
 
 export function DogNoteChips({ dogName, note, flags, onChange }: Props): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <View style={layout.wrappingRow}>
+    <View style={[layout.wrappingRow, isNarrow && styles.narrowRow]}>
       {flags.map(({ field, label }) => (
         <Chip
           key={field}
@@ -28,3 +31,5 @@ export function DogNoteChips({ dogName, note, flags, onChange }: Props): ReactNo
     </View>
   );
 }
+
+const styles = StyleSheet.create({ narrowRow: { columnGap: spacing.xs } });

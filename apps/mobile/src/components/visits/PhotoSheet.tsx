@@ -58,7 +58,8 @@ function RecipientRow({ household, isChecked, hasRoom, onPress }: RecipientRowPr
 }
 
 /** Shows photos of a draft and can remove them. On a group walk it also chooses the clients who get them. */
-export function PhotoSheet({ photos: { openAssignment, changeAssignment, closeSheet }, households }: Props): ReactNode {
+export function PhotoSheet({ photos, households }: Props): ReactNode {
+  const { openAssignment, changeAssignment, removePhotos, closeSheet } = photos;
   if (!openAssignment) return null;
   const { photoIds, visitIds: recipientIds } = openAssignment;
   const presentHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));
@@ -69,16 +70,17 @@ export function PhotoSheet({ photos: { openAssignment, changeAssignment, closeSh
   const isGroup = drafts.length > 1;
   const assignPhotos = (visitIds: string[]): void => changeAssignment({ photoIds, visitIds });
 
-  function removePhotos(): void {
-    assignPhotos([]);
-    closeSheet();
-  }
-
   const question = `Who gets ${photoIds.length === 1 ? 'this photo' : 'these photos'}?`;
   const footer = (
     <View style={layout.tightRow}>
-      <Button label="Remove" variant="neutral" icon={Trash2} onPress={removePhotos} style={layout.fill} />
-      {recipientIds.length > 0 && <Button label="Done" onPress={closeSheet} style={layout.fill} />}
+      <Button
+        label="Remove"
+        variant="neutral"
+        icon={Trash2}
+        onPress={() => removePhotos(photoIds)}
+        style={layout.fill}
+      />
+      <Button label="Done" onPress={closeSheet} style={layout.fill} />
     </View>
   );
   return (

@@ -72,7 +72,7 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
           action={booking.status === 'scheduled' && editButton}
         />
       }
-      footer={booking.status !== 'completed' && <BookingActions booking={booking} />}
+      footer={(booking.status !== 'completed' || booking.visitId !== null) && <BookingActions booking={booking} />}
     >
       <PageIntro title={getBookingTitle(booking)} subtitle={describeSlot(booking)} />
       <View style={layout.row}>

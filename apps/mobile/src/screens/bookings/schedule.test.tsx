@@ -25,6 +25,16 @@ describe('Today', () => {
     expect(await screen.findByText('Next')).toBeOnTheScreen();
   });
 
+  test('ticks off the first step of a new account’s checklist', async () => {
+    await renderApp(await createOfflineDevice());
+
+    await press('Add a client');
+    await fillField('Owner’s name', 'Hannah Clarke');
+    await press('Save client');
+
+    expect(await screen.findByRole('button', { name: 'Add a client, done' })).toBeOnTheScreen();
+  });
+
   test('skips a selected group', async () => {
     const device = await renderWithBooking();
     await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }));
@@ -59,6 +69,18 @@ describe('Today', () => {
 });
 
 describe('the Booking editor', () => {
+  test('selects the first client when it is added from the editor', async () => {
+    await renderApp(await createOfflineDevice());
+    await press('Book a walk');
+
+    await press('Add your first client');
+    await fillField('Owner’s name', 'Hannah Clarke');
+    await fillField('Dog’s name', 'Biscuit');
+    await press('Save client');
+
+    expect(await screen.findByRole('checkbox', { name: 'Biscuit', checked: true })).toBeOnTheScreen();
+  });
+
   test('previews the dates of alternate Mondays from a Wednesday', async () => {
     await renderWithBooking();
 
@@ -78,7 +100,7 @@ describe('the Booking editor', () => {
 
     await press(/^11:00, Biscuit/);
     await press('Edit booking');
-    await fillField('Rate, per dog', '20');
+    await fillField('Usual rate, per dog', '20');
     await press(/^Save booking/);
     await press(new RegExp(scope));
 
@@ -115,6 +137,30 @@ test('a tap on a free time in the Calendar books that time', async () => {
   await press(/^Save booking/);
 
   expect(await describeSchedule(device, '2027-01-15')).toEqual(['01-15 14:30']);
+});
+
+test('a group in the Calendar opens the Booking editor at its time', async () => {
+  const device = await renderWithBooking({ time: '14:00' });
+  await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }), { time: '14:00' });
+  await openTab('Calendar');
+  await press('Wed 13 Jan, 14:00, Biscuit & Otis');
+
+  await press('Add a dog to this walk');
+
+  expect(await screen.findByRole('button', { name: 'Start time, 14:00' })).toBeOnTheScreen();
+});
+
+test('the time picker sets any minute', async () => {
+  await renderWithBooking();
+  await press('New booking');
+  await press(/^Start time/);
+
+  await press('Hour 14', 'radio');
+  await press('Minute 45', 'radio');
+  await press('One minute later');
+  await press('Set to 14:46');
+
+  expect(screen.getByRole('button', { name: 'Start time, 14:46' })).toBeOnTheScreen();
 });
 
 test('time off is one form', async () => {

@@ -1,9 +1,13 @@
+import { groupBookings, isActiveBooking } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
-import type { EpochMs } from '@dog-walker/domain/time/londonTime.ts';
+import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge.tsx';
 import { BookingListRow } from '../../components/bookings/BookingListRow.tsx';
-import { getStatusBadge } from '../../components/bookings/describeBookings.ts';
+import { formatBookingTime, getStatusBadge } from '../../components/bookings/describeBookings.ts';
+import { Button } from '../../components/Button.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { SheetRows } from '../../components/SheetRows.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
@@ -12,17 +16,33 @@ interface Props {
   bookings: readonly BookingDetails[];
   currentTime: EpochMs;
   onSelect: (booking: BookingDetails) => void;
+  onBookTime: (slot: { date: IsoDate; time: TimeOfDay }) => void;
   onDismiss: () => void;
 }
 
-export function BookingListSheet({ bookings, currentTime, onSelect, onDismiss }: Props): ReactNode {
+export function BookingListSheet({ bookings, currentTime, onSelect, onBookTime, onDismiss }: Props): ReactNode {
+  const groups = groupBookings(bookings);
+  const group = groups.length === 1 && bookings.every(isActiveBooking) ? groups[0] : undefined;
+  const footer = group && group.end > currentTime && (
+    <Button
+      label="Add a dog to this walk"
+      variant="tonal"
+      icon={Plus}
+      onPress={() => onBookTime({ date: getLondonDate(group.start), time: getLondonTime(group.start) })}
+    />
+  );
   return (
-    <Sheet title={formatCount(bookings.length, 'booking')} onDismiss={onDismiss}>
+    <Sheet
+      title={group ? formatBookingTime(group.start) : formatCount(bookings.length, 'booking')}
+      onDismiss={onDismiss}
+      footer={footer}
+    >
       <SheetRows>
         {bookings.map((booking) => (
           <BookingListRow
             key={booking.id}
             booking={booking}
+            subtitle={group && booking.client.name}
             trailing={<Badge {...getStatusBadge(booking, currentTime)} />}
             onPress={() => onSelect(booking)}
           />

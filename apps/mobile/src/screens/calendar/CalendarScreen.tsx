@@ -1,17 +1,21 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import { addDays, getWeekStartDate, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import { getLondonDate, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
+import Pointer from 'lucide-react-native/icons/pointer';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { BookingRequestNotice } from '../../components/bookings/BookingRequestNotice.tsx';
+import { Notice } from '../../components/Notice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { getCalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useOpenBooking } from '../../hooks/useOpenBooking.ts';
 import { useOpenRequests } from '../../hooks/useOpenRequests.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
@@ -19,15 +23,13 @@ import { AllDayBars } from './AllDayBars.tsx';
 import { BookingListSheet } from './BookingListSheet.tsx';
 import { CalendarHeader, type CalendarMode } from './CalendarHeader.tsx';
 import { TimeGrid } from './TimeGrid.tsx';
+import { usePeriodSwipe } from './usePeriodSwipe.ts';
 import { WeekStrip } from './WeekStrip.tsx';
 
 type CalendarView = {
   date?: IsoDate;
   mode?: CalendarMode;
 };
-
-const SWIPE_ACTIVATION_DISTANCE = 24;
-const SWIPE_DISTANCE = 60;
 
 export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undefined>): ReactNode {
   const navigation = useStackNavigation();
@@ -36,26 +38,21 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
   const { date = currentDate, mode = 'week' } = route.params ?? {};
   const weekStartDate = getWeekStartDate(date);
   const query = useScreenQuery(getCalendarWeek, weekStartDate);
+  const openBooking = useOpenBooking();
   const openRequests = useOpenRequests();
   const [listedBookings, setListedBookings] = useState<readonly BookingDetails[] | null>(null);
 
   const changeView = (changes: CalendarView): void =>
     navigation.navigate('Tabs', { screen: 'Calendar', params: { ...route.params, ...changes } });
-  const movePeriod = (direction: number): void =>
-    changeView({ date: addDays(date, direction * (mode === 'week' ? 7 : 1)) });
-  const swipeGesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    failOffsetY: [-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE],
-    onDeactivate: ({ translationX }) => {
-      if (Math.abs(translationX) > SWIPE_DISTANCE) movePeriod(-Math.sign(translationX));
-    },
-  });
+  const swipe = usePeriodSwipe((direction) =>
+    changeView({ date: addDays(date, direction * (mode === 'week' ? 7 : 1)) }),
+  );
+  const bookTime = (slot: { date: IsoDate; time: TimeOfDay }): void => navigation.navigate('NewBooking', slot);
 
   function openBookings(bookings: readonly BookingDetails[]): void {
     const [booking] = bookings;
     setListedBookings(bookings.length > 1 ? bookings : null);
-    if (booking && bookings.length === 1) navigation.navigate('BookingDetail', { bookingKey: getBookingKey(booking) });
+    if (booking && bookings.length === 1) openBooking(booking);
   }
 
   const week = query.data;
@@ -73,13 +70,13 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
           visibleRange={visibleRange}
           currentDate={currentDate}
           onChange={changeView}
-          onMovePeriod={movePeriod}
+          onMovePeriod={swipe.movePeriod}
         />
       }
     >
       <BookingRequestNotice style={styles.notice} />
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false} style={layout.fill}>
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View collapsable={false} style={[layout.fill, swipe.animatedStyle]}>
           <WeekStrip
             dates={listDates(weekRange)}
             highlightedDate={mode === 'day' ? date : currentDate}
@@ -98,15 +95,21 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             currentTime={currentTime}
             onOpenBookings={openBookings}
             onOpenRequests={openRequests}
-            onBookTime={(slot) => navigation.navigate('NewBooking', slot)}
+            onBookTime={bookTime}
           />
-        </View>
+          {week.bookings.length === 0 && (
+            <View style={styles.hint}>
+              <Notice tone="primary" icon={Pointer} message="Nothing booked this week. Tap a time to book it." />
+            </View>
+          )}
+        </Animated.View>
       </GestureDetector>
       {listedBookings && (
         <BookingListSheet
           bookings={listedBookings}
           currentTime={currentTime}
-          onSelect={(booking) => openBookings([booking])}
+          onSelect={openBooking}
+          onBookTime={bookTime}
           onDismiss={() => setListedBookings(null)}
         />
       )}
@@ -114,4 +117,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  hint: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg, pointerEvents: 'none' },
+});

@@ -3,9 +3,9 @@ import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
 import { formatMinuteOfDay, getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
-import { clamp, range } from 'es-toolkit';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { clamp, minBy, range } from 'es-toolkit';
+import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Pressable, ScrollView } from 'react-native-gesture-handler';
 import { Text } from '../../components/Text.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
@@ -36,6 +36,8 @@ const LAST_HOUR = 20;
 
 export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenRequests, onBookTime }: Props): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const windowHeight = useWindowDimensions().height;
   const isWeek = dates.length > 1;
   const { hourHeight, slotDurationMin, maxColumnCount } = isWeek ? weekMetrics : dayMetrics;
   const days = dates.map((date) => ({ date, ...layOutBlocks(week, date, maxColumnCount) }));
@@ -49,9 +51,24 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
   });
   const slotTimes = range(startHour * 60, endHour * 60, slotDurationMin).map(formatMinuteOfDay);
   const slotHeight = (hourHeight * slotDurationMin) / 60;
+  const currentDate = getLondonDate(currentTime);
+  const currentTimeTop = getTop(clamp(getMinuteOfDay(getLondonTime(currentTime)), startHour * 60, endHour * 60));
+
+  /** Shows the current time, or in another period the first walk. It stops at a whole hour. */
+  function scrollToRelevantHour(): void {
+    const firstBlock = minBy(allBlocks, (block) => block.startMinute);
+    const firstBlockTop = firstBlock ? getTop(firstBlock.startMinute) : 0;
+    const top = dates.includes(currentDate) ? currentTimeTop - windowHeight / 6 : firstBlockTop;
+    scrollRef.current?.scrollTo({ y: Math.max(0, Math.floor(top / hourHeight) * hourHeight), animated: false });
+  }
 
   return (
-    <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={scrollToRelevantHour}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
       {range(startHour, endHour).map((hour) => (
         <View key={hour} aria-hidden style={[styles.hour, { top: spacing.lg + getTop(hour * 60) }]}>
           <Text variant="caption" color="textMuted" isTabular allowFontScaling={false} style={styles.hourLabel}>
@@ -91,13 +108,10 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
               onPress={() => onOpenRequests(block.requests)}
             />
           ))}
-          {date === getLondonDate(currentTime) && (
-            <View
-              style={[
-                styles.currentTimeLine,
-                { top: getTop(clamp(getMinuteOfDay(getLondonTime(currentTime)), startHour * 60, endHour * 60)) },
-              ]}
-            />
+          {date === currentDate && (
+            <View style={[styles.currentTimeLine, { top: currentTimeTop }]}>
+              <View style={styles.currentTimeDot} />
+            </View>
           )}
         </View>
       ))}
@@ -133,4 +147,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.error,
     pointerEvents: 'none',
   },
+  currentTimeDot: { top: -3, left: -5, width: 8, height: 8, borderRadius: 4, backgroundColor: colors.error },
 }));

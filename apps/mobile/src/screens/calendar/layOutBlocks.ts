@@ -39,9 +39,20 @@ function getPosition({ start, end }: Interval, columnIndex: number, columnCount:
   return { start, end, startMinute, endMinute, columnIndex, columnCount };
 }
 
+/** Moves the ends of `request` so that, drawn over `blocks`, it leaves the label at the top of each one visible. */
+function avoidLabels(request: Interval, blocks: readonly Interval[]): Interval {
+  let { start, end } = request;
+  for (const block of blocks) {
+    if (block.start - start >= MIN_BLOCK_DURATION_MS) end = Math.min(end, block.start);
+    else start = Math.max(start, block.start + MIN_BLOCK_DURATION_MS);
+  }
+  return extendToMinimum({ start, end });
+}
+
 /**
  * Positions the walks of `date`. Overlapping ones stand side by side, or merge if they need over `maxColumnCount`
- * columns. Overlapping requests always merge, and take one further column.
+ * columns. Overlapping requests always merge, and take one further column. A single column is too narrow to
+ * divide, so there a request is drawn over the walks.
  */
 export function layOutBlocks(
   { bookings, pendingRequests }: CalendarWeek,
@@ -56,7 +67,8 @@ export function layOutBlocks(
     const separateColumns = assignColumns(cluster.items);
     const mergedGroup = { ...cluster, bookings: cluster.items.flatMap((group) => group.bookings) };
     const columns = separateColumns.length > maxColumnCount ? [[mergedGroup]] : separateColumns;
-    const columnCount = columns.length + (requestClusters.some((requests) => hasOverlap(requests, cluster)) ? 1 : 0);
+    const hasRequestColumn = maxColumnCount > 1 && requestClusters.some((requests) => hasOverlap(requests, cluster));
+    const columnCount = columns.length + (hasRequestColumn ? 1 : 0);
     return columns.flatMap((column, index) =>
       column.map((group) => ({ ...getPosition(group, index, columnCount), bookings: group.bookings })),
     );
@@ -64,7 +76,13 @@ export function layOutBlocks(
   const requestBlocks = requestClusters.map((cluster) => {
     const overlappingBlocks = bookingBlocks.filter((block) => hasOverlap(block, cluster));
     const columnCount = Math.max(1, ...overlappingBlocks.map((block) => block.columnCount));
-    return { ...getPosition(cluster, columnCount - 1, columnCount), requests: cluster.items };
+    const interval = maxColumnCount > 1 ? cluster : avoidLabels(cluster, overlappingBlocks);
+    return {
+      ...getPosition(interval, columnCount - 1, columnCount),
+      start: cluster.start,
+      end: cluster.end,
+      requests: cluster.items,
+    };
   });
   return { bookingBlocks, requestBlocks };
 }

@@ -9,7 +9,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { EntryInstructionsRow } from '../../components/clients/EntryInstructionsRow.tsx';
-import { Icon } from '../../components/Icon.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
@@ -30,7 +29,7 @@ function PhoneRow({ title, description, phone, icon }: PhoneRowProps): ReactNode
       title={title}
       subtitle={compact([description, phone && formatPhoneNumber(phone)]).join(' · ')}
       leading={<IconTile icon={icon} />}
-      trailing={phone !== null && <Icon icon={Phone} color="primary" />}
+      trailingIcon={phone ? Phone : undefined}
       onPress={phone ? () => openUrl(buildCallUrl(phone)) : undefined}
     />
   );

@@ -16,19 +16,21 @@ import { TextButton } from '../../components/TextButton.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import type { ClientProfile } from '../../data/clients/clientQueries.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
 function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode {
   const summary = compact([dog.breed, formatDogAge(dog, useCurrentDate())]).join(', ');
+  const hasLargeText = useHasLargeText();
   const isArchived = dog.archivedAt !== null;
   return (
-    <Touchable onPress={onPress} style={styles.cell}>
+    <Touchable onPress={onPress} style={[styles.cell, hasLargeText && styles.fullWidthCell]}>
       <Card style={styles.card}>
         <View style={layout.tightRow}>
           <DogAvatar dog={dog} size={46} />
           <View style={layout.fill}>
-            <Text variant="rowTitle" numberOfLines={1}>
+            <Text variant="rowTitle" numberOfLines={2}>
               {dog.name}
             </Text>
             <Text variant="caption" color="textMuted" numberOfLines={2}>
@@ -76,6 +78,7 @@ export function ClientDogs({ client }: { client: ClientProfile }): ReactNode {
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 160 },
+  fullWidthCell: { flexBasis: '100%' },
   card: { flexGrow: 1, padding: spacing.md, gap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

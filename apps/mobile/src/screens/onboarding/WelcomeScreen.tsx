@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.tsx';
 import { Illustration } from '../../components/Illustration.tsx';
 import { Notice } from '../../components/Notice.tsx';
+import { ToastOutlet } from '../../components/screen/ToastOutlet.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
@@ -16,10 +17,12 @@ import { useWipeDeletedAccount } from '../../hooks/useWipeDeletedAccount.ts';
 import { findSyncState } from '../../sync/syncState.ts';
 import { layout } from '../../theme/layout.ts';
 
+const MIN_POSTER_WIDTH = 380;
+
 export function WelcomeScreen(): ReactNode {
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < 380;
+  const { width, fontScale } = useWindowDimensions();
   const revokedEmail = useScreenQuery(findSyncState).data?.email;
   useWipeDeletedAccount(revokedEmail);
 
@@ -32,13 +35,14 @@ export function WelcomeScreen(): ReactNode {
       {useIsFocused() && <StatusBar style="dark" />}
       <Illustration style={styles.illustration} />
       <View style={styles.introduction}>
-        <Text role="heading" variant={isNarrow ? 'display' : 'poster'} color="onHero">
+        <Text role="heading" variant={width / fontScale < MIN_POSTER_WIDTH ? 'display' : 'poster'} color="onHero">
           More walking.{'\n'}Less paperwork.
         </Text>
         <Text variant="input" color="onHeroMuted">
           Your diary, walk notes and invoices in one place, with or without signal.
         </Text>
       </View>
+      <ToastOutlet />
       <View style={styles.actions}>
         {revokedEmail !== undefined && (
           <Notice

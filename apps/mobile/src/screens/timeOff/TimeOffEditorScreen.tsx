@@ -88,7 +88,11 @@ export function TimeOffEditorScreen({ route }: StaticScreenProps<{ clientId?: st
         <Notice
           tone="primary"
           icon={Repeat}
-          message={`${formatCount(effect.occurrenceCount, 'regular visit')} will be skipped, with no charge`}
+          message={
+            effect.occurrenceCount === 0
+              ? 'No regular visits fall in these dates'
+              : `${formatCount(effect.occurrenceCount, 'regular visit')} will be skipped, with no charge`
+          }
         />
       )}
 

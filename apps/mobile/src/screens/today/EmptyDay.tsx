@@ -13,12 +13,17 @@ import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ScheduleRowLeading } from './ScheduleRowLeading.tsx';
 
-export function EmptyDay({ nextDayBookings }: { nextDayBookings: readonly BookingDetails[] }): ReactNode {
+interface Props {
+  nextDayBookings: readonly BookingDetails[];
+  isCompact: boolean;
+}
+
+export function EmptyDay({ nextDayBookings, isCompact }: Props): ReactNode {
   const navigation = useStackNavigation();
   const [firstBooking, ...laterBookings] = nextDayBookings;
   return (
     <>
-      <EmptyState title="No visits today" message="Put your feet up, or add a walk or a sit.">
+      <EmptyState title="No visits today" message="Put your feet up, or add a walk or a sit." isCompact={isCompact}>
         <Button label="Add booking" icon={Plus} onPress={() => navigation.navigate('NewBooking', {})} />
         <TextButton label="Log a visit" onPress={() => navigation.navigate('NewVisit')} />
       </EmptyState>

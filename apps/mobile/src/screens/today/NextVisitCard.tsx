@@ -21,9 +21,12 @@ import { DogAvatarStack } from '../../components/dogs/DogAvatarStack.tsx';
 import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
+import { Touchable } from '../../components/Touchable.tsx';
 import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { useEntryInstructions } from '../../hooks/useEntryInstructions.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
+import { useOpenBooking } from '../../hooks/useOpenBooking.ts';
 import { useOpenDirections } from '../../hooks/useOpenUrl.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useStartWalk } from '../../hooks/useStartWalk.ts';
@@ -94,15 +97,18 @@ export function NextVisitCard(props: Props): ReactNode {
   const { client } = bookings[0];
   const navigation = useStackNavigation();
   const openDirections = useOpenDirections();
+  const openBooking = useOpenBooking();
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const instructions = useEntryInstructions(client);
   const dogs = listGroupDogs(bookings);
   const isGroup = bookings.length > 1;
+  const openPickUps = (): void => navigation.navigate('PickUps', { start });
 
   return (
     <Card isHero>
-      <View style={layout.row}>
-        <View accessible style={layout.fill}>
+      <Touchable onPress={isGroup ? openPickUps : () => openBooking(bookings[0])} style={layout.row}>
+        <View style={layout.fill}>
           <Text variant="label" color="accent">
             {describeDueTime(props)}
           </Text>
@@ -113,21 +119,17 @@ export function NextVisitCard(props: Props): ReactNode {
             {describeGroup(props)}
           </Text>
         </View>
-        {!isGroup && <DogAvatarStack dogs={dogs.slice(0, isNarrow ? 1 : 2)} size={54} backgroundColor="hero" />}
-      </View>
+        {!isGroup && !hasLargeText && (
+          <DogAvatarStack dogs={dogs.slice(0, isNarrow ? 1 : 2)} size={54} backgroundColor="hero" />
+        )}
+      </Touchable>
       {isGroup && <DogAvatarStack dogs={dogs.slice(0, 6)} size={50} backgroundColor="hero" />}
       <MedicalAlerts dogs={dogs} maxLineCount={2} />
       <EntryInstructionsPanel instructions={instructions} />
       <View style={layout.tightRow}>
         <MainButton {...props} />
         {isGroup && (
-          <Button
-            label="Pick-ups"
-            variant="hero"
-            icon={KeyRound}
-            isIconOnly={isNarrow}
-            onPress={() => navigation.navigate('PickUps', { start })}
-          />
+          <Button label="Pick-ups" variant="hero" icon={KeyRound} isIconOnly={isNarrow} onPress={openPickUps} />
         )}
         {!isGroup && client.entryInstructions !== null && (
           <Button
@@ -148,7 +150,7 @@ export function NextVisitCard(props: Props): ReactNode {
           />
         )}
       </View>
-      {isTrackedWalk(bookings[0]) && (
+      {isTrackedWalk(bookings[0]) && start <= props.currentTime && (
         <View style={styles.alternative}>
           <TextButton
             label="Log without tracking"

@@ -17,10 +17,11 @@ import {
 } from '../../components/bookings/describeBookings.ts';
 import type { SwipeAction } from '../../components/SwipeableRow.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
-import { getBookingKey, type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import { type BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { isBookingOnWalk, isBookingPending } from '../../data/walks/liveWalkQueries.ts';
 import type { LiveWalk } from '../../database/tables/liveWalk.ts';
+import { useOpenBooking } from '../../hooks/useOpenBooking.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ScheduleRow } from './ScheduleRow.tsx';
 
@@ -49,6 +50,7 @@ function getBadge(booking: BookingDetails, { isNext, liveWalk, currentTime }: Pr
 function BookingRow({ booking, ...props }: Props & { booking: BookingDetails }): ReactNode {
   const { group, liveWalk, currentTime, selectedIds, onToggleSelection, onSkip, onCancel } = props;
   const navigation = useStackNavigation();
+  const openBooking = useOpenBooking();
   const isPending = isBookingPending(booking, liveWalk);
   const isSelected = isPending ? selectedIds?.includes(booking.id) : undefined;
   const swipeActions: SwipeAction[] = [
@@ -56,10 +58,10 @@ function BookingRow({ booking, ...props }: Props & { booking: BookingDetails }):
     { label: 'Cancel', icon: X, tone: 'error', onPress: () => onCancel(booking) },
   ];
 
-  function openBooking(): void {
-    if (isBookingOnWalk(booking, liveWalk)) navigation.navigate('LiveWalk');
-    else if (booking.visitId !== null) navigation.navigate('VisitDetail', { visitId: booking.visitId });
-    else navigation.navigate('BookingDetail', { bookingKey: getBookingKey(booking) });
+  function handlePress(): void {
+    if (isSelected !== undefined) onToggleSelection([booking.id]);
+    else if (isBookingOnWalk(booking, liveWalk)) navigation.navigate('LiveWalk');
+    else openBooking(booking);
   }
 
   return (
@@ -71,7 +73,7 @@ function BookingRow({ booking, ...props }: Props & { booking: BookingDetails }):
       badge={getBadge(booking, props)}
       isSelected={isSelected}
       swipeActions={isPending && !selectedIds ? swipeActions : []}
-      onPress={isSelected === undefined ? openBooking : () => onToggleSelection([booking.id])}
+      onPress={handlePress}
     />
   );
 }

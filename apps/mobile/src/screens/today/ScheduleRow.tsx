@@ -43,6 +43,7 @@ export function ScheduleRow({
   onPress,
 }: Props): ReactNode {
   const hasLargeText = useHasLargeText();
+  const isStatusStacked = hasLargeText && isSelected === undefined;
   const hasMedicalAlert = dogs.some((dog) => dog.medicalNotes !== '');
   const status =
     isSelected === undefined ? (
@@ -69,12 +70,12 @@ export function ScheduleRow({
               <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
             )}
           </View>
-          <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 1} style={styles.subtitle}>
+          <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 2} style={styles.subtitle}>
             {subtitle}
           </Text>
-          {hasLargeText && status}
+          {isStatusStacked && status}
         </View>
-        {!hasLargeText && status}
+        {!isStatusStacked && status}
       </View>
     </SwipeableRow>
   );

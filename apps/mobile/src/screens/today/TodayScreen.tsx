@@ -2,6 +2,7 @@ import { findNextGroup } from '@dog-walker/domain/schedule/dayOrder.ts';
 import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
+import { useIsFocused } from '@react-navigation/native';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
@@ -16,7 +17,9 @@ import { TabHeader } from '../../components/screen/TabHeader.tsx';
 import { SyncBadge } from '../../components/sync/SyncBadge.tsx';
 import { Text } from '../../components/Text.tsx';
 import { getDayOverview } from '../../data/schedule/getDayOverview.ts';
+import { findSetupProgress } from '../../data/session/findSetupProgress.ts';
 import { isBookingPending } from '../../data/walks/liveWalkQueries.ts';
+import { useBackHandler } from '../../hooks/useBackHandler.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
@@ -26,13 +29,14 @@ import { DaySchedule } from './DaySchedule.tsx';
 import { EmptyDay } from './EmptyDay.tsx';
 import { NextVisitCard } from './NextVisitCard.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
+import { SetupChecklist } from './SetupChecklist.tsx';
 import { UnloggedNotices } from './UnloggedNotices.tsx';
 
 function TodayHeader({ dateText, hasLogButton }: { dateText: string; hasLogButton: boolean }): ReactNode {
   const navigation = useStackNavigation();
   const overline = (
     <View style={[layout.tightRow, styles.overline]}>
-      <Text color="textMuted" numberOfLines={1} style={layout.fill}>
+      <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4} style={layout.fill}>
         {dateText}
       </Text>
       <SyncBadge />
@@ -53,8 +57,10 @@ export function TodayScreen(): ReactNode {
   const currentTime = useCurrentTime();
   const currentDate = getLondonDate(currentTime);
   const query = useScreenQuery(getDayOverview, currentDate);
+  const setupQuery = useScreenQuery(findSetupProgress, currentDate);
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
+  useBackHandler(() => setSelectedIds(null), useIsFocused() && selectedIds !== null);
   const day = query.data;
   if (!day) return <QueryFallbackScreen query={query} />;
 
@@ -62,6 +68,8 @@ export function TodayScreen(): ReactNode {
   const selectedBookings = pendingBookings.filter((booking) => selectedIds?.includes(booking.id));
   const isEmpty = day.bookings.length === 0 && day.unbookedVisits.length === 0;
   const nextGroup = findNextGroup(groupBookings(pendingBookings), currentTime);
+  const checklist = setupQuery.data && <SetupChecklist progress={setupQuery.data} />;
+  const isChecklistFirst = setupQuery.data?.hasBooking === false;
   return (
     <Screen
       header={<TodayHeader dateText={formatDate(currentDate, 'longWeekdayDayMonth')} hasLogButton={!isEmpty} />}
@@ -72,6 +80,7 @@ export function TodayScreen(): ReactNode {
       }
     >
       {!isEmpty && <DayFigures day={day} date={currentDate} />}
+      {isChecklistFirst && checklist}
       {day.timeOffEndDate !== null && (
         <Notice
           tone="primary"
@@ -84,7 +93,7 @@ export function TodayScreen(): ReactNode {
       <BookingRequestNotice />
       <UnloggedNotices day={day} pendingBookings={pendingBookings} currentTime={currentTime} />
       {isEmpty ? (
-        <EmptyDay nextDayBookings={day.nextDayBookings} />
+        <EmptyDay nextDayBookings={day.nextDayBookings} isCompact={isChecklistFirst} />
       ) : (
         <DaySchedule
           day={day}
@@ -94,6 +103,7 @@ export function TodayScreen(): ReactNode {
           onSelectionChange={setSelectedIds}
         />
       )}
+      {!isChecklistFirst && !selectedIds && checklist}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
 import { createOfflineDevice, restartDevice } from '@dog-walker/test/devices.ts';
 import { addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
 import { fillField, press, renderApp } from '@dog-walker/test/renderApp.tsx';
@@ -6,11 +7,16 @@ import { expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createInvoices } from '../../data/invoices/createInvoices.ts';
 
+async function openDueVisitLog(device) {
+  device.clock.advanceTime(HOUR_MS);
+  await renderApp(device);
+  await press('Log without tracking');
+}
+
 test('a typed note survives a killed app', async () => {
   const device = await createOfflineDevice();
   await addBookedClient(device);
-  await renderApp(device);
-  await press('Log without tracking');
+  await openDueVisitLog(device);
   await fillField('How did Biscuit get on?', 'Great recall');
 
   await renderApp(await restartDevice(device));
@@ -22,8 +28,7 @@ test('a typed note survives a killed app', async () => {
 test('leaving a dog out lowers the charge that is shown before saving', async () => {
   const device = await createOfflineDevice();
   await addBookedClient(device, { dogNames: ['Biscuit', 'Pepper'] });
-  await renderApp(device);
-  await press('Log without tracking');
+  await openDueVisitLog(device);
 
   await press('Leave out Pepper');
 
@@ -59,8 +64,7 @@ test('logging without a booking first offers the client’s unlogged booking of 
 async function saveGroupWalk() {
   const device = await createOfflineDevice();
   await addBookedGroup(device);
-  await renderApp(device);
-  await press('Log without tracking');
+  await openDueVisitLog(device);
   await press('Save visits');
   return device;
 }

@@ -11,7 +11,6 @@ import { ActionSheet } from '../../components/ActionSheet.tsx';
 import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { SearchField } from '../../components/form/SearchField.tsx';
-import { Icon } from '../../components/Icon.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowList } from '../../components/RowList.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
@@ -73,7 +72,7 @@ export function AddWalkDogScreen(): ReactNode {
             title={dog.name}
             subtitle={client.name}
             leading={<HouseholdAvatar dogs={[dog]} />}
-            trailing={<Icon icon={Plus} color="primary" />}
+            trailingIcon={Plus}
             onPress={() => (listDogBookings(dog).length > 0 ? setBookedDog(dog) : addUnbookedDog(dog))}
           />
         )}

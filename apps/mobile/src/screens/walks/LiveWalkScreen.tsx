@@ -5,7 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Footprints from 'lucide-react-native/icons/footprints';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Square from 'lucide-react-native/icons/square';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.tsx';
@@ -45,11 +45,9 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
   const drafts = households.map(({ draft }) => draft);
   const photos = useVisitPhotos(drafts, editDrafts);
   const stop = useAction(() => runCommand(stopWalk));
-  const [selectedKey, setSelectedKey] = useState<string>();
   useKeepScreenAwake();
 
   const visitDogs = households.flatMap(listVisitDogs).filter((visitDog) => visitDog.isPresent);
-  const selectedDog = visitDogs.find(({ key }) => key === selectedKey) ?? visitDogs[0];
   const photoCount = uniq(drafts.flatMap((draft) => draft.photoIds)).length;
   return (
     <View style={styles.screen}>
@@ -57,7 +55,7 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
       <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <WalkFigures walk={walk} points={points} />
-          <WalkDogs visitDogs={visitDogs} selectedDog={selectedDog} onSelect={setSelectedKey} onEdit={editDrafts} />
+          <WalkDogs visitDogs={visitDogs} onEdit={editDrafts} />
         </ScrollView>
         <View style={[layout.tightRow, styles.actions]}>
           <Button label="Stop" icon={Square} onPress={stop.run} style={layout.fill} />
@@ -73,7 +71,7 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
             variant="tonal"
             icon={Camera}
             isIconOnly={isNarrow}
-            onPress={() => photos.addPhotos('camera', selectedDog?.visitId)}
+            onPress={() => photos.addPhotos('camera')}
           />
         </View>
       </View>

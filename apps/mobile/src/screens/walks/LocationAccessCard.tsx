@@ -72,7 +72,9 @@ export function LocationAccessCard({ access, onAccessChange, onLogWithoutRoute }
     <Card>
       <View accessible aria-live="polite" style={layout.tightStack}>
         <Text variant="headline">{title}</Text>
-        <Text color="textMuted">{message}</Text>
+        <Text color="textMuted" maxFontSizeMultiplier={1.5}>
+          {message}
+        </Text>
       </View>
       <Button label={actionLabel} variant="accent" onPress={action.run} />
       {access !== 'notAsked' && onLogWithoutRoute && (

@@ -22,7 +22,8 @@ import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useSkipBookings } from '../../hooks/useSkipBookings.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useStartWalk } from '../../hooks/useStartWalk.ts';
-import { PickUpList, type PickUp } from './PickUpList.tsx';
+import { PickUpList } from './PickUpList.tsx';
+import type { PickUp } from './PickUpRow.tsx';
 
 /** The pick-up list of the group that is booked for `start`. */
 export function PickUpsScreen({ route }: StaticScreenProps<{ start: EpochMs }>): ReactNode {

@@ -1,7 +1,7 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { DraftEdit } from '@dog-walker/domain/visits/applyDraftEdit.ts';
 import { toiletFlags } from '@dog-walker/domain/visits/dogNoteFlags.ts';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
@@ -15,8 +15,6 @@ import { layout } from '../../theme/layout.ts';
 
 interface Props {
   visitDogs: readonly VisitDog[];
-  selectedDog: VisitDog | undefined;
-  onSelect: (key: string) => void;
   onEdit: (edit: DraftEdit) => void;
 }
 
@@ -53,8 +51,10 @@ function DogRow({
   );
 }
 
-export function WalkDogs({ visitDogs, selectedDog, onSelect, onEdit }: Props): ReactNode {
+export function WalkDogs({ visitDogs, onEdit }: Props): ReactNode {
   const styles = useStyles();
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const selectedDog = visitDogs.find(({ key }) => key === selectedKey) ?? visitDogs[0];
   if (visitDogs.length <= MAX_ROW_COUNT)
     return visitDogs.map((visitDog) => <DogRow key={visitDog.key} visitDog={visitDog} onEdit={onEdit} />);
 
@@ -76,7 +76,7 @@ export function WalkDogs({ visitDogs, selectedDog, onSelect, onEdit }: Props): R
               role="radio"
               aria-label={dog.medicalNotes === '' ? dog.name : `${dog.name}, medical alert`}
               aria-checked={isSelected}
-              onPress={() => onSelect(key)}
+              onPress={() => setSelectedKey(key)}
               style={styles.option}
             >
               <View style={[styles.ring, isSelected && styles.selectedRing]}>

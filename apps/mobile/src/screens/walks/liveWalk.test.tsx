@@ -132,23 +132,42 @@ test('"Not today" in the pick-up list takes a household off the running walk', a
   await addBookedGroup(device);
   await startNextWalk(device);
   await press('Pick-ups');
+  await press(/^Biscuit/);
 
   await press('Not today: Biscuit');
 
   expect(await screen.findByText('2 pick-ups · 2 dogs')).toBeOnTheScreen();
 });
 
-test('a photo on a group walk goes to the chosen clients only', async () => {
+async function takeGroupPhoto() {
   const device = await createOfflineDevice();
   await addBookedGroup(device);
   await startNextWalk(device);
   await press('Photo');
+  return device;
+}
+
+async function saveAndCountPhotos(device) {
+  await press('Stop');
+  await press('Save visits');
+  await screen.findByText('Group walk saved');
+  return (await device.listRows('visit')).map((visit) => visit.photoIds.length);
+}
+
+test('a photo on a group walk goes to the chosen clients only', async () => {
+  const device = await takeGroupPhoto();
+
   await press(/^Otis/, 'checkbox');
   await press('Done');
-  await press('Stop');
 
-  await press('Save visits');
+  expect(await saveAndCountPhotos(device)).toEqual([0, 0, 1]);
+});
 
-  await screen.findByText('Group walk saved');
-  expect((await device.listRows('visit')).map((visit) => visit.photoIds.length)).toEqual([1, 0, 1]);
+test('a photo on a group walk goes to no client when none is chosen', async () => {
+  const device = await takeGroupPhoto();
+
+  await press('Close');
+  await press('Discard');
+
+  expect(await saveAndCountPhotos(device)).toEqual([0, 0, 0]);
 });

@@ -2,6 +2,7 @@ import { calculateCharges, sumAmountsPence } from '@dog-walker/domain/billing/ca
 import type { RateInput } from '@dog-walker/domain/billing/resolveRate.ts';
 import { bookingFormSchema, type BookingFormValues } from '@dog-walker/domain/forms/bookingForm.ts';
 import { changeBookingType } from '@dog-walker/domain/forms/bookingFormValues.ts';
+import type { Client } from '@dog-walker/domain/model/client.ts';
 import type { Booking } from '@dog-walker/domain/model/schedule.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { getPlannedInterval, getSuccessorAnchorDate } from '@dog-walker/domain/schedule/bookingPlan.ts';
@@ -34,14 +35,14 @@ const typeOptions = [
   { value: 'sit', label: 'Sit' },
 ] as const;
 
-/** The rate that applies without an override. Null until a client is chosen. */
-function findRateInput(
+/** The rate that applies without an override. */
+function getRateInput(
   values: BookingFormValues,
-  { walker, clients, priceListItems }: BookingOptions,
-): RateInput | null {
-  const client = clients.find(({ id }) => id === values.clientId);
+  client: Client,
+  { walker, priceListItems }: BookingOptions,
+): RateInput {
   const priceListItem = priceListItems.find(({ id }) => id === values.priceListItemId) ?? null;
-  return client ? { type: values.type, overrideRatePence: null, priceListItem, client, walker } : null;
+  return { type: values.type, overrideRatePence: null, priceListItem, client, walker };
 }
 
 function getSubmitLabel(values: BookingFormValues, rateInput: RateInput | null): string {
@@ -60,7 +61,8 @@ function getSubmitLabel(values: BookingFormValues, rateInput: RateInput | null):
 
 export function BookingForm({ title, form, options, conflicts, editedBooking, children }: Props): ReactNode {
   const { values } = form;
-  const rateInput = findRateInput(values, options);
+  const client = options.clients.find(({ id }) => id === values.clientId);
+  const rateInput = client ? getRateInput(values, client, options) : null;
   const overCapacity = conflicts?.overCapacity;
 
   return (
@@ -95,7 +97,7 @@ export function BookingForm({ title, form, options, conflicts, editedBooking, ch
         form={form}
         anchorDate={editedBooking ? getSuccessorAnchorDate(editedBooking, values.date) : values.date}
       />
-      <RateAndNotesFields form={form} rateInput={rateInput} />
+      <RateAndNotesFields form={form} rateInput={rateInput} clientName={client?.name ?? ''} />
     </FormScreen>
   );
 }

@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { TextButton } from '../../../components/TextButton.tsx';
 import type { Form } from '../../../hooks/useForm.ts';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.ts';
 import { layout } from '../../../theme/layout.ts';
 import { WeekdayPicker } from './WeekdayPicker.tsx';
 
@@ -24,10 +25,11 @@ const intervalOptions = [
 
 export function RepeatFields({ form, anchorDate }: { form: Form<BookingFormValues>; anchorDate: IsoDate }): ReactNode {
   const { intervalWeeks, weekdays, repeatEndDate } = form.values;
+  const hasLargeText = useHasLargeText();
   const toggleEndDate = (): void =>
     form.setFields({ repeatEndDate: repeatEndDate ? null : addDays(anchorDate, PLANNING_HORIZON_DAYS) });
   return (
-    <Card>
+    <Card isCompact>
       <SegmentedControl
         label="Repeat"
         options={intervalOptions}
@@ -47,7 +49,7 @@ export function RepeatFields({ form, anchorDate }: { form: Form<BookingFormValue
               />
             </PickerRow>
           )}
-          <View style={[layout.row, styles.preview]}>
+          <View style={!hasLargeText && [layout.row, styles.preview]}>
             <Text variant="caption" color="textMuted" style={layout.fill}>
               {describeNextDates(
                 listPlannedDates({ date: anchorDate, recurrence: { intervalWeeks, weekdays, endDate: repeatEndDate } }),

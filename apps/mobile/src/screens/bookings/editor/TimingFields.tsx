@@ -61,7 +61,7 @@ function ServiceChips({ form, priceListItems }: Props): ReactNode {
 export function TimingFields({ form, priceListItems }: Props): ReactNode {
   const { values } = form;
   return (
-    <Card>
+    <Card isCompact>
       <PickerRow label={values.type === 'sit' ? 'Arrives' : 'Starts'}>
         <DateButton
           label="Start date"

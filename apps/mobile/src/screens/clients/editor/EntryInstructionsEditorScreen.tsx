@@ -14,7 +14,7 @@ import { findClientProfile } from '../../../data/clients/clientQueries.ts';
 import { decryptEntryInstructions, encryptEntryInstructions } from '../../../data/clients/entryInstructions.ts';
 import { useRuntime } from '../../../hooks/AppContext.ts';
 import { useAction } from '../../../hooks/useAction.ts';
-import { useAppStateListener } from '../../../hooks/useAppStateListener.ts';
+import { useAppBlurListener } from '../../../hooks/useAppBlurListener.ts';
 import { useScreenQuery } from '../../../hooks/useDatabaseQuery.ts';
 import { useDeviceUnlock } from '../../../hooks/useDeviceUnlock.ts';
 import { useForm } from '../../../hooks/useForm.ts';
@@ -40,7 +40,7 @@ function EntryInstructionsForm({ client }: { client: Client }): ReactNode {
     },
   });
 
-  useAppStateListener((status) => status !== 'active' && client.entryInstructions && setIsMasked(true));
+  useAppBlurListener(() => client.entryInstructions && setIsMasked(true));
   const unlock = useAction(async () => setIsMasked(!(await requestUnlock(`Edit how to get in for ${client.name}`))));
 
   return (

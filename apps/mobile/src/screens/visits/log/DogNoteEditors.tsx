@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount.tsx';
 import { DogAvatar } from '../../../components/dogs/DogAvatar.tsx';
 import { HouseholdAvatar } from '../../../components/dogs/HouseholdAvatar.tsx';
-import { Icon } from '../../../components/Icon.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { RowGroup } from '../../../components/RowGroup.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { TextButton } from '../../../components/TextButton.tsx';
 import { DogNoteChips } from '../../../components/visits/DogNoteChips.tsx';
 import type { VisitDog } from '../../../data/visits/listVisitDogs.ts';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.ts';
 import { layout } from '../../../theme/layout.ts';
 import { NoteField } from './NoteField.tsx';
 
@@ -42,6 +42,7 @@ function DogNoteEditor({
   onEdit,
 }: Props & { editedDog: EditedDog; isExpanded: boolean }): ReactNode {
   const { key, visitId, dog, note, isPresent, amountPence, error } = editedDog;
+  const hasLargeText = useHasLargeText();
   const amount = amountPence !== undefined && <Amount amountPence={amountPence} />;
   const togglePresence = (): void => onEdit({ type: 'setPresence', visitId, dogIds: [dog.id], isPresent: !isPresent });
   const changeNote = (changes: Partial<typeof note>): void =>
@@ -62,19 +63,14 @@ function DogNoteEditor({
   }
   const avatar = <HouseholdAvatar dogs={[dog]} size={36} />;
   if (!isExpanded && error === undefined) {
-    const trailing = (
-      <View style={layout.tightRow}>
-        {amount}
-        <Icon icon={ChevronDown} color="textMuted" />
-      </View>
-    );
     const subtitle = [...listFlagLabels(note), note.text || 'Add a note'].join(' · ');
     return (
       <ListRow
         title={dog.name}
         subtitle={subtitle}
         leading={avatar}
-        trailing={trailing}
+        trailing={amount}
+        trailingIcon={ChevronDown}
         onPress={() => onExpand(key)}
       />
     );
@@ -83,9 +79,12 @@ function DogNoteEditor({
     <View style={styles.editor}>
       <View style={[layout.row, styles.header]}>
         {avatar}
-        <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
-          {dog.name}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {dog.name}
+          </Text>
+          {hasLargeText && amount}
+        </View>
         {canLeaveOut && (
           <TextButton
             label="Leave out"
@@ -94,7 +93,7 @@ function DogNoteEditor({
             onPress={togglePresence}
           />
         )}
-        {amount}
+        {!hasLargeText && amount}
       </View>
       <NoteField dogName={dog.name} text={note.text} error={error} onChangeText={(text) => changeNote({ text })} />
       <DogNoteChips dogName={dog.name} note={note} flags={dogNoteFlags} onChange={changeNote} />

@@ -86,7 +86,13 @@ export function VisitLogForm({ mode, points = noPoints, walkActions, children, .
         />
       }
       summary={
-        <Text variant="caption" color="textMuted" numberOfLines={2} style={layout.centeredText}>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={layout.centeredText}
+        >
           {summary}
         </Text>
       }
@@ -117,12 +123,8 @@ export function VisitLogForm({ mode, points = noPoints, walkActions, children, .
           title="Add photo"
           onDismiss={() => setIsPhotoMenuOpen(false)}
           actions={[
-            { title: 'Take a photo', icon: Camera, onPress: () => photos.addPhotos('camera', selectedDog?.visitId) },
-            {
-              title: 'Choose from library',
-              icon: Images,
-              onPress: () => photos.addPhotos('library', selectedDog?.visitId),
-            },
+            { title: 'Take a photo', icon: Camera, onPress: () => photos.addPhotos('camera') },
+            { title: 'Choose from library', icon: Images, onPress: () => photos.addPhotos('library') },
           ]}
         />
       )}
