@@ -77,6 +77,19 @@ test('keeping the credit resolves a duplicate payment and leaves the balance unc
   expect(await readBalancePence(device, household)).toBe(-5000);
 });
 
+test('a write-off on an invoice that was paid by card cannot be kept as credit', async ({ server }) => {
+  const { device, invoice } = await createInvoicedDevice(server);
+  const { id: invoiceId, clientId } = invoice;
+  await enableCardPayments(server, device);
+  await device.runCommand(recordPayment, { clientId, invoiceId, amountPence: 5000, method: 'writeOff' });
+  await payByCard(server, invoice);
+  await syncDevices(device);
+
+  await device.runCommand(detachExcessPayments, invoiceId);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'duplicatePayment' }]);
+});
+
 test('does not list an invoice that was paid partly in cash and the rest by card', async ({ server }) => {
   const { device, invoice } = await createInvoicedDevice(server);
   await device.runCommand(recordPayment, {

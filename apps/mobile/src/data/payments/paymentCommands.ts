@@ -55,7 +55,8 @@ export async function detachExcessPayments(context: CommandContext, invoiceId: s
   const { invoice, payments } = await getActiveInvoiceDetail(context.transaction, invoiceId, context.currentDate);
   context.describeChange(`Extra payment on ${invoice.number} kept as credit`);
   let excessPence = sumAmountsPence(payments) - invoice.totalPence;
-  for (const payment of payments.filter(({ method }) => method !== 'card').reverse()) {
+  // A write-off is not money, so it must not become credit.
+  for (const payment of payments.filter(({ method }) => method !== 'card' && method !== 'writeOff').reverse()) {
     if (excessPence <= 0) return;
     await context.writer.updateRows('payment', [{ id: payment.id, invoiceId: null }]);
     excessPence -= payment.amountPence;
