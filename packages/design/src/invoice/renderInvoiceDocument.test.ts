@@ -15,9 +15,16 @@ const invoice = {
     phone: '+447700900123',
     bankText: 'S Reed 00-00-00 00000000',
   },
-  recipient: { name: 'Siân Evans', addressText: '8 Canal Street' },
+  recipient: { name: 'Siân Evans', addressText: '8 Canal Street', dogNames: ['Luna'] },
   lines: [
-    { kind: 'walk', description: 'Walk · Luna', serviceDate: '2026-12-29', quantity: 1, amountPence: 1500 },
+    {
+      kind: 'walk',
+      description: 'Walk · Luna',
+      serviceDate: '2026-12-29',
+      quantity: 1,
+      amountPence: 1500,
+      durationMin: 60,
+    },
     { kind: 'sit', description: 'Sit · Luna', serviceDate: '2027-01-13', quantity: 3, amountPence: 10_500 },
   ],
   totalPence: 12_000,
@@ -37,11 +44,12 @@ test.each([
   'Sam Reed trading as Muddy Paws 3 Orchard Lane, Bristol 07700 900123 · sam@example.com',
   'Billed to Siân Evans 8 Canal Street',
   'Issued 16 January 2027 Due 30 January 2027',
-  '29 Dec 2026 Walk · Luna £15.00 £15.00',
+  '29 Dec 2026 Walk · Luna, 60 min £15.00 £15.00',
   '13–16 Jan Sit · Luna, 3 nights £35.00 £105.00',
   'Total due £120.00',
   'S Reed 00-00-00 00000000 Reference: INV-0045',
   'Pay £120.00 by card',
+  'Thank you for trusting us with Luna.',
 ])('prints "%s"', (expectedText) => {
   expect(renderText()).toContain(expectedText);
 });
@@ -60,12 +68,24 @@ test('has no card button before the invoice has a pay link', () => {
   expect(renderText({ payLinkUrl: null })).not.toContain('by card');
 });
 
+test('does not repeat a duration that the service name states', () => {
+  const line = { ...invoice.lines[0], description: '30 min walk · Luna', durationMin: 30 };
+
+  expect(renderText({ lines: [line] })).toContain('30 min walk · Luna £15.00');
+});
+
+test('signs off with the business name when no dog was visited', () => {
+  const recipient = { ...invoice.recipient, dogNames: [] };
+
+  expect(renderText({ recipient })).toContain('Thank you for choosing Muddy Paws.');
+});
+
 test('labels a void invoice', () => {
   expect(renderText({ voidedAt: 1, amountDuePence: 0 })).toContain('Void invoice INV-0045');
 });
 
 test('escapes markup in a name', () => {
-  const text = renderText({ recipient: { name: '<img src=x>', addressText: '' } });
+  const text = renderText({ recipient: { name: '<img src=x>', addressText: '', dogNames: [] } });
 
   expect(text).toContain('&lt;img src=x');
 });

@@ -1,5 +1,6 @@
 import type { SettledInvoice } from '@dog-walker/domain/billing/settledInvoice.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
+import { joinNames } from '@dog-walker/domain/text.ts';
 import { html, renderDocument, type Html } from '../html.ts';
 import { colorsByScheme, radii } from '../tokens.ts';
 import { buildInvoiceStyles } from './buildInvoiceStyles.ts';
@@ -39,6 +40,12 @@ function renderPaymentPanel(invoice: SettledInvoice, isPayableByCard: boolean): 
   </div>`;
 }
 
+function formatSignOff({ issuer, recipient: { dogNames } }: SettledInvoice): string {
+  return dogNames.length > 0
+    ? `Thank you for trusting us with ${joinNames(dogNames)}.`
+    : `Thank you for choosing ${issuer.businessName}.`;
+}
+
 /** The self-contained HTML that the phone prints to an A4 PDF. */
 export function renderInvoiceDocument(invoice: SettledInvoice, isPayableByCard: boolean): string {
   return renderDocument(html`
@@ -51,7 +58,7 @@ export function renderInvoiceDocument(invoice: SettledInvoice, isPayableByCard: 
       ${renderInvoice(invoice)}
       <footer>
         ${renderPaymentPanel(invoice, isPayableByCard)}
-        <p class="sign-off">Thank you for choosing ${invoice.issuer.businessName}.</p>
+        <p class="sign-off">${formatSignOff(invoice)}</p>
       </footer>
     </body>
   `);

@@ -1,12 +1,14 @@
+import { compact } from 'es-toolkit';
 import type { InvoiceLine } from '../model/billing.ts';
 import { formatPence } from '../money.ts';
+import { formatDuration } from '../schedule/describeSchedule.ts';
 import { formatCount } from '../text.ts';
 import { addDays, type IsoDate } from '../time/calendarDate.ts';
 import { formatDateRange, formatShortDate } from '../time/formatDate.ts';
 
 interface InvoiceLineText {
   dateText: string;
-  /** The description, and the night count of a sit. */
+  /** The description, with the duration of a walk or the night count of a sit. */
   serviceText: string;
   /** Empty for a line that is not a visit. */
   rateText: string;
@@ -16,11 +18,19 @@ interface InvoiceLineText {
 
 /** A date outside the year of `issueDate` includes its year. */
 export function formatInvoiceLine(line: InvoiceLine, issueDate: IsoDate): InvoiceLineText {
-  const { kind, description, serviceDate, quantity, amountPence } = line;
+  const { kind, description, serviceDate, quantity, amountPence, durationMin } = line;
   const rateText = formatPence(Math.round(amountPence / quantity));
   if (kind !== 'sit') {
     const dateText = formatShortDate(serviceDate, issueDate);
-    return { dateText, serviceText: description, rateText: kind === 'walk' ? rateText : '', caption: dateText };
+    // The name of a price list item can state the duration already: "30 min walk".
+    const durationText =
+      durationMin && !description.includes(formatDuration(durationMin)) ? formatDuration(durationMin) : null;
+    return {
+      dateText,
+      serviceText: compact([description, durationText]).join(', '),
+      rateText: kind === 'walk' ? rateText : '',
+      caption: compact([dateText, durationText]).join(' · '),
+    };
   }
 
   const endDate = addDays(serviceDate, quantity);

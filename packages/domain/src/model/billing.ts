@@ -32,7 +32,11 @@ export const ledgerEntrySchema = syncedRowSchema.extend({
 
 const invoiceLineSchema = ledgerEntrySchema
   .pick({ kind: true, description: true, serviceDate: true, quantity: true, amountPence: true })
-  .extend({ ledgerEntryId: idSchema });
+  .extend({
+    ledgerEntryId: idSchema,
+    /** Null unless the line is a walk. */
+    durationMin: z.int32().nullable(),
+  });
 
 /** `lines`, `issuer` and `recipient` are snapshots from the issue date. The state and `paidAt` are derived. */
 export const invoiceSchema = syncedRowSchema.extend({
@@ -59,7 +63,12 @@ export const invoiceSchema = syncedRowSchema.extend({
     phone: phoneSchema.nullable(),
     bankText: textSchema,
   }),
-  recipient: z.object({ name: nameSchema, addressText: textSchema }),
+  recipient: z.object({
+    name: nameSchema,
+    addressText: textSchema,
+    /** The dogs of the invoiced visits. */
+    dogNames: z.array(nameSchema).max(MAX_INVOICE_LINE_COUNT),
+  }),
   lines: z
     .array(invoiceLineSchema)
     .min(1)
