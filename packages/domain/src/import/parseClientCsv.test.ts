@@ -192,3 +192,17 @@ test.each([
 ])('refuses %s', (_description, text, message) => {
   expect(() => parseClientCsv(text)).toThrow(message);
 });
+
+test('keeps a medical note that only the second row of a dog has', () => {
+  const { clients } = parseClientCsv('Name,Dog,Medical notes\nBen Cole,Kit,\nBen Cole,Kit,Epileptic');
+
+  expect(clients[0].dogs).toMatchObject([{ name: 'Kit', medicalNotes: 'Epileptic' }]);
+});
+
+test('reports a medical note that differs between two rows of a dog', () => {
+  const { clients } = parseClientCsv('Name,Dog,Medical notes\nBen Cole,Kit,Deaf\nBen Cole,Kit,Epileptic');
+
+  expect(clients[0].problems).toEqual([
+    { rowNumber: 3, message: 'Kit has a different medical note in an earlier row, so this one is left out.' },
+  ]);
+});

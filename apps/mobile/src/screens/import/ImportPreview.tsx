@@ -1,22 +1,21 @@
 import { parseClientCsv } from '@dog-walker/domain/import/parseClientCsv.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
-import { IconTile } from '../../components/IconTile.tsx';
-import { ListRow } from '../../components/ListRow.tsx';
+import { IconButton } from '../../components/IconButton.tsx';
 import { Notice } from '../../components/Notice.tsx';
-import { RowGroup } from '../../components/RowGroup.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SegmentedControl } from '../../components/SegmentedControl.tsx';
-import { TextButton } from '../../components/TextButton.tsx';
+import { Text } from '../../components/Text.tsx';
 import { importClients, type ImportTarget } from '../../data/import/importClients.ts';
 import type { ClientFile } from '../../data/import/pickClientFile.ts';
 import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { layout } from '../../theme/layout.ts';
 import { ColumnList } from './ColumnList.tsx';
 import { ImportedClientList } from './ImportedClientList.tsx';
 import { listProblems } from './listProblems.ts';
@@ -61,14 +60,9 @@ export function ImportPreview({ file, target: { existingClients, remainingCount 
   const usedColumnCount = file.columns.filter((column) => column.field).length;
   const header = (
     <>
-      <RowGroup>
-        <ListRow
-          title={file.name}
-          subtitle={`${usedColumnCount} of ${formatCount(file.columns.length, 'column')} used`}
-          leading={<IconTile icon={FileSpreadsheet} />}
-          action={<TextButton label="Change" accessibleLabel="Change file" onPress={() => onChange(null)} />}
-        />
-      </RowGroup>
+      <Text variant="caption" color="textMuted" numberOfLines={3} style={layout.centeredText}>
+        {file.name} · {usedColumnCount} of {formatCount(file.columns.length, 'column')} used
+      </Text>
       <SegmentedControl label="Preview" options={sectionOptions} value={section} onChange={setSection} />
       {file.clients.length === 0 && (
         <Notice tone="warning" message="No clients found yet. Under Columns, choose the one with the owner’s name." />
@@ -86,7 +80,12 @@ export function ImportPreview({ file, target: { existingClients, remainingCount 
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader title="Check your clients" />}
+      header={
+        <StackHeader
+          title="Check your clients"
+          action={<IconButton icon={FileUp} label="Change file" onPress={() => onChange(null)} />}
+        />
+      }
       footer={
         <Button
           label={selectedCount > 0 ? `Add ${formatCount(selectedCount, 'client')}` : 'Add clients'}

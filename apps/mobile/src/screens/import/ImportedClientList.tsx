@@ -1,5 +1,6 @@
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
 import type { ImportedClient } from '@dog-walker/domain/import/ImportedClient.ts';
+import { formatCount } from '@dog-walker/domain/text.ts';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/Notice.tsx';
@@ -27,7 +28,7 @@ export function ImportedClientList({ clients, selection, remainingCount, header 
   const capMessage =
     remainingCount === 0
       ? `Your ${FREE_CLIENT_LIMIT} free places are full. Get Autopilot to add more clients.`
-      : `The free plan has room for ${remainingCount} more. Choose who, or get Autopilot to add everyone.`;
+      : `${formatCount(remainingCount, 'free place')} left. Choose who, or get Autopilot.`;
 
   function toggleClient(client: ImportedClient): void {
     if (selectedClients.has(client) || selectedClients.size < remainingCount) selection.toggleClient(client);

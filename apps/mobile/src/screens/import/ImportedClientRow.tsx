@@ -54,7 +54,7 @@ export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props
       aria-label={compact([client.name, contactText, ...badges.map((badge) => badge.label)]).join(', ')}
       disabled={!isNew}
       onPress={onToggle}
-      style={[layout.row, styles.row]}
+      style={[layout.columns, styles.row]}
     >
       <Icon icon={isNew ? selectionIcon : CircleMinus} color={isSelected ? 'primary' : 'textMuted'} size={26} />
       <View style={layout.fill}>
