@@ -1,7 +1,7 @@
 import { html, type Html } from '@dog-walker/design/html.ts';
-import { PRODUCT_NAME } from '@dog-walker/design/productName.ts';
 import { spacing } from '@dog-walker/design/tokens.ts';
 import { SIGN_IN_CODE_LIFETIME_MIN } from '@dog-walker/domain/api/auth.ts';
+import { buildProductPage } from '../../pages/buildProductPage.ts';
 import { renderField } from '../../pages/renderField.ts';
 import { buildMessagePage, type Page } from '../../pages/sendPage.ts';
 
@@ -9,9 +9,6 @@ export const DELETION_PAGE_PATH = '/delete-account';
 export const CONFIRMATION_PATH = '/delete-account/confirm';
 
 const STYLES = `
-header { padding: ${spacing.xxl}px 0 52px; background: var(--hero); color: var(--onHero) }
-header p { max-width: 640px; margin: 0 auto; padding: 0 ${spacing.lg}px; font: 700 1.375rem/1.3 'Bricolage Grotesque', system-ui, sans-serif }
-main { margin-top: -28px }
 h2 { font-size: 1rem }
 section + section { padding-top: ${spacing.md}px; border-top: 1px solid var(--outline) }
 .button.destructive { background: var(--error); color: var(--onError) }
@@ -19,15 +16,7 @@ section + section { padding-top: ${spacing.md}px; border-top: 1px solid var(--ou
 `;
 
 function buildFormPage(title: string, content: Html): Page {
-  return {
-    title,
-    styles: STYLES,
-    body: html`<header><p>${PRODUCT_NAME}</p></header>
-      <main>
-        <h1>${title}</h1>
-        ${content}
-      </main>`,
-  };
+  return buildProductPage(title, content, STYLES);
 }
 
 export function buildEmailPage(email: string, error?: string): Page {

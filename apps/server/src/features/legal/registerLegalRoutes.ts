@@ -1,7 +1,7 @@
 import { html } from '@dog-walker/design/html.ts';
-import { PRODUCT_NAME } from '@dog-walker/design/productName.ts';
 import { spacing } from '@dog-walker/design/tokens.ts';
 import type { Server } from '../../http/Server.ts';
+import { buildProductPage } from '../../pages/buildProductPage.ts';
 import { sendPage, type Page } from '../../pages/sendPage.ts';
 import { privacySections } from './privacySections.ts';
 import { termsSections } from './termsSections.ts';
@@ -12,22 +12,14 @@ h2 { font-size: 1.125rem }
 `;
 
 function buildLegalPage(title: string, paragraphsByHeading: Record<string, string[]>): Page {
-  return {
-    title: `${title} · ${PRODUCT_NAME}`,
-    isIndexable: true,
-    styles: STYLES,
-    body: html`<main>
-      <p class="muted">${PRODUCT_NAME}</p>
-      <h1>${title}</h1>
-      ${Object.entries(paragraphsByHeading).map(
-        ([heading, paragraphs]) =>
-          html`<section>
-            <h2>${heading}</h2>
-            ${paragraphs.map((text) => html`<p>${text}</p>`)}
-          </section>`,
-      )}
-    </main>`,
-  };
+  const sections = Object.entries(paragraphsByHeading).map(
+    ([heading, paragraphs]) =>
+      html`<section>
+        <h2>${heading}</h2>
+        ${paragraphs.map((text) => html`<p>${text}</p>`)}
+      </section>`,
+  );
+  return { ...buildProductPage(title, html`${sections}`, STYLES), isIndexable: true };
 }
 
 export function registerLegalRoutes(server: Server): void {

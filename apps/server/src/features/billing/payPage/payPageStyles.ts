@@ -20,5 +20,6 @@ ${buildInvoiceStyles((role) => `var(--${role})`)}
   .invoice-details { margin: 1.4em 0 1em }
   .invoice-rate { display: none }
 }
+@media (max-width: 359px) { .invoice-logo { display: none } .invoice table { font-size: .8125rem } }
 @media print { .summary, .notice { display: none } }
 `;

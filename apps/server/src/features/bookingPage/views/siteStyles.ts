@@ -44,6 +44,7 @@ textarea { resize: vertical }
 .actions { display: grid; gap: ${spacing.sm}px; margin: auto -${spacing.lg}px 0; padding: ${spacing.md}px ${spacing.lg}px ${spacing.lg}px; text-align: center }
 .actions.pinned { position: sticky; bottom: 0; border-top: 1px solid var(--outline); background: var(--surface) }
 .button.tonal { background: var(--primaryContainer); color: var(--primary) }
+@media (prefers-color-scheme: dark) { .services [aria-current] { background: var(--primary); color: var(--onPrimary) } }
 @media (hover: hover) { main a.day:hover, .times label:hover { border-color: var(--primary) } }
 @media (forced-colors: active) { [aria-current], .times label:has(:checked) { outline: 3px solid } }
 @media (max-width: 359px) { .services a, .services small { font-size: .75rem } .services a { padding: 2px } }
