@@ -117,7 +117,7 @@ test('devices', async ({ phone, server }) => {
   await phone.setConditions({ isOnline: true });
   await phone.press('Try again');
   await phone.captureScreen('account-devices');
-  await phone.root.getByRole('button', { name: 'Sign out this device' }).first().click();
+  await phone.press('Sign out Preview phone');
   await phone.captureScreen('account-devices-sign-out');
   await phone.press('Sign it out');
   await phone.fillField('Next invoice number', '46');
@@ -139,6 +139,12 @@ test('deletion in the app', async ({ phone, server }) => {
   server.clock.advanceTime(11 * 60_000);
   await phone.press('Delete my account');
   await phone.captureScreen('account-delete-code');
+  await phone.press('Send a new code');
+  await phone.expectText('A new code is on its way.');
+  await phone.fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
+  await phone.press('Delete my account');
+  await phone.expectText('Your account and all its records have been deleted.');
+  await phone.captureScreen('account-deleted');
 });
 
 test('deletion on the web', async ({ phone, page, server }) => {

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { DEMO_EMAIL } from '@dog-walker/dev-server/demo/demoBusiness.ts';
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
 import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
@@ -15,12 +14,8 @@ import {
 import { visitBookingPageStates } from '../support/browser/bookingPageStates.ts';
 import { createSignedInDevice, syncDevices } from '../support/devices.ts';
 import { addBooking, addClient } from '../support/records.ts';
+import { capturePage } from './capturePage.ts';
 import { test } from './screenshotTest.ts';
-import { screenshotDirectory } from './writeIndex.ts';
-
-function capturePage(page, state, options = {}) {
-  return page.screenshot({ path: join(screenshotDirectory, `${state}.${test.info().project.name}.png`), ...options });
-}
 
 test('paywall', async ({ phone }) => {
   await phone.openAccount();
@@ -85,6 +80,9 @@ test('autopilot settings', async ({ phone, server }) => {
 
   await phone.press(/^Calendar feed/);
   await phone.captureScreen('autopilot-feed');
+  await phone.press(/^Reset the link/);
+  await phone.captureScreen('autopilot-feed-reset');
+  await phone.press('Cancel');
   await expireSubscription(device);
   await phone.setConditions({ isOnline: true });
   await phone.expectText('Autopilot has ended');
@@ -149,7 +147,7 @@ test('booking page', async ({ page, server }) => {
     await capturePage(page, `booking-page-${state}`, { fullPage: state !== 'walk' });
     if (test.info().project.name.endsWith('small')) continue;
     await page.setViewportSize({ width: 1280, height: 800 });
-    await capturePage(page, `booking-page-desktop-${state}`);
+    await capturePage(page, `booking-page-desktop-${state}`, { fullPage: false });
     await page.setViewportSize(phoneSize);
   }
 });

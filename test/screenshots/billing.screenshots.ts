@@ -5,6 +5,7 @@ import { requestInvoiceEmails } from '@dog-walker/mobile/data/invoices/requestIn
 import { createOnboardingUrl } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { updateBusinessDetails } from '@dog-walker/mobile/data/walker/walkerCommands.ts';
 import { sendReminders } from '@dog-walker/server/features/billing/emails/sendReminders.ts';
 import { expect } from '@playwright/test';
 import { buyAutopilot } from '../support/autopilot.ts';
@@ -19,15 +20,9 @@ import {
 import { addLongInvoice, loadInvoiceDocument } from '../support/browser/invoiceDocuments.ts';
 import { createSignedInDevice, syncDevices } from '../support/devices.ts';
 import { addClient, addLoggedVisit } from '../support/records.ts';
+import { capturePage } from './capturePage.ts';
 import { test } from './screenshotTest.ts';
 import { screenshotDirectory } from './writeIndex.ts';
-
-function capturePage(page, state) {
-  return page.screenshot({
-    path: join(screenshotDirectory, `${state}.${test.info().project.name}.png`),
-    fullPage: true,
-  });
-}
 
 /** A synced draft of a walk and a sit, from a walker who takes card payments. */
 async function createSampleInvoice(server) {
@@ -115,7 +110,9 @@ test('one invoice', async ({ phone, server }) => {
   await phone.press('Mark paid');
   await phone.captureScreen('invoice-mark-paid');
   await phone.press(/^Another amount/);
+  await phone.fillField('Amount', '50');
   await phone.captureScreen('invoice-part-payment');
+  await phone.fillField('Amount', '117');
   await phone.press('Record payment');
   await phone.captureScreen('invoice-paid');
   await phone.press('Undo');
@@ -124,6 +121,18 @@ test('one invoice', async ({ phone, server }) => {
   await phone.captureScreen('invoice-void-confirmation');
   await phone.press('Void invoice');
   await phone.captureScreen('invoice-void');
+  await phone.setConditions({ isOnline: false });
+  await phone.press('Invoice again');
+  await phone.expectText('INV-0002B');
+  await phone.press('Send');
+  await phone.captureScreen('invoice-send-offline');
+  await phone.press('I’ve sent it another way');
+  await phone.press('Remind');
+  await phone.captureScreen('invoice-remind');
+  await phone.press('Close');
+  await phone.press('More');
+  await phone.press(/^Write off/);
+  await phone.captureScreen('invoice-written-off');
 });
 
 test('invoices that need attention', async ({ phone, server }) => {
@@ -151,6 +160,26 @@ test('invoices that need attention', async ({ phone, server }) => {
     await phone.scrollToEnd();
   }
   await phone.captureScreen('ledger-long-names');
+  await phone.press(/^Send all/);
+  await phone.captureScreen('send-all-problems');
+});
+
+test('first invoice on a second phone', async ({ phone }) => {
+  await phone.openAccount(async (device) => {
+    await device.runCommand(updateBusinessDetails, { bankText: '' });
+    await addLoggedVisit(device, await addClient(device));
+    const { clientId } = await addClient(device, { name: 'Tom Okafor' });
+    await device.runCommand(recordPayment, { clientId, amountPence: 6000, method: 'cash' });
+  });
+  await phone.openTab('Ledger');
+  await phone.captureScreen('ledger-first-invoice');
+  await phone.press(/^Tom Okafor/);
+  await phone.captureScreen('statement-credit');
+  await phone.press('Payment');
+  await phone.press('Write-off', 'radio');
+  await phone.fillField('Amount', '10');
+  await phone.press('Record write-off');
+  await phone.captureScreen('statement-write-off-refused');
 });
 
 test('first use and card payments', async ({ phone, server }) => {

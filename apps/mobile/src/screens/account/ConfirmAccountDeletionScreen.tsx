@@ -23,7 +23,10 @@ export function ConfirmAccountDeletionScreen({ route }: StaticScreenProps<{ emai
   const form = useForm({
     schema: deletionRequestSchema,
     initialValues: { code: '' },
-    onSubmit: ({ code }) => deleteAccount(runtime, code),
+    onSubmit: async ({ code }) => {
+      await deleteAccount(runtime, code);
+      showToast({ message: 'Your account and all its records have been deleted.' });
+    },
   });
   const resend = useAction(async () => {
     await requestDeletionCode(runtime);

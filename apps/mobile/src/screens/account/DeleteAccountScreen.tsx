@@ -42,7 +42,7 @@ export function DeleteAccountScreen(): ReactNode {
       footer={
         <>
           {!isOnline && (
-            <Notice tone="neutral" icon={CloudOff} message="You need a connection to delete your account." />
+            <Notice tone="warning" icon={CloudOff} message="You need a connection to delete your account." />
           )}
           <Button
             label="Email me a code"

@@ -47,7 +47,7 @@ function DeviceButton({ device, canTakeOver, onSignedOut }: DeviceButtonProps): 
   if (device.status === 'signedIn') {
     return (
       <Button
-        label="Sign out this device"
+        label={`Sign out ${device.name}`}
         variant="neutral"
         onPress={remoteSignOut.run}
         isPending={remoteSignOut.isPending}

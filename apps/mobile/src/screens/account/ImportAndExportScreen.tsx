@@ -60,7 +60,7 @@ export function ImportAndExportScreen(): ReactNode {
       <RowGroup>
         <ListRow
           title="Import clients"
-          subtitle="From a spreadsheet or another app"
+          subtitle="From a spreadsheet or app"
           leading={<IconTile icon={FileUp} />}
           onPress={() => navigation.navigate('ImportClients')}
         />
@@ -78,7 +78,9 @@ export function ImportAndExportScreen(): ReactNode {
           <Text variant="headline" color="onHero">
             Your records are yours
           </Text>
-          <Text color="onHeroMuted">One zip of spreadsheets, with everything except photos and route maps.</Text>
+          <Text color="onHeroMuted">
+            One zip of spreadsheets. It has no photos or route maps, and entry codes only if you choose below.
+          </Text>
         </View>
         {exportContents.map(({ icon, text }) => (
           <View key={text} style={layout.row}>

@@ -82,7 +82,7 @@ test('signing out a lost phone offers to take over its numbering', async () => {
   await createSignedInDevice(server);
   await openSettingsRow(await createSignedInDevice(server), /^Signed-in devices/);
 
-  await press('Sign out this device');
+  await press(/^Sign out \w+ phone$/);
   await press('Sign it out');
   await fillField('Next invoice number', '44');
   await press('Take over numbering');

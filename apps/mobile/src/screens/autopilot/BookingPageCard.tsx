@@ -9,10 +9,10 @@ import { Card } from '../../components/Card.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
+import { useCopyLink } from '../../hooks/useCopyLink.ts';
 import { useOpenUrl } from '../../hooks/useOpenUrl.ts';
 import { layout } from '../../theme/layout.ts';
 import { removeScheme } from './removeScheme.ts';
-import { useCopyLink } from './useCopyLink.ts';
 
 interface Props {
   businessName: string;

@@ -20,13 +20,13 @@ import { resetCalendarFeedUrl } from '../../data/autopilot/resetCalendarFeedUrl.
 import { getWalker } from '../../data/walker/walkerQueries.ts';
 import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
+import { useCopyLink } from '../../hooks/useCopyLink.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { useOpenUrl } from '../../hooks/useOpenUrl.ts';
 import { layout } from '../../theme/layout.ts';
 import { LockedScreen } from './LockedScreen.tsx';
 import { removeScheme } from './removeScheme.ts';
-import { useCopyLink } from './useCopyLink.ts';
 
 const TITLE = 'Calendar feed';
 

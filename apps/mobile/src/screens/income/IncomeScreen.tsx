@@ -1,11 +1,10 @@
 import { getTaxYear } from '@dog-walker/domain/income/taxYear.ts';
-import { formatPence } from '@dog-walker/domain/money.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Amount } from '../../components/Amount.tsx';
+import { HeroAmount } from '../../components/billing/HeroAmount.tsx';
 import { Card } from '../../components/Card.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -41,12 +40,10 @@ function hasPayments(report: IncomeReport): boolean {
 function TotalCard({ report, currentDate }: { report: IncomeReport; currentDate: IsoDate }): ReactNode {
   return (
     <Card isHero>
-      <View accessible>
-        <Text color="onHeroMuted">{report.taxYear === getTaxYear(currentDate) ? 'Received so far' : 'Received'}</Text>
-        <Text variant="figureLarge" color="onHero" isTabular numberOfLines={1} adjustsFontSizeToFit>
-          {formatPence(report.totalPence)}
-        </Text>
-      </View>
+      <HeroAmount
+        label={report.taxYear === getTaxYear(currentDate) ? 'Received so far' : 'Received'}
+        amountPence={report.totalPence}
+      />
       {hasPayments(report) ? (
         <MonthlyIncomeChart months={report.months} currentDate={currentDate} />
       ) : (

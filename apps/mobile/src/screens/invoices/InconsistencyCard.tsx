@@ -22,13 +22,28 @@ export function InconsistencyCard({ detail, actions }: { detail: InvoiceDetail; 
           Something on it was changed or invoiced on another device. Void it, then invoice whatever is left. Until then,{' '}
           {firstName} gets no automatic reminders and can’t pay by card.
         </Text>
-        <Button label="Void this invoice" variant="tonal" onPress={actions.confirmVoid} />
       </Card>
     );
   }
 
   const manualPayment = payments.findLast((payment) => payment.method !== 'card');
   if (inconsistency === null || !manualPayment) return null;
+
+  // A write-off is not money, so it must not be kept as credit.
+  const writeOff = payments.findLast((payment) => payment.method === 'writeOff');
+  if (writeOff) {
+    return (
+      <Card>
+        <Notice tone="warning" message="This was paid after all" />
+        <Text color="textMuted">
+          You wrote off {formatPence(writeOff.amountPence)}, but {firstName} paid by card. Undo the write-off, or it
+          comes off their next invoice.
+        </Text>
+        <Button label="Undo the write-off" variant="tonal" onPress={() => actions.undoPayment(writeOff.id)} />
+      </Card>
+    );
+  }
+
   return (
     <Card>
       <Notice tone="warning" message="This may have been paid twice" />

@@ -3,10 +3,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
 import type { InvoiceDetail } from '../../data/invoices/invoiceDetail.ts';
-import { layout } from '../../theme/layout.ts';
 
 interface Props {
   invoice: InvoiceDetail['invoice'];
@@ -19,7 +18,7 @@ interface Props {
 export function InvoiceButtons({ invoice, isSending, onSend, onMarkPaid }: Props): ReactNode {
   const isSent = invoice.sentAt !== null;
   return (
-    <View style={layout.wrappingRow}>
+    <ButtonRow>
       {isSent && (
         <Button
           label="Remind"
@@ -27,29 +26,12 @@ export function InvoiceButtons({ invoice, isSending, onSend, onMarkPaid }: Props
           variant="tonal"
           isPending={isSending}
           onPress={() => onSend('reminder')}
-          style={styles.button}
         />
       )}
       {invoice.amountDuePence > 0 && (
-        <Button
-          label="Mark paid"
-          icon={Check}
-          variant={isSent ? 'primary' : 'tonal'}
-          onPress={onMarkPaid}
-          style={styles.button}
-        />
+        <Button label="Mark paid" icon={Check} variant={isSent ? 'primary' : 'tonal'} onPress={onMarkPaid} />
       )}
-      {!isSent && (
-        <Button
-          label="Send"
-          icon={Send}
-          isPending={isSending}
-          onPress={() => onSend('invoice')}
-          style={styles.button}
-        />
-      )}
-    </View>
+      {!isSent && <Button label="Send" icon={Send} isPending={isSending} onPress={() => onSend('invoice')} />}
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

@@ -8,6 +8,7 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import { useState, type ReactNode } from 'react';
 import { LedgerIcon } from '../../components/billing/LedgerIcon.tsx';
 import { SignedAmount } from '../../components/billing/SignedAmount.tsx';
+import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Notice } from '../../components/Notice.tsx';
@@ -17,9 +18,11 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
+import { canReissueInvoice } from '../../data/invoices/canReissueInvoice.ts';
 import { findInvoiceDetail, type InvoiceDetail } from '../../data/invoices/invoiceDetail.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useMarkInvoicePaid } from '../../hooks/useMarkInvoicePaid.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { InconsistencyCard } from './InconsistencyCard.tsx';
@@ -29,6 +32,8 @@ import { InvoiceHistory } from './InvoiceHistory.tsx';
 import { InvoiceMenu } from './InvoiceMenu.tsx';
 import { InvoiceTotals } from './InvoiceTotals.tsx';
 import { MarkPaidSheet } from './MarkPaidSheet.tsx';
+import { MissingInvoiceScreen } from './MissingInvoiceScreen.tsx';
+import { ReissueButtons } from './ReissueButtons.tsx';
 import { SendSheet } from './SendSheet.tsx';
 import { useInvoiceActions } from './useInvoiceActions.ts';
 import { useSendInvoice } from './useSendInvoice.ts';
@@ -40,10 +45,29 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
   const actions = useInvoiceActions(detail);
   const sending = useSendInvoice();
   const payment = useMarkInvoicePaid();
+  const isNarrow = useIsNarrow();
+  const canReissue = useScreenQuery(canReissueInvoice, invoice.id, clientId).data;
   const [openSheet, setOpenSheet] = useState<MessagePurpose | 'menu' | 'markPaid' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const editClient = (): void => navigation.navigate('EditClient', { clientId });
+  const openStatement = (): void => navigation.navigate('Statement', { clientId }, { pop: true });
   const isUnsent = invoice.sentAt === null && invoice.state !== 'void';
+
+  function renderFooter(): ReactNode {
+    if (canReissue) return <ReissueButtons clientId={clientId} onOpenStatement={openStatement} />;
+    // Sending a mismatched invoice could bill a visit twice, so the only step offered is to void it.
+    if (detail.inconsistency === 'totalMismatch')
+      return <Button label="Void this invoice" onPress={actions.confirmVoid} />;
+    if (!isUnsent && invoice.amountDuePence === 0) return null;
+    return (
+      <InvoiceButtons
+        invoice={invoice}
+        isSending={sending.isPending}
+        onSend={setOpenSheet}
+        onMarkPaid={() => setOpenSheet('markPaid')}
+      />
+    );
+  }
 
   const header = (
     <>
@@ -72,16 +96,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
           action={<IconButton icon={Ellipsis} label="More" onPress={() => setOpenSheet('menu')} />}
         />
       }
-      footer={
-        (isUnsent || invoice.amountDuePence > 0) && (
-          <InvoiceButtons
-            invoice={invoice}
-            isSending={sending.isPending}
-            onSend={setOpenSheet}
-            onMarkPaid={() => setOpenSheet('markPaid')}
-          />
-        )
-      }
+      footer={renderFooter()}
       isScrollable={false}
     >
       <RowList
@@ -92,7 +107,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
           <ListRow
             title={line.description}
             subtitle={formatInvoiceLine(line, invoice.issueDate).caption}
-            leading={<LedgerIcon kind={line.kind} />}
+            leading={!isNarrow && <LedgerIcon kind={line.kind} />}
             trailing={<SignedAmount amountPence={line.amountPence} />}
           />
         )}
@@ -120,7 +135,8 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
           detail={detail}
           actions={actions}
           onSendAgain={() => setOpenSheet('invoice')}
-          onOpenStatement={() => navigation.navigate('Statement', { clientId })}
+          onOpenStatement={openStatement}
+          onAddEntry={() => navigation.navigate('ManualEntryEditor', { clientId })}
           onDismiss={closeSheet}
         />
       )}
@@ -130,7 +146,8 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
 
 export function InvoiceDetailScreen({ route }: StaticScreenProps<{ invoiceId: string }>): ReactNode {
   const query = useScreenQuery(findInvoiceDetail, route.params.invoiceId, useCurrentDate());
-  if (!query.data) return <QueryFallbackScreen query={query} recordName="invoice" />;
+  if (query.data === null) return <MissingInvoiceScreen isQueryFetching={query.isFetching} />;
+  if (!query.data) return <QueryFallbackScreen query={query} />;
   // A notification can change `invoiceId` while a sheet is open. The key closes it.
   return <InvoiceView key={query.data.invoice.id} detail={query.data} />;
 }

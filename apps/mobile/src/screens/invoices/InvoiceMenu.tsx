@@ -3,6 +3,7 @@ import { getFirstName } from '@dog-walker/domain/text.ts';
 import Ban from 'lucide-react-native/icons/ban';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Link from 'lucide-react-native/icons/link';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -16,10 +17,18 @@ interface Props {
   actions: InvoiceActions;
   onSendAgain: () => void;
   onOpenStatement: () => void;
+  onAddEntry: () => void;
   onDismiss: () => void;
 }
 
-export function InvoiceMenu({ detail, actions, onSendAgain, onOpenStatement, onDismiss }: Props): ReactNode {
+export function InvoiceMenu({
+  detail,
+  actions,
+  onSendAgain,
+  onOpenStatement,
+  onAddEntry,
+  onDismiss,
+}: Props): ReactNode {
   const { invoice, client, isVoidable } = detail;
   const { number, state, sentAt, payLinkUrl, amountDuePence } = invoice;
   const isSent = sentAt !== null && state !== 'void';
@@ -46,6 +55,14 @@ export function InvoiceMenu({ detail, actions, onSendAgain, onOpenStatement, onD
           tone: 'error',
           onPress: actions.confirmVoid,
         },
+        !isVoidable &&
+          state !== 'void' && {
+            title: 'Correct it',
+            subtitle: 'It has a payment, so add a charge or a discount to their next invoice',
+            icon: PencilLine,
+            tone: 'neutral',
+            onPress: onAddEntry,
+          },
       ]}
     />
   );

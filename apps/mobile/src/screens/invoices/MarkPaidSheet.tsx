@@ -1,3 +1,4 @@
+import { paymentMethodLabels } from '@dog-walker/domain/income/paymentMethodLabels.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -20,8 +21,13 @@ export function MarkPaidSheet({ amountDuePence, onMarkPaid, onOpenEditor, onDism
       title="How did they pay?"
       onDismiss={onDismiss}
       actions={[
-        { title: 'Bank transfer', subtitle, icon: Landmark, onPress: () => onMarkPaid('bankTransfer') },
-        { title: 'Cash', subtitle, icon: Banknote, onPress: () => onMarkPaid('cash') },
+        {
+          title: paymentMethodLabels.bankTransfer,
+          subtitle,
+          icon: Landmark,
+          onPress: () => onMarkPaid('bankTransfer'),
+        },
+        { title: paymentMethodLabels.cash, subtitle, icon: Banknote, onPress: () => onMarkPaid('cash') },
         {
           title: 'Another amount or date',
           subtitle: 'Such as a part payment',

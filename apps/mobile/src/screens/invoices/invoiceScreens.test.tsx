@@ -12,6 +12,7 @@ import { changeAppState, fillField, openTab, press, renderApp, startServer } fro
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { markInvoicePaid } from '../../data/payments/markInvoicePaid.ts';
+import { recordPayment } from '../../data/payments/paymentCommands.ts';
 
 async function openInvoice(addRecord = addInvoice) {
   const device = await createOfflineDevice();
@@ -80,6 +81,50 @@ test('a voided invoice returns its entries to "Ready to invoice"', async () => {
 
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Invoice all · £50.00' })).toBeOnTheScreen();
+});
+
+test('a voided invoice can be issued again from its own screen', async () => {
+  await openInvoice();
+  await press('More');
+  await press(/^Void invoice/);
+  await press('Void invoice');
+
+  await press('Invoice again');
+
+  expect(await screen.findByRole('heading', { name: 'INV-0002' })).toBeOnTheScreen();
+});
+
+test('a notification for an invoice that has not been pulled says so', async () => {
+  const device = await createOfflineDevice();
+  device.services.notifications.openNotification({
+    type: 'invoice_paid',
+    invoiceId: device.createId(),
+    amountPence: 5000,
+  });
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Not on this phone yet')).toBeOnTheScreen();
+});
+
+test('a write-off that a card payment followed cannot be kept as credit', async () => {
+  const server = await startServer();
+  const { device, invoice } = await createInvoicedDevice(server);
+  await enableCardPayments(server, device);
+  await device.runCommand(recordPayment, {
+    clientId: invoice.clientId,
+    invoiceId: invoice.id,
+    amountPence: 5000,
+    method: 'writeOff',
+  });
+  await payByCard(server, invoice);
+  await renderApp(device);
+  await openTab('Ledger');
+
+  await press(/^Check INV-0001/);
+
+  await screen.findByRole('button', { name: 'Undo the write-off' });
+  expect(screen.queryByRole('button', { name: 'Keep the credit' })).toBeNull();
 });
 
 test('"Needs attention" leads to undoing a duplicate payment', async () => {

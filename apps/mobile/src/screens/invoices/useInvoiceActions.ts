@@ -6,6 +6,7 @@ import type { InvoiceDetail } from '../../data/invoices/invoiceDetail.ts';
 import { deletePayment, detachExcessPayments, recordPayment } from '../../data/payments/paymentCommands.ts';
 import { useOverlays, useRuntime, useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
+import { useCopyLink } from '../../hooks/useCopyLink.ts';
 import { useUndoableCommand } from '../../hooks/useUndoableCommand.ts';
 
 export interface InvoiceActions {
@@ -21,14 +22,9 @@ export interface InvoiceActions {
 export function useInvoiceActions({ invoice, client, isPayableByCard }: InvoiceDetail): InvoiceActions {
   const { id, number, clientId, amountDuePence } = invoice;
   const { runCommand } = useRuntime();
-  const { printer, sharing } = useServices();
-  const { requestConfirmation, showToast } = useOverlays();
+  const { printer } = useServices();
+  const { requestConfirmation } = useOverlays();
   const runUndoableCommand = useUndoableCommand();
-
-  async function copyPayLink(payLinkUrl: string): Promise<void> {
-    await sharing.copyText(payLinkUrl);
-    showToast({ message: 'Link copied' });
-  }
 
   function writeOffAmountDue(): Promise<void> {
     const writeOff = { clientId, invoiceId: id, amountPence: amountDuePence, method: 'writeOff' } as const;
@@ -47,7 +43,7 @@ export function useInvoiceActions({ invoice, client, isPayableByCard }: InvoiceD
 
   return {
     previewPdf: useAction(() => printer.previewPdf(renderInvoiceDocument(invoice, isPayableByCard))).run,
-    copyPayLink: useAction(copyPayLink).run,
+    copyPayLink: useCopyLink(),
     markUnsent: useAction(() => runUndoableCommand(`${number} marked as not sent`, markInvoiceUnsent, id)).run,
     writeOffAmountDue: useAction(writeOffAmountDue).run,
     undoPayment: useAction((paymentId: string) => runUndoableCommand('Payment removed', deletePayment, paymentId)).run,

@@ -2,7 +2,7 @@ import { MIN_TOUCH_TARGET, radii, spacing } from '@dog-walker/design/tokens.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
-import { upperFirst } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import type { InvoiceListItem } from '../../data/invoices/invoiceSummaries.ts';
 import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
@@ -31,36 +32,51 @@ export function InvoiceRow({ invoice, currentDate, isClientHidden, onMarkPaid }:
   const styles = useStyles();
   const navigation = useStackNavigation();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const isUnpaid = amountDuePence > 0;
+  const amountText = formatPence(isUnpaid ? amountDuePence : totalPence);
+  const paidText =
+    isUnpaid && amountDuePence < totalPence
+      ? `${formatPence(totalPence - amountDuePence)} of ${formatPence(totalPence)} paid`
+      : null;
   const dateText = isUnpaid
     ? formatDueDate(invoice.dueDate, currentDate)
     : formatDate(invoice.issueDate, 'dayMonthYear');
+
+  const badge = describeInvoiceState(invoice, currentDate);
+  // On a narrow row the date does not fit beside the long labels of the error badges.
+  const hasRoomForDate = hasLargeText || !isNarrow || badge.tone !== 'error';
+  const numberAndDate = hasRoomForDate ? `${number} · ${dateText}` : number;
+  const lineStyle = hasLargeText ? styles.stackedLine : layout.tightRow;
 
   return (
     <View style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}
-        style={[styles.content, !hasLargeText && layout.tightRow, isUnpaid && styles.contentBesideButton]}
+        style={[styles.content, isUnpaid && styles.contentBesideButton]}
+        aria-label={compact([!isClientHidden && clientName, number, dateText, amountText, badge.label, paidText]).join(
+          ' ',
+        )}
       >
-        <View style={!hasLargeText && layout.fill}>
-          <Text variant="rowTitle" numberOfLines={2}>
+        <View style={lineStyle}>
+          <Text variant="rowTitle" numberOfLines={2} style={!hasLargeText && layout.fill}>
             {isClientHidden ? number : clientName}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {isClientHidden ? upperFirst(dateText) : `${number} · ${dateText}`}
-          </Text>
-          {isUnpaid && amountDuePence < totalPence && (
-            <Text variant="caption" color="primary">
-              {formatPence(totalPence - amountDuePence)} of {formatPence(totalPence)} paid
-            </Text>
-          )}
-        </View>
-        <View style={hasLargeText ? layout.wrappingRow : layout.trailingStack}>
           <Text variant="rowTitle" color={state === 'void' ? 'textMuted' : 'text'} isTabular>
-            {formatPence(isUnpaid ? amountDuePence : totalPence)}
+            {amountText}
           </Text>
-          <Badge {...describeInvoiceState(invoice, currentDate)} />
         </View>
+        <View style={lineStyle}>
+          <Text variant="caption" color="textMuted" style={!hasLargeText && layout.fill}>
+            {isClientHidden ? upperFirst(dateText) : numberAndDate}
+          </Text>
+          <Badge {...badge} />
+        </View>
+        {paidText !== null && (
+          <Text variant="caption" color="primary">
+            {paidText}
+          </Text>
+        )}
       </Touchable>
       {isUnpaid && (
         <Touchable
@@ -79,7 +95,8 @@ export function InvoiceRow({ invoice, currentDate, isClientHidden, onMarkPaid }:
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  content: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  content: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10, gap: 2 },
+  stackedLine: { alignItems: 'flex-start', gap: 2 },
   contentBesideButton: { paddingRight: 0 },
   button: { width: MIN_TOUCH_TARGET + spacing.md },
   ring: { width: 32, height: 32, borderRadius: radii.pill, borderWidth: 1.5, borderColor: colors.outline },

@@ -16,6 +16,7 @@ import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
+import { getInvoicingWarnings } from '../../data/invoices/getInvoicingWarnings.ts';
 import {
   DEFAULT_INVOICE_SELECTION,
   getLedgerOverview,
@@ -49,10 +50,12 @@ export function LedgerScreen(): ReactNode {
   const [selection, setSelection] = useState(DEFAULT_INVOICE_SELECTION);
   const query = useScreenQuery(getLedgerOverview, currentDate, selection);
   const unloggedQuery = useScreenQuery(listUnloggedBookings, currentTime);
+  const warningsQuery = useScreenQuery(getInvoicingWarnings);
   const payment = useMarkInvoicePaid();
   const overview = query.data;
   if (!overview) return <QueryFallbackScreen query={query} />;
   if (!unloggedQuery.data) return <QueryFallbackScreen query={unloggedQuery} />;
+  if (!warningsQuery.data) return <QueryFallbackScreen query={warningsQuery} />;
 
   const { invoices, uninvoicedTotals, unsentInvoiceIds, creditBalances, hasAnyInvoice } = overview;
   const header = (
@@ -68,7 +71,11 @@ export function LedgerScreen(): ReactNode {
         )}
       </OwedCard>
       <InconsistentInvoicesSection invoices={overview.inconsistentInvoices} />
-      <UninvoicedSection totals={uninvoicedTotals} unloggedCount={unloggedQuery.data.length} />
+      <UninvoicedSection
+        totals={uninvoicedTotals}
+        unloggedCount={unloggedQuery.data.length}
+        warnings={warningsQuery.data}
+      />
       {hasAnyInvoice && (
         <InvoiceFilters value={selection.filter} onChange={(filter) => setSelection({ filter, pageCount: 1 })} />
       )}
@@ -80,7 +87,16 @@ export function LedgerScreen(): ReactNode {
         </Card>
       )}
       {!hasAnyInvoice && uninvoicedTotals.length === 0 && (
-        <EmptyState title="Nothing to invoice" message="Each visit you log lands here at the right rate." />
+        <EmptyState
+          title="Nothing to invoice"
+          message="Each visit you log lands here at the right rate, ready to invoice."
+        >
+          <Button
+            label="See today’s visits"
+            variant="tonal"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+          />
+        </EmptyState>
       )}
     </>
   );

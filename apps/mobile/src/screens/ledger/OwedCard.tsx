@@ -3,11 +3,11 @@ import type { OwedTotals } from '@dog-walker/domain/billing/calculateOwedTotals.
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HeroAmount } from '../../components/billing/HeroAmount.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Text } from '../../components/Text.tsx';
 import { layout } from '../../theme/layout.ts';
 import { useColors } from '../../theme/useColors.ts';
-import { HeroAmount } from './HeroAmount.tsx';
 
 const segments = [
   { field: 'unsentPence', label: 'Not sent', color: 'onHeroMuted' },

@@ -1,5 +1,6 @@
 import { createPaymentFormSchema, type PaymentKind } from '@dog-walker/domain/forms/billingForms.ts';
-import { formatPence, formatPoundsInput } from '@dog-walker/domain/money.ts';
+import { paymentMethodLabels } from '@dog-walker/domain/income/paymentMethodLabels.ts';
+import { formatPence, formatPoundsInput, parsePence } from '@dog-walker/domain/money.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Amount } from '../../components/Amount.tsx';
@@ -30,8 +31,8 @@ const kindOptions = [
 ] as const;
 
 const methodOptions = [
-  { value: 'bankTransfer', label: 'Bank transfer' },
-  { value: 'cash', label: 'Cash' },
+  { value: 'bankTransfer', label: paymentMethodLabels.bankTransfer },
+  { value: 'cash', label: paymentMethodLabels.cash },
 ] as const;
 
 const textsByKind: Record<PaymentKind, { noun: string; hint: string }> = {
@@ -42,6 +43,15 @@ const textsByKind: Record<PaymentKind, { noun: string; hint: string }> = {
   },
   writeOff: { noun: 'write-off', hint: 'Reduces what they owe without counting as income.' },
 };
+
+/** What remains of `amountDuePence` after a payment of the typed `amountText`. */
+function describeRemainder(amountDuePence: number, amountText: string): string {
+  const remainderPence = amountDuePence - (parsePence(amountText) ?? 0);
+  if (remainderPence === 0) return 'This pays the invoice in full.';
+  return remainderPence > 0
+    ? `That leaves ${formatPence(remainderPence)} to pay.`
+    : `The extra ${formatPence(-remainderPence)} is kept as credit.`;
+}
 
 function PaymentForm({
   statement,
@@ -99,7 +109,8 @@ function PaymentForm({
         <TextField
           label="Amount"
           kind="pounds"
-          hint={invoice ? 'Anything over is kept as credit.' : hint}
+          hint={invoice ? describeRemainder(invoice.amountDuePence, values.amountPence) : hint}
+          autoFocus={invoice !== undefined}
           selectTextOnFocus
           {...form.bindText('amountPence')}
         />

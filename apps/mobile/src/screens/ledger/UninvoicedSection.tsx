@@ -7,20 +7,23 @@ import { Notice } from '../../components/Notice.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
+import type { InvoicingWarnings } from '../../data/invoices/getInvoicingWarnings.ts';
 import type { ClientAmount } from '../../data/ledger/clientAmounts.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { ClientAmountRow } from './ClientAmountRow.tsx';
 import { InvoiceAllButton } from './InvoiceAllButton.tsx';
+import { InvoicingNotices } from './InvoicingNotices.tsx';
 
 interface Props {
   totals: readonly ClientAmount[];
   unloggedCount: number;
+  warnings: InvoicingWarnings;
 }
 
 const SHORT_WINDOW_HEIGHT = 640;
 
 /** "Ready to invoice", with the unlogged bookings that an invoice run would miss. */
-export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
+export function UninvoicedSection({ totals, unloggedCount, warnings }: Props): ReactNode {
   const navigation = useStackNavigation();
   // On a short window a second row would push "Invoice all" out of view.
   const previewRowCount = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 1 : 2;
@@ -53,6 +56,7 @@ export function UninvoicedSection({ totals, unloggedCount }: Props): ReactNode {
         ))}
         <View style={styles.actions}>
           {unloggedNotice}
+          <InvoicingNotices {...warnings} />
           <InvoiceAllButton totals={totals} />
         </View>
       </RowGroup>

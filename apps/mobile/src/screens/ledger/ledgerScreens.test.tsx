@@ -63,6 +63,7 @@ test('a subscriber can switch reminders off for one client', async () => {
   await buyAutopilot(device);
   await openStatement(device);
 
+  await press('Invoices', 'radio');
   await press('Automatic reminders', 'switch');
 
   await screen.findByRole('switch', { name: 'Automatic reminders', checked: false });

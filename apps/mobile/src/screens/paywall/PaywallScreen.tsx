@@ -22,6 +22,7 @@ import { ListRow } from '../../components/ListRow.tsx';
 import { PageIntro } from '../../components/PageIntro.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { ToastOutlet } from '../../components/screen/ToastOutlet.tsx';
+import { TextButton } from '../../components/TextButton.tsx';
 import { getClientCap } from '../../data/clients/clientQueries.ts';
 import { getWalker } from '../../data/walker/walkerQueries.ts';
 import { useAction } from '../../hooks/useAction.ts';
@@ -113,8 +114,10 @@ export function PaywallScreen(): ReactNode {
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
         {walker.isSubscribed ? (
           <>
-            <Button label="Manage subscription" variant="tonal" onPress={management.run} />
-            <PaywallLinks />
+            <Button label="Done" onPress={() => navigation.goBack()} />
+            <PaywallLinks>
+              <TextButton label="Manage subscription" onPress={management.run} />
+            </PaywallLinks>
           </>
         ) : (
           <PurchaseActions walkerId={walker.id} service={service} onSubscribed={refreshStatus} />

@@ -1,5 +1,4 @@
 import { describeSlot, getServiceName } from '@dog-walker/domain/availability/describeSlot.ts';
-import type { SlotConflict } from '@dog-walker/domain/availability/findSlotConflict.ts';
 import { getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -8,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
-import { Notice } from '../../components/Notice.tsx';
 import { PageIntro } from '../../components/PageIntro.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
@@ -16,26 +14,12 @@ import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
 import { findRequestOverview, type BookingRequest, type RequestOverview } from '../../data/requests/requestQueries.ts';
-import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { AvailabilitySection } from './AvailabilitySection.tsx';
 import { RequestActions } from './RequestActions.tsx';
 import { RequestClientRows } from './RequestClientRows.tsx';
 import { RequesterRows } from './RequesterRows.tsx';
-
-const conflictMessages: Record<SlotConflict, string> = {
-  timeOff: 'You now have time off then.',
-  sit: 'This time has since filled: you have a sit booked.',
-  walk: 'This time has since filled: you have another visit booked.',
-  groupFull: 'This group has since filled, so these dogs would take it over your limit.',
-};
-
-function AvailabilityNotice({ overview }: { overview: RequestOverview }): ReactNode {
-  const currentTime = useCurrentTime();
-  if (overview.request.start < currentTime) return <Notice tone="warning" message="This time has already passed." />;
-  if (overview.conflict) return <Notice tone="warning" message={conflictMessages[overview.conflict]} />;
-  return <Notice tone="primary" icon={CalendarCheck} message="You still have room for this." />;
-}
 
 function PendingRequest({ overview }: { overview: RequestOverview }): ReactNode {
   const { request, clients, priceListItem } = overview;
@@ -48,7 +32,7 @@ function PendingRequest({ overview }: { overview: RequestOverview }): ReactNode 
       footer={<RequestActions overview={overview} clientId={client?.id ?? null} />}
     >
       <PageIntro title={joinNames(request.requester.dogNames)} subtitle={describeSlot(request)} />
-      <AvailabilityNotice overview={overview} />
+      <AvailabilitySection overview={overview} />
       {request.notes !== '' && (
         <>
           <SectionHeader title="Message" />
@@ -57,6 +41,7 @@ function PendingRequest({ overview }: { overview: RequestOverview }): ReactNode 
           </Card>
         </>
       )}
+      <SectionHeader title="From" />
       <RequesterRows requester={request.requester} />
       <SectionHeader title="If you accept" />
       <RequestClientRows overview={overview} client={client} onChange={setClientId} />

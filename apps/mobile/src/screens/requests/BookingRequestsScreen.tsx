@@ -1,11 +1,8 @@
 import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
 import { joinNames } from '@dog-walker/domain/text.ts';
-import { useQuery } from '@tanstack/react-query';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
+import { LedgerIcon } from '../../components/billing/LedgerIcon.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
-import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { LoadingIndicator } from '../../components/LoadingIndicator.tsx';
 import { RowList } from '../../components/RowList.tsx';
@@ -13,10 +10,10 @@ import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen
 import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { listPendingRequests } from '../../data/requests/requestQueries.ts';
-import { useRuntime } from '../../hooks/AppContext.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { useSyncOnMount } from '../../hooks/useSyncOnMount.ts';
 
 function NoRequests({ isSyncing }: { isSyncing: boolean }): ReactNode {
   const isOnline = useIsOnline();
@@ -35,9 +32,7 @@ function NoRequests({ isSyncing }: { isSyncing: boolean }): ReactNode {
 
 export function BookingRequestsScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const { syncEngine } = useRuntime();
-  // A notification can open this screen before its request has been pulled.
-  const sync = useQuery({ queryKey: ['requestSync'], queryFn: () => syncEngine.runSync() });
+  const sync = useSyncOnMount();
   const query = useScreenQuery(listPendingRequests);
   const requests = query.data;
   if (!requests) return <QueryFallbackScreen query={query} />;
@@ -54,7 +49,7 @@ export function BookingRequestsScreen(): ReactNode {
             <ListRow
               title={`${joinNames(request.requester.dogNames)} · ${request.requester.name}`}
               subtitle={describeSlot(request)}
-              leading={request.type === 'sit' ? <IconTile icon={Moon} tone="sit" /> : <IconTile icon={Footprints} />}
+              leading={<LedgerIcon kind={request.type} />}
               onPress={() => navigation.navigate('BookingRequest', { bookingId: request.id })}
             />
           )}

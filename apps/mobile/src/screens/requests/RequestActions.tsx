@@ -1,15 +1,14 @@
 import { getFirstName } from '@dog-walker/domain/text.ts';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '../../components/Button.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { acceptRequest, declineRequest } from '../../data/requests/requestCommands.ts';
 import type { RequestOverview } from '../../data/requests/requestQueries.ts';
 import { useOverlays, useRuntime, useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
-import { layout } from '../../theme/layout.ts';
 
 interface Props {
   overview: RequestOverview;
@@ -49,9 +48,9 @@ export function RequestActions({ overview: { request, canCreateClient }, clientI
   });
 
   return (
-    <View style={layout.columns}>
-      <Button label="Decline" variant="neutral" onPress={refusal.run} style={layout.fill} />
-      <Button label="Accept" icon={Check} onPress={acceptance.run} style={layout.fill} />
-    </View>
+    <ButtonRow>
+      <Button label="Decline" variant="neutral" onPress={refusal.run} />
+      <Button label="Accept" icon={Check} onPress={acceptance.run} />
+    </ButtonRow>
   );
 }

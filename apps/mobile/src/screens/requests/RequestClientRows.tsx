@@ -2,6 +2,7 @@ import { calculateCharges, sumAmountsPence } from '@dog-walker/domain/billing/ca
 import { FREE_CLIENT_LIMIT } from '@dog-walker/domain/clients/clientCap.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { joinNames } from '@dog-walker/domain/text.ts';
+import Dog from 'lucide-react-native/icons/dog';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -42,15 +43,14 @@ function calculatePricePence(
 
 function describeClient({ request: { requester }, matchingClientId }: RequestOverview, client: ClientWithDogs): string {
   const matchingField = client.email === requester.email ? 'email' : 'phone';
-  const description = client.id === matchingClientId ? `Your client with the same ${matchingField}` : 'Your client';
-  const newDogNames = requester.dogNames.filter((name) => !findDogByName(client.dogs, name));
-  return newDogNames.length > 0 ? `${description}. Adds ${joinNames(newDogNames)}.` : description;
+  return client.id === matchingClientId ? `Your client with the same ${matchingField}` : 'Your client';
 }
 
 /** The client that accepting the request books, and the price for that client. */
 export function RequestClientRows({ overview, client, onChange }: Props): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'picker' | null>(null);
   const { request, clients, canCreateClient } = overview;
+  const newDogNames = client ? request.requester.dogNames.filter((name) => !findDogByName(client.dogs, name)) : [];
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -70,6 +70,9 @@ export function RequestClientRows({ overview, client, onChange }: Props): ReactN
             )
           }
         />
+        {newDogNames.length > 0 && (
+          <ListRow title={joinNames(newDogNames)} subtitle="Added to their dogs" leading={<IconTile icon={Dog} />} />
+        )}
         <ListRow
           title={formatPence(calculatePricePence(overview, client))}
           subtitle="Charged after the visit"

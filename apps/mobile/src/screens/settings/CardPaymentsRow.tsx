@@ -10,9 +10,7 @@ export function CardPaymentsRow({ walker }: { walker: Walker }): ReactNode {
   return (
     <ListRow
       title="Take card payments"
-      subtitle={
-        walker.acceptsCardPayments ? 'On. Clients can pay from their invoice' : 'Let clients pay from their invoice'
-      }
+      subtitle={walker.acceptsCardPayments ? 'On · a button on each invoice' : 'A button on each invoice'}
       leading={<IconTile icon={CreditCard} />}
       onPress={() => navigation.navigate('CardPayments')}
     />

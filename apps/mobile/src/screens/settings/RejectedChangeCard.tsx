@@ -2,6 +2,7 @@ import type { Rejection } from '@dog-walker/domain/sync/syncOp.ts';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Text } from '../../components/Text.tsx';
 import type { UnsyncedChange } from '../../data/unsyncedChanges/listUnsyncedChanges.ts';
@@ -38,10 +39,10 @@ export function RejectedChangeCard({ change }: { change: UnsyncedChange }): Reac
           {change.rejectionCode && reasons[change.rejectionCode]}
         </Text>
       </View>
-      <View style={layout.tightRow}>
-        <Button label="Try again" variant="tonal" onPress={retry.run} style={layout.fill} />
-        <Button label="Discard" variant="neutral" onPress={discard.run} style={layout.fill} />
-      </View>
+      <ButtonRow>
+        <Button label="Try again" variant="tonal" onPress={retry.run} />
+        <Button label="Discard" variant="neutral" onPress={discard.run} />
+      </ButtonRow>
     </Card>
   );
 }

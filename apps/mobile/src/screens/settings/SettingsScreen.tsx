@@ -91,7 +91,7 @@ export function SettingsScreen(): ReactNode {
         />
         <ListRow
           title="Time off"
-          subtitle="Your holidays and your clients’"
+          subtitle="Yours and your clients’"
           leading={<IconTile icon={TreePalm} />}
           onPress={() => navigation.navigate('TimeOffList')}
         />
@@ -122,7 +122,7 @@ export function SettingsScreen(): ReactNode {
       <RowGroup>
         <ListRow
           title="Signed-in devices"
-          subtitle="Sign out a lost phone"
+          subtitle="Sign out a lost or old phone"
           leading={<IconTile icon={Smartphone} />}
           onPress={() => navigation.navigate('Devices')}
         />

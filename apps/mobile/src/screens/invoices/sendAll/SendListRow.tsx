@@ -7,6 +7,7 @@ import { Badge, type BadgeProps } from '../../../components/Badge.tsx';
 import { DogAvatar } from '../../../components/dogs/DogAvatar.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import type { SendListItem } from '../../../data/invoices/sendList.ts';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.ts';
 
 function describeSendStatus({ sendStatus, client }: SendListItem): BadgeProps {
   switch (sendStatus) {
@@ -25,11 +26,12 @@ function describeSendStatus({ sendStatus, client }: SendListItem): BadgeProps {
 }
 
 export function SendListRow({ item, onPress }: { item: SendListItem; onPress: () => void }): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={item.clientName}
       subtitle={`${item.number} · ${formatPence(item.totalPence)}`}
-      leading={<DogAvatar dog={item.avatarDog} size={36} />}
+      leading={!isNarrow && <DogAvatar dog={item.avatarDog} size={36} />}
       trailing={<Badge {...describeSendStatus(item)} />}
       onPress={onPress}
     />

@@ -8,6 +8,8 @@ import { SignedAmount } from '../../../components/billing/SignedAmount.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { Text } from '../../../components/Text.tsx';
 import type { StatementLine } from '../../../data/ledger/findStatement.ts';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.ts';
 import { layout } from '../../../theme/layout.ts';
 import { describeBalance } from './describeBalance.ts';
 
@@ -18,14 +20,16 @@ interface Props {
 }
 
 export function StatementLineRow({ line, currentDate, onPress }: Props): ReactNode {
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const invoiceText = line.invoice?.number ?? (line.entity === 'ledgerEntry' && 'Not invoiced');
   return (
     <ListRow
       title={line.description}
       subtitle={compact([formatShortDate(line.date, currentDate), invoiceText]).join(' · ')}
-      leading={<LedgerIcon kind={line.kind} />}
+      leading={!isNarrow && <LedgerIcon kind={line.kind} />}
       trailing={
-        <View style={layout.trailingStack}>
+        <View style={!hasLargeText && layout.trailingStack}>
           <SignedAmount amountPence={line.amountPence} />
           <Text variant="caption" color="textMuted" isTabular>
             {describeBalance(line.balancePence)}

@@ -47,7 +47,10 @@ export function StatementScreen({ route }: StaticScreenProps<{ clientId: string 
   function renderRow(item: StatementLine | InvoiceListItem): ReactNode {
     if ('number' in item)
       return <InvoiceRow invoice={item} currentDate={currentDate} isClientHidden onMarkPaid={payment.run} />;
-    const onPress = listLineActions(item).length > 0 ? () => setSelectedLine(item) : undefined;
+    const actions = listLineActions(item);
+    // A single destination opens directly. A removal is always chosen from the menu.
+    const hasMenu = actions.length > 1 || actions[0]?.tone === 'error';
+    const onPress = hasMenu ? () => setSelectedLine(item) : actions[0]?.onPress;
     return <StatementLineRow line={item} currentDate={currentDate} onPress={onPress} />;
   }
 
@@ -55,8 +58,10 @@ export function StatementScreen({ route }: StaticScreenProps<{ clientId: string 
   const header = (
     <>
       <BalanceCard statement={statement} />
-      {statement.isSubscribed && client.deletedAt === null && <ReminderSwitch client={client} />}
       <SegmentedControl label="List to show" options={listOptions} value={listName} onChange={setListName} />
+      {listName === 'invoices' && statement.isSubscribed && client.deletedAt === null && (
+        <ReminderSwitch client={client} />
+      )}
       {statement[listName].length === 0 && <EmptyState icon={ScrollText} {...emptyStates[listName]} />}
     </>
   );

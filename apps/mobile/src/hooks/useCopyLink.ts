@@ -1,5 +1,5 @@
-import { useOverlays, useServices } from '../../hooks/AppContext.ts';
-import { useAction } from '../../hooks/useAction.ts';
+import { useOverlays, useServices } from './AppContext.ts';
+import { useAction } from './useAction.ts';
 
 export function useCopyLink(): (url: string) => void {
   const { sharing } = useServices();
