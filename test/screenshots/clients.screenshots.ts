@@ -1,4 +1,5 @@
 import { deleteClient } from '@dog-walker/mobile/data/clients/deleteClient.ts';
+import { encryptEntryInstructions } from '@dog-walker/mobile/data/clients/entryInstructions.ts';
 import { range } from 'es-toolkit';
 import { syncDevices } from '../support/devices.ts';
 import { addClient } from '../support/records.ts';
@@ -93,4 +94,23 @@ test('long names and the cap', async ({ phone }) => {
   await phone.setConditions({ isOnline: true });
   await phone.expectText('no longer here');
   await phone.captureScreen('clients-detail-deleted-elsewhere');
+});
+
+test('denied permissions', async ({ phone }) => {
+  await phone.openAccount((device) =>
+    addClient(device, { entryInstructions: encryptEntryInstructions(device, '4827') }),
+  );
+  await phone.setConditions({ areContactsAllowed: false, isCameraAllowed: false, unlockResult: 'noScreenLock' });
+  await phone.openTab('Clients');
+  await phone.press('Add client');
+  await phone.press('Choose from contacts');
+  await phone.captureScreen('clients-contacts-denied');
+  await phone.press('Close');
+  await phone.press(/^Hannah Clarke/);
+  await phone.press('Show entry instructions');
+  await phone.captureScreen('clients-no-screen-lock');
+  await phone.press(/^Biscuit/);
+  await phone.press('Add photo');
+  await phone.press('Take a photo');
+  await phone.captureScreen('clients-camera-denied');
 });

@@ -26,12 +26,15 @@ test('a failed action', async ({ phone }) => {
   await phone.openAccount(addBookedClient);
   await phone.expectText('Start walk');
   await phone.captureScreen('today-first-booking');
+  await phone.press(/^11:00, Biscuit/);
+  await phone.press('Cancel…');
+  await phone.expectText('No charge');
   await phone.setStorageFault('failing');
-  await phone.press('Start walk');
+  await phone.press('Cancel this booking');
   await phone.captureScreen('state-action-failed');
   await phone.setStorageFault('none');
   await phone.press('Retry');
-  await phone.expectText('Stop');
+  await phone.expectText('Booking cancelled');
 });
 
 test('a render error', async ({ phone }) => {

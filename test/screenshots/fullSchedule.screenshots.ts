@@ -11,6 +11,19 @@ test('a full schedule', async ({ phone }) => {
   await phone.press('Show entry instructions for Biscuit & Pepper');
   await phone.press(/^Biscuit & Pepper/);
   await phone.captureScreen('pick-ups-full');
+  await phone.press('Add a dog');
+  await phone.press('Choose a client');
+  await phone.root.getByRole('searchbox').fill('zebra');
+  await phone.captureScreen('booking-client-picker-no-matches');
+  await phone.press('Clear search');
+  await phone.press(/^Ada Byrne/);
+  await phone.expectText('Your limit is 6');
+  await phone.captureScreen('booking-new-over-capacity');
+  await phone.fillField('Usual rate, per dog', '1.999');
+  await phone.press('Save booking');
+  await phone.captureScreen('booking-new-rate-error');
+  await phone.press('Close');
+  await phone.press('Discard');
   await phone.press('Back');
 
   await phone.openTab('Clients');

@@ -21,6 +21,7 @@ test('demo day', async ({ phone, page }) => {
   await phone.press('Half', 'radio');
   await phone.captureScreen('today-cancel');
   await phone.press('Cancel this booking');
+  await phone.expectText(/^Cancelled$/);
   await phone.captureScreen('today-undo');
 
   await phone.press('Select');

@@ -171,6 +171,13 @@ test('long names', async ({ phone }) => {
       dogNames: ['Sir Reginald Fluffington the Third', 'Princess Consuela Bananahammock'],
     }),
   );
+  await phone.captureScreen('today-long-names');
+  await phone.press(/^11:00, /);
+  await phone.captureScreen('booking-detail-long-names');
+  await phone.press('Skip');
+  await phone.expectText('Put back in the diary');
+  await phone.captureScreen('booking-detail-skipped');
+  await phone.press('Undo');
   await phone.press('Start walk');
   await phone.expectText('Recording route');
   await phone.captureScreen('walk-long-names');

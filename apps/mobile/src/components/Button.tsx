@@ -30,7 +30,7 @@ interface Props {
 
 export function Button({ label, onPress, variant = 'primary', icon, isIconOnly, isPending, style }: Props): ReactNode {
   const colors = useColors();
-  const hasRoomForIcon = !useHasLargeText() || isIconOnly;
+  const isIconVisible = !useHasLargeText() || isIconOnly;
   const { container, content } = variants[variant];
   return (
     <Touchable
@@ -40,7 +40,7 @@ export function Button({ label, onPress, variant = 'primary', icon, isIconOnly, 
       style={[styles.button, { backgroundColor: colors[container] }, style]}
     >
       {isPending && <ActivityIndicator color={colors[content]} />}
-      {icon && hasRoomForIcon && !isPending && <Icon icon={icon} color={content} />}
+      {icon && isIconVisible && !isPending && <Icon icon={icon} color={content} />}
       {!isIconOnly && (
         <Text variant="rowTitle" color={content} maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}

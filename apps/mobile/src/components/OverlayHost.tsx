@@ -13,7 +13,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { state } = useOverlays();
   const { toast, confirmation, openSheetCount } = useStore(state);
 
-  // A timer in `ToastOutlet` would restart on each screen that the toast moves to.
+  // A timer in `ToastBar` would restart on each screen that the toast moves to.
   useEffect(() => {
     if (!toast) return;
     const durationMs = toast.action ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT;

@@ -13,6 +13,7 @@ import { createThemedStyles } from '../theme/createThemedStyles.ts';
 import { layout } from '../theme/layout.ts';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
+import { ToastBar } from './ToastBar.tsx';
 
 interface Props {
   title: string;
@@ -64,6 +65,7 @@ export function Sheet({ title, onDismiss, footer, children }: Props): ReactNode 
       >
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={layout.fill}>
           <Pressable aria-hidden onPress={onDismiss} style={[layout.fill, { minHeight: insets.top + spacing.sm }]} />
+          <ToastBar />
           <Animated.View
             entering={panelAnimation}
             style={[styles.panel, { paddingBottom: insets.bottom + spacing.sm }]}

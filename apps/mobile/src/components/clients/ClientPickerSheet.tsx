@@ -4,13 +4,12 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import type { ClientWithDogs } from '../../data/clients/clientQueries.ts';
-import { layout } from '../../theme/layout.ts';
 import { HouseholdAvatar } from '../dogs/HouseholdAvatar.tsx';
 import { SearchField } from '../form/SearchField.tsx';
 import { ListRow } from '../ListRow.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { SheetRows } from '../SheetRows.tsx';
-import { Text } from '../Text.tsx';
+import { NoClientMatches } from './NoClientMatches.tsx';
 
 interface Props {
   clients: readonly ClientWithDogs[];
@@ -32,11 +31,7 @@ function ClientSearch({ clients, onSelect, onDismiss }: Props): ReactNode {
             keyboardShouldPersistTaps="handled"
             nestedScrollEnabled
             maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={
-              <Text color="textMuted" style={layout.centeredText}>
-                No clients found.
-              </Text>
-            }
+            ListEmptyComponent={<NoClientMatches />}
             renderItem={({ item: client }) => (
               <ListRow
                 title={client.name}

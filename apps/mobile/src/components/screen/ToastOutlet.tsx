@@ -1,37 +1,11 @@
-import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useOverlays } from '../../hooks/AppContext.ts';
-import { useAction } from '../../hooks/useAction.ts';
+import { ToastBar } from '../ToastBar.tsx';
 
-/** Shows the current toast while its screen is focused. */
+/** Shows the current toast while its screen is focused. An open `Sheet` shows it instead. */
 export function ToastOutlet(): ReactNode {
-  const { state } = useOverlays();
-  const toast = useStore(state, (current) => current.toast);
-  const isFocused = useIsFocused();
-  const toastAction = useAction(() => toast?.action?.run());
-  if (!toast || !isFocused) return null;
-
-  return (
-    <Snackbar
-      key={toast.key}
-      visible
-      duration={Infinity}
-      action={toast.action && { label: toast.action.label, onPress: () => toastAction.run() }}
-      // The action may already have shown the next toast.
-      onDismiss={() => state.setState((current) => (current.toast === toast ? { toast: null } : current))}
-      wrapperStyle={styles.wrapper}
-      style={styles.toast}
-    >
-      {toast.message}
-    </Snackbar>
-  );
+  const isSheetOpen = useStore(useOverlays().state, (state) => state.openSheetCount > 0);
+  return useIsFocused() && !isSheetOpen && <ToastBar />;
 }
-
-const styles = StyleSheet.create({
-  wrapper: { position: 'relative', paddingBottom: 0 },
-  toast: { marginHorizontal: spacing.lg, borderRadius: radii.field },
-});

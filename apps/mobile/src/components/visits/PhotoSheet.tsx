@@ -29,17 +29,17 @@ interface Props {
 interface RecipientRowProps {
   household: Household;
   isChecked: boolean;
-  hasRoom: boolean;
+  hasCapacity: boolean;
   onPress: () => void;
 }
 
-function RecipientRow({ household, isChecked, hasRoom, onPress }: RecipientRowProps): ReactNode {
+function RecipientRow({ household, isChecked, hasCapacity, onPress }: RecipientRowProps): ReactNode {
   const dogs = listPresentDogs(household);
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
-      disabled={!hasRoom}
+      disabled={!hasCapacity}
       onPress={onPress}
       style={[layout.row, styles.recipient]}
     >
@@ -49,7 +49,7 @@ function RecipientRow({ household, isChecked, hasRoom, onPress }: RecipientRowPr
           {formatDogNames(dogs)}
         </Text>
         <Text variant="caption" color="textMuted" numberOfLines={2}>
-          {hasRoom ? household.client.name : `Up to ${MAX_VISIT_PHOTO_COUNT} photos for each visit`}
+          {hasCapacity ? household.client.name : `Up to ${MAX_VISIT_PHOTO_COUNT} photos for each visit`}
         </Text>
       </View>
       <Icon icon={isChecked ? CircleCheck : Circle} color={isChecked ? 'primary' : 'textMuted'} size={26} />
@@ -64,7 +64,7 @@ export function PhotoSheet({ photos, households }: Props): ReactNode {
   const { photoIds, visitIds: recipientIds } = openAssignment;
   const presentHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));
   const drafts = presentHouseholds.map(({ draft }) => draft);
-  const idsWithRoom = drafts
+  const idsWithCapacity = drafts
     .filter((draft) => union(draft.photoIds, photoIds).length <= MAX_VISIT_PHOTO_COUNT)
     .map((draft) => draft.visitId);
   const isGroup = drafts.length > 1;
@@ -94,7 +94,7 @@ export function PhotoSheet({ photos, households }: Props): ReactNode {
         <>
           <SectionHeader
             title="Shown in the report for"
-            trailing={<TextButton label="Everyone" onPress={() => assignPhotos(idsWithRoom)} />}
+            trailing={<TextButton label="Everyone" onPress={() => assignPhotos(idsWithCapacity)} />}
           />
           <View>
             {presentHouseholds.map((household) => {
@@ -104,7 +104,7 @@ export function PhotoSheet({ photos, households }: Props): ReactNode {
                   key={visitId}
                   household={household}
                   isChecked={recipientIds.includes(visitId)}
-                  hasRoom={idsWithRoom.includes(visitId)}
+                  hasCapacity={idsWithCapacity.includes(visitId)}
                   onPress={() => assignPhotos(xor(recipientIds, [visitId]))}
                 />
               );

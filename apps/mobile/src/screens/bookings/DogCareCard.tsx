@@ -1,11 +1,10 @@
-import { formatDogAge } from '@dog-walker/domain/clients/dogAge.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
-import { compact } from 'es-toolkit';
 import Bone from 'lucide-react-native/icons/bone';
 import Smile from 'lucide-react-native/icons/smile';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.tsx';
+import { describeDog } from '../../components/dogs/describeDog.ts';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -14,11 +13,11 @@ import { layout } from '../../theme/layout.ts';
 
 /** What the walker needs to know about a dog before opening the door. */
 export function DogCareCard({ dog }: { dog: Dog }): ReactNode {
-  const summary = compact([dog.breed, formatDogAge(dog, useCurrentDate())]).join(', ');
-  const facts = [
+  const summary = describeDog(dog, useCurrentDate());
+  const careNotes = [
     { label: 'Temperament', icon: Smile, text: dog.temperament },
     { label: 'Diet', icon: Bone, text: dog.diet },
-  ].filter((fact) => fact.text !== '');
+  ].filter((note) => note.text !== '');
 
   return (
     <Card>
@@ -33,7 +32,7 @@ export function DogCareCard({ dog }: { dog: Dog }): ReactNode {
           )}
         </View>
       </View>
-      {facts.map(({ label, icon, text }) => (
+      {careNotes.map(({ label, icon, text }) => (
         <View key={label} accessible aria-label={`${label}: ${text}`} style={layout.tightRow}>
           <Icon icon={icon} color="textMuted" size={17} />
           <Text style={layout.fill}>{text}</Text>

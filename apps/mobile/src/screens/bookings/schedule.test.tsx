@@ -46,7 +46,7 @@ describe('Today', () => {
     expect(await describeSchedule(device, '2027-01-13')).toEqual(['01-13 11:00 skipped', '01-13 11:00 skipped']);
   });
 
-  test('moves to the new day on resume, and lists yesterday’s booking as not logged', async () => {
+  test('moves to the new day on resume', async () => {
     const device = await renderWithBooking();
     await screen.findByText('Wednesday 13 January');
 
@@ -54,6 +54,11 @@ describe('Today', () => {
     await changeAppState('active');
 
     expect(await screen.findByText('Thursday 14 January')).toBeOnTheScreen();
+  });
+
+  test('counts yesterday’s booking as not logged', async () => {
+    await renderWithBooking({ date: '2027-01-12' });
+
     expect(await screen.findByText('1 visit not logged yet')).toBeOnTheScreen();
   });
 

@@ -1,12 +1,11 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
-import { formatDogAge } from '@dog-walker/domain/clients/dogAge.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
-import { compact } from 'es-toolkit';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.tsx';
 import { Card } from '../../components/Card.tsx';
+import { describeDog } from '../../components/dogs/describeDog.ts';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
@@ -21,7 +20,7 @@ import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
 function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode {
-  const summary = compact([dog.breed, formatDogAge(dog, useCurrentDate())]).join(', ');
+  const summary = describeDog(dog, useCurrentDate());
   const hasLargeText = useHasLargeText();
   const isArchived = dog.archivedAt !== null;
   return (

@@ -4,13 +4,13 @@ import { searchClients } from '@dog-walker/domain/clients/searchClients.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount.tsx';
 import { Badge } from '../../components/Badge.tsx';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
+import { NoClientMatches } from '../../components/clients/NoClientMatches.tsx';
 import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
 import { SearchField } from '../../components/form/SearchField.tsx';
@@ -106,12 +106,7 @@ export function ClientsScreen(): ReactNode {
   const matches = searchClients(clients, searchText);
   const footer =
     matches.length === 0 ? (
-      <EmptyState
-        icon={SearchX}
-        tone="neutral"
-        title="No matches"
-        message="Try an owner’s name, a dog, a street or a phone number."
-      />
+      <NoClientMatches />
     ) : (
       <>
         {cap.remainingCount !== Infinity && <ClientCapCard clientCount={cap.clientCount} />}

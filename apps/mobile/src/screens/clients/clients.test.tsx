@@ -118,18 +118,27 @@ describe('Client detail', () => {
     expect(await describeSchedule(device, '2027-01-13')).toEqual(['01-13 11:00']);
   });
 
-  test('adds a dog with a photo and shows its medical alert', async () => {
+  test('shows the medical alert of a new dog', async () => {
     const { device } = await createDeviceWithClient();
     await openClientDetail(device);
 
     await press('Add dog');
     await fillField('Name', 'Pepper');
     await fillField('Medical notes', 'Chicken allergy');
+    await press('Save dog');
+
+    expect(await screen.findByText('Chicken allergy')).toBeOnTheScreen();
+  });
+
+  test('saves a photo of a dog', async () => {
+    const { device } = await createDeviceWithClient();
+    await openClientDetail(device);
+
+    await press(/^Biscuit/);
     await press('Add photo');
     await press('Take a photo');
     await press('Save dog');
 
-    expect(await screen.findByText('Chicken allergy')).toBeOnTheScreen();
     expect(await device.listRows('photo')).toHaveLength(1);
   });
 

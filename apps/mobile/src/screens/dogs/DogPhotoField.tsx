@@ -1,11 +1,8 @@
 import { formatPhotoUri } from '@dog-walker/domain/photoUri.ts';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { NIL as NIL_UUID } from 'uuid';
-import { ActionSheet } from '../../components/ActionSheet.tsx';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
+import { PhotoSourceSheet } from '../../components/PhotoSourceSheet.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useAction } from '../../hooks/useAction.ts';
@@ -38,14 +35,11 @@ export function DogPhotoField({ dogId, photoUri, onChange }: Props): ReactNode {
         </Text>
       </Touchable>
       {isSheetOpen && (
-        <ActionSheet
+        <PhotoSourceSheet
           title="Photo"
+          onSelect={photoPick.run}
+          onRemove={photoUri ? () => onChange(null) : undefined}
           onDismiss={() => setIsSheetOpen(false)}
-          actions={[
-            { title: 'Take a photo', icon: Camera, onPress: () => photoPick.run('camera') },
-            { title: 'Choose from library', icon: Images, onPress: () => photoPick.run('library') },
-            photoUri !== null && { title: 'Remove photo', icon: Trash2, tone: 'error', onPress: () => onChange(null) },
-          ]}
         />
       )}
     </>

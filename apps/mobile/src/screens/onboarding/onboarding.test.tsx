@@ -97,8 +97,9 @@ test('an interrupted first download continues on "Try again"', async () => {
   const { device, code } = await openCodeStep();
   const fetchSpy = jest
     .spyOn(device.services, 'fetch')
-    .mockRejectedValue(new TypeError('Reset'))
-    .mockImplementationOnce(fetch);
+    .mockImplementation((url, options) =>
+      url.includes('/sync/') ? Promise.reject(new TypeError('Connection reset')) : fetch(url, options),
+    );
   await fillField('Sign-in code', code);
   await screen.findByText('Download paused');
   fetchSpy.mockRestore();

@@ -48,13 +48,13 @@ function describeDueTime({ group, currentTime }: Props): string {
 
 function describeGroup({ group }: Props): string {
   const [booking] = group.bookings;
-  const lengthText =
+  const durationText =
     booking.type === 'sit'
       ? `Sit, ${formatCount(countNights(booking), 'night')}`
       : formatDuration(getDurationMin(group));
-  const placeText =
+  const locationText =
     group.bookings.length > 1 ? formatCount(group.bookings.length, 'pick-up') : getStreet(booking.client.addressText);
-  return compact([lengthText, placeText]).join(' · ');
+  return compact([durationText, locationText]).join(' · ');
 }
 
 function MainButton({ group: { bookings }, currentTime }: Props): ReactNode {

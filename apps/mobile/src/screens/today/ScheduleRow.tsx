@@ -1,8 +1,6 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { compact } from 'es-toolkit';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -10,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/Badge.tsx';
 import type { TimeLabels } from '../../components/bookings/describeBookings.ts';
 import { Icon } from '../../components/Icon.tsx';
+import { RowTitle } from '../../components/RowTitle.tsx';
 import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
@@ -62,14 +61,7 @@ export function ScheduleRow({
       <View style={[layout.row, styles.row]}>
         <ScheduleRowLeading time={time} dogs={dogs} />
         <View style={styles.text}>
-          <View style={styles.title}>
-            <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
-              {title}
-            </Text>
-            {isExpanded !== undefined && (
-              <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
-            )}
-          </View>
+          <RowTitle title={title} isExpanded={isExpanded} />
           <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 2} style={styles.subtitle}>
             {subtitle}
           </Text>
@@ -84,6 +76,5 @@ export function ScheduleRow({
 const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   text: { flex: 1, alignItems: 'flex-start' },
-  title: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   subtitle: { maxWidth: '100%' },
 });

@@ -8,10 +8,10 @@ import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 
 /** The time column and the avatar of a row. The member of a group has no `time`. */
 export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; dogs: readonly Dog[] }): ReactNode {
-  const hasRoomForBoth = !useIsNarrow();
+  const isRegularWidth = !useIsNarrow();
   return (
     <>
-      {(time !== null || hasRoomForBoth) && (
+      {(time !== null || isRegularWidth) && (
         <View style={styles.time}>
           <Text variant="rowTitle" isTabular>
             {time?.primary}
@@ -21,7 +21,7 @@ export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; do
           </Text>
         </View>
       )}
-      {(time === null || hasRoomForBoth) && <HouseholdAvatar dogs={dogs} />}
+      {(time === null || isRegularWidth) && <HouseholdAvatar dogs={dogs} />}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { STANDARD_WALK_DURATION_MIN } from '@dog-walker/domain/forms/bookingFormValues.ts';
 import { unbookedVisitFormSchema } from '@dog-walker/domain/forms/unbookedVisitForm.ts';
 import { formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { getFirstName } from '@dog-walker/domain/text.ts';
@@ -7,6 +6,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
 import { getBookingTitle } from '../../components/bookings/describeBookings.ts';
+import { listWalkServices } from '../../components/bookings/listWalkServices.ts';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Chip } from '../../components/Chip.tsx';
@@ -64,7 +64,7 @@ function NewVisitForm({ clients, priceListItems, unloggedWalks }: UnbookedVisitO
           />
         )
       }
-      submitLabel={bookings.length > 0 ? 'Log an extra visit' : 'Continue'}
+      submitLabel={bookings.length > 0 ? 'Log an extra visit' : 'Log a finished visit'}
     >
       <ClientAndDogsField
         clients={clients}
@@ -92,7 +92,7 @@ function NewVisitForm({ clients, priceListItems, unloggedWalks }: UnbookedVisitO
         <>
           <SectionHeader title={bookings.length > 0 ? 'Or an extra visit' : 'Service'} />
           <Card role="radiogroup" aria-label="Service" style={layout.wrappingRow}>
-            {[{ id: null, name: formatDuration(STANDARD_WALK_DURATION_MIN) }, ...priceListItems].map(({ id, name }) => (
+            {listWalkServices(priceListItems).map(({ id, name }) => (
               <Chip
                 key={id}
                 role="radio"

@@ -40,7 +40,7 @@ test('a visit without a booking appears on Today', async () => {
   await addClient(device);
   await renderApp(device);
   await press('Log a visit');
-  await press('Continue');
+  await press('Log a finished visit');
 
   await press('Save visit');
 

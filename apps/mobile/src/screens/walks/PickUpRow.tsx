@@ -1,8 +1,6 @@
 import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
 import type { Client, Dog } from '@dog-walker/domain/model/client.ts';
 import { getStreet } from '@dog-walker/domain/text.ts';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -12,8 +10,8 @@ import { StyleSheet, View } from 'react-native';
 import { EntryInstructionsPanel } from '../../components/clients/EntryInstructionsPanel.tsx';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
-import { Icon } from '../../components/Icon.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
+import { RowTitle } from '../../components/RowTitle.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
@@ -50,12 +48,7 @@ export function PickUpRow({ pickUp }: { pickUp: PickUp }): ReactNode {
         >
           <DogAvatar dog={dogs[0]} />
           <View style={layout.fill}>
-            <View style={styles.title}>
-              <Text variant="rowTitle" numberOfLines={3} style={layout.shrink}>
-                {dogNames}
-              </Text>
-              <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={16} />
-            </View>
+            <RowTitle title={dogNames} isExpanded={isExpanded} />
             <Text variant="caption" color="textMuted" numberOfLines={3}>
               {getStreet(client.addressText) || 'No address yet'}
             </Text>
@@ -98,7 +91,6 @@ export function PickUpRow({ pickUp }: { pickUp: PickUp }): ReactNode {
 const styles = StyleSheet.create({
   pickUp: { paddingHorizontal: spacing.lg, paddingVertical: 10, gap: spacing.sm },
   summary: { flex: 1, minHeight: MIN_TOUCH_TARGET },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   actions: {
     marginVertical: -spacing.sm,
     flexDirection: 'row',

@@ -91,7 +91,17 @@ test('a reminder is scheduled for 30 minutes past the booked length', async () =
   );
 });
 
-test('Stop ends the tracking and cancels the reminder', async () => {
+test('Stop ends the tracking', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  await waitFor(() => expect(device.services.location.isTracking).toBe(true));
+
+  await press('Stop');
+
+  await waitFor(() => expect(device.services.location.isTracking).toBe(false));
+});
+
+test('Stop cancels the reminder', async () => {
   const device = await createBookedDevice();
   await startNextWalk(device);
   await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(1));
@@ -99,7 +109,6 @@ test('Stop ends the tracking and cancels the reminder', async () => {
   await press('Stop');
 
   await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(0));
-  expect(device.services.location.isTracking).toBe(false);
 });
 
 test('Stop can be taken back from the Visit log', async () => {

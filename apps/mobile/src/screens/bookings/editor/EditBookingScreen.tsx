@@ -15,7 +15,6 @@ import { SheetRows } from '../../../components/SheetRows.tsx';
 import { getBookingKey, type BookingKey } from '../../../data/bookings/bookingDetails.ts';
 import { findBooking } from '../../../data/bookings/bookingQueries.ts';
 import { findBookingOverview, type BookingOverview } from '../../../data/bookings/findBookingOverview.ts';
-import { findPlanConflicts } from '../../../data/bookings/findPlanConflicts.ts';
 import { getBookingOptions, type BookingOptions } from '../../../data/bookings/getBookingOptions.ts';
 import { updateBooking, updateSeriesFrom } from '../../../data/bookings/saveBooking.ts';
 import { useRuntime } from '../../../hooks/AppContext.ts';
@@ -23,6 +22,7 @@ import { useScreenQuery } from '../../../hooks/useDatabaseQuery.ts';
 import { useForm } from '../../../hooks/useForm.ts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation.ts';
 import { BookingForm } from './BookingForm.tsx';
+import { usePlanConflicts } from './usePlanConflicts.ts';
 
 type EditScope = 'single' | 'future';
 
@@ -82,11 +82,7 @@ function EditBookingForm({ overview, options }: { overview: BookingOverview; opt
       navigation.pop(hasOccurrence ? 1 : 2);
     },
   });
-  const conflicts = useScreenQuery(
-    findPlanConflicts,
-    bookingFormSchema.safeParse({ ...form.values, notes: '' }).data ?? null,
-    bookingKey,
-  ).data;
+  const conflicts = usePlanConflicts(form.values, bookingKey);
   const priceListItems = unionBy(
     options.priceListItems,
     booking.priceListItem ? [booking.priceListItem] : [],

@@ -11,7 +11,6 @@ import { Card } from '../../../components/Card.tsx';
 import { selectAllDogs } from '../../../components/clients/ClientAndDogsField.tsx';
 import { SwitchField } from '../../../components/form/SwitchField.tsx';
 import { QueryFallbackScreen } from '../../../components/screen/QueryFallbackScreen.tsx';
-import { findPlanConflicts } from '../../../data/bookings/findPlanConflicts.ts';
 import { getBookingOptions, type BookingOptions } from '../../../data/bookings/getBookingOptions.ts';
 import { createBooking, skipWalksDuringSit } from '../../../data/bookings/saveBooking.ts';
 import { useOverlays, useRuntime } from '../../../hooks/AppContext.ts';
@@ -20,6 +19,7 @@ import { useScreenQuery } from '../../../hooks/useDatabaseQuery.ts';
 import { useForm } from '../../../hooks/useForm.ts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation.ts';
 import { BookingForm } from './BookingForm.tsx';
+import { usePlanConflicts } from './usePlanConflicts.ts';
 
 type RouteParameters = {
   clientId?: string;
@@ -54,11 +54,7 @@ function NewBookingForm({ options, clientId, date, time }: RouteParameters & { o
       });
     },
   });
-  const conflicts = useScreenQuery(
-    findPlanConflicts,
-    bookingFormSchema.safeParse({ ...form.values, notes: '' }).data ?? null,
-    null,
-  ).data;
+  const conflicts = usePlanConflicts(form.values, null);
   const walkCount = conflicts?.walksDuringSit.length ?? 0;
 
   return (

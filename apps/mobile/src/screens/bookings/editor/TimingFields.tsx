@@ -1,10 +1,10 @@
 import type { BookingFormValues } from '@dog-walker/domain/forms/bookingForm.ts';
-import { moveBookingDate, STANDARD_WALK_DURATION_MIN } from '@dog-walker/domain/forms/bookingFormValues.ts';
+import { moveBookingDate } from '@dog-walker/domain/forms/bookingFormValues.ts';
 import type { PriceListItem } from '@dog-walker/domain/model/walker.ts';
-import { formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { listWalkServices } from '../../../components/bookings/listWalkServices.ts';
 import { Card } from '../../../components/Card.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import { DateButton } from '../../../components/form/DateButton.tsx';
@@ -21,10 +21,7 @@ interface Props {
 
 function ServiceChips({ form, priceListItems }: Props): ReactNode {
   const { priceListItemId, durationMin } = form.values;
-  const services = [
-    { id: null, name: formatDuration(STANDARD_WALK_DURATION_MIN), durationMin: STANDARD_WALK_DURATION_MIN },
-    ...priceListItems,
-  ];
+  const services = listWalkServices(priceListItems);
   const selectedService = services.find((service) => service.id === priceListItemId);
   const [isCustom, setIsCustom] = useState(selectedService?.durationMin !== Number(durationMin));
 

@@ -1,14 +1,12 @@
 import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import { hasPresentDogs, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
 import { uniq } from 'es-toolkit';
-import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactNode } from 'react';
-import { ActionSheet } from '../../../components/ActionSheet.tsx';
 import { FieldError } from '../../../components/form/FieldError.tsx';
 import { FormScreen } from '../../../components/form/FormScreen.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
+import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet.tsx';
 import { StackHeader } from '../../../components/screen/StackHeader.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { PhotoSheet } from '../../../components/visits/PhotoSheet.tsx';
@@ -119,14 +117,7 @@ export function VisitLogForm({ mode, points = noPoints, walkActions, children, .
       <FieldError message={findDraftError('photoIds')} />
       {children}
       {isPhotoMenuOpen && (
-        <ActionSheet
-          title="Add photo"
-          onDismiss={() => setIsPhotoMenuOpen(false)}
-          actions={[
-            { title: 'Take a photo', icon: Camera, onPress: () => photos.addPhotos('camera') },
-            { title: 'Choose from library', icon: Images, onPress: () => photos.addPhotos('library') },
-          ]}
-        />
+        <PhotoSourceSheet title="Add photo" onSelect={photos.addPhotos} onDismiss={() => setIsPhotoMenuOpen(false)} />
       )}
       <PhotoSheet photos={photos} households={households} />
     </FormScreen>
