@@ -13,8 +13,8 @@ test.for([
   ['4 million empty rows', `Name${'\n'.repeat(4e6)}`, 'has no clients'],
   ['4 million quotation marks', `Name\n"a${'"'.repeat(4e6)}`, 'quotation mark'],
 ])('a client file of %s is refused within a 256 MB heap', async ([, csv, reason], { annotate }) => {
-  const { message, durationMs } = JSON.parse(execFileSync(process.execPath, nodeArguments, { input: csv }));
+  const { message, cpuTimeMs } = JSON.parse(execFileSync(process.execPath, nodeArguments, { input: csv }));
 
-  await annotate(`${durationMs} ms`);
+  await annotate(`${cpuTimeMs} ms of CPU time`);
   expect(message).toContain(reason);
 });
