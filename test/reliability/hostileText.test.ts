@@ -105,7 +105,7 @@ test('text in a public URL causes no server error', async ({ server }) => {
 
 test('the server removes U+0000 and lone surrogates from an operation that has them', async ({ server }) => {
   const { device, invoice } = await createHostileTextAccount(server);
-  const payload = { recipient: { name: 'A\0n\uD83Dn', addressText: '' } };
+  const payload = { recipient: { ...invoice.recipient, name: 'A\0n\uD83Dn' } };
   const syncOp = {
     id: device.createId(),
     entity: 'invoice',
