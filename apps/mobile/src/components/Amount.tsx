@@ -1,12 +1,13 @@
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text.tsx';
 
 /** An amount in a row. A negative one is credit, and never looks like debt. */
 export function Amount({ amountPence }: { amountPence: number }): ReactNode {
   if (amountPence < 0) {
     return (
-      <Text variant="rowTitle" color="primary" isTabular>
+      <Text variant="rowTitle" color="primary" isTabular style={styles.credit}>
         {formatPence(-amountPence)} credit
       </Text>
     );
@@ -17,3 +18,5 @@ export function Amount({ amountPence }: { amountPence: number }): ReactNode {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ credit: { textAlign: 'right' } });

@@ -2,7 +2,7 @@ import { spacing } from '@dog-walker/design/tokens.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -33,6 +33,8 @@ const textColors = { scheduled: 'onPrimary', completed: 'primary', requested: 'w
 
 const COMPACT_LINE_HEIGHT = 14;
 const MIN_HEIGHT_FOR_DETAILS = 60;
+/** At this ratio of the window's width to the font size, "6 dogs" fits a column of the week view. */
+const WIDTH_TO_FONT_SIZE_RATIO = 32;
 
 function listCompactLines(dogNames: readonly string[], height: number): readonly string[] {
   const hasRoomForNames = dogNames.length <= 2 && dogNames.length * COMPACT_LINE_HEIGHT + spacing.sm < height;
@@ -43,6 +45,7 @@ export function GridBlock(props: Props): ReactNode {
   const { top, height, isCompact, variant } = props;
   const { columnIndex, columnCount } = props.block;
   const styles = useStyles();
+  const compactFontSize = Math.min(11, useWindowDimensions().width / WIDTH_TO_FONT_SIZE_RATIO);
   const color = textColors[variant];
 
   const compactContent = listCompactLines(props.dogNames, height).map((line, index) => (
@@ -53,7 +56,7 @@ export function GridBlock(props: Props): ReactNode {
       numberOfLines={1}
       ellipsizeMode="clip"
       allowFontScaling={false}
-      style={styles.compactText}
+      style={{ fontSize: compactFontSize, lineHeight: COMPACT_LINE_HEIGHT }}
     >
       {line}
     </Text>
@@ -112,7 +115,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.warningContainer,
   },
   pressedBlock: { opacity: 0.6 },
-  compactText: { fontSize: 11, lineHeight: COMPACT_LINE_HEIGHT },
   fullContent: { paddingHorizontal: spacing.sm, paddingTop: 5, alignItems: 'flex-start' },
   completedMark: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

@@ -28,18 +28,20 @@ import { getClientList, type ClientListItem } from '../../data/clients/getClient
 import { useAddClient } from '../../hooks/useAddClient.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
 function ClientRow({ client }: { client: ClientListItem }): ReactNode {
   const navigation = useStackNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <ListRow
       title={client.name}
       subtitle={formatDogNames(client.dogs) || 'No dogs yet'}
       leading={<HouseholdAvatar dogs={client.dogs} size={48} />}
       trailing={
-        <View style={layout.trailingStack}>
+        <View style={hasLargeText ? layout.tightRow : [layout.trailingStack, styles.balance]}>
           <Amount amountPence={client.balancePence} />
           {client.hasOverdueInvoice && <Badge label="Overdue" tone="error" />}
         </View>
@@ -130,5 +132,6 @@ export function ClientsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  balance: { maxWidth: '36%' },
   capCard: { paddingTop: spacing.xs, gap: 0 },
 });

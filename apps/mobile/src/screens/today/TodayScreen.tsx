@@ -1,5 +1,3 @@
-import { findNextGroup } from '@dog-walker/domain/schedule/dayOrder.ts';
-import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import { useIsFocused } from '@react-navigation/native';
@@ -27,6 +25,7 @@ import { layout } from '../../theme/layout.ts';
 import { DayFigures } from './DayFigures.tsx';
 import { DaySchedule } from './DaySchedule.tsx';
 import { EmptyDay } from './EmptyDay.tsx';
+import { findNextVisit } from './findNextVisit.ts';
 import { NextVisitCard } from './NextVisitCard.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
 import { SetupChecklist } from './SetupChecklist.tsx';
@@ -67,7 +66,7 @@ export function TodayScreen(): ReactNode {
   const pendingBookings = day.bookings.filter((booking) => isBookingPending(booking, day.liveWalk));
   const selectedBookings = pendingBookings.filter((booking) => selectedIds?.includes(booking.id));
   const isEmpty = day.bookings.length === 0 && day.unbookedVisits.length === 0;
-  const nextGroup = findNextGroup(groupBookings(pendingBookings), currentTime);
+  const nextGroup = findNextVisit(pendingBookings, currentTime);
   const checklist = setupQuery.data && <SetupChecklist progress={setupQuery.data} />;
   const isChecklistFirst = setupQuery.data?.hasBooking === false;
   return (
@@ -108,4 +107,4 @@ export function TodayScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ overline: { minHeight: 24 } });
+const styles = StyleSheet.create({ overline: { minHeight: 24, marginTop: -2, marginBottom: 2 } });

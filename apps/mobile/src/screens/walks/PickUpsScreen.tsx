@@ -7,7 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
-import { FieldRow } from '../../components/form/FieldRow.tsx';
+import { ButtonRow } from '../../components/ButtonRow.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
@@ -57,10 +57,10 @@ export function PickUpsScreen({ route }: StaticScreenProps<{ start: EpochMs }>):
     />
   );
   const footer = (
-    <FieldRow>
+    <ButtonRow>
       <Button label="Start walk" icon={Play} onPress={() => startWalk({ bookingKeys })} />
       <Button label="Log visits" variant="tonal" onPress={() => navigation.replace('VisitLog', { bookingKeys })} />
-    </FieldRow>
+    </ButtonRow>
   );
   const total = (
     <Text variant="label" color="textMuted" isTabular>

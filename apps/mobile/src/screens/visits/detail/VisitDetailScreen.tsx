@@ -81,6 +81,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
           tone="neutral"
           icon={Lock}
           message={`To edit or delete this visit, void invoice ${invoiceNumber} first.`}
+          onPress={() => navigation.navigate('Statement', { clientId: visit.clientId })}
         />
       )}
       <VisitSummaryCard
