@@ -1,9 +1,10 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, omit } from 'es-toolkit';
 import type { ZodError } from 'zod';
 import type { EntityName } from '../model/entities.ts';
 import type { EpochMs } from '../time/londonTime.ts';
 import { listRetractedOps } from './listRetractedOps.ts';
 import { payloadSchemas } from './payloadSchemas.ts';
+import { pickBlankObservations } from './pickBlankObservations.ts';
 import {
   DEFAULT_VALUE_TIME,
   getChangedFields,
@@ -67,7 +68,8 @@ function createRow(syncOp: SyncOp, time: EpochMs): Outcome {
   const completeFields = payloadSchemas[entity].create.safeParse(changes);
   // The server creates the only Walker row of an account, at the first sign-in.
   if (completeFields.success && entity !== 'walker') {
-    const fieldTimes = mapValues(changes, () => time);
+    const blankFields = pickBlankObservations(entity, changes);
+    const fieldTimes = mapValues(changes, (_value, field) => (field in blankFields ? DEFAULT_VALUE_TIME : time));
     return { row: { entity, id: recordId, fields: completeFields.data, fieldTimes } };
   }
   const { error } = payloadSchemas[entity].update.safeParse(changes);
@@ -81,7 +83,10 @@ function updateRow(row: VersionedRow, syncOp: SyncOp, time: EpochMs, isRepeated:
   }
   const changes = payloadSchemas[row.entity].update.safeParse(getChangedFields(syncOp));
   if (!changes.success) return { code: 'invalid_payload', message: describeIssues(changes.error) };
-  return { row: isRepeated ? row : mergeFields(row, changes.data, time) };
+  if (isRepeated) return { row };
+
+  const blankFields = row.fields.deletedAt === null ? pickBlankObservations(row.entity, changes.data) : {};
+  return { row: mergeFields(row, omit(changes.data, Object.keys(blankFields)), time) };
 }
 
 /** Whether `retractedOps` must overwrite `row`, because it may hold older values from the same device. */
