@@ -4,9 +4,9 @@ import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { repositoryDirectory, runExpoCli } from '../support/runExpoCli.ts';
 
-const loadModule = createRequire(import.meta.url);
-const { AndroidConfig } = loadModule('expo/config-plugins');
-const plist = loadModule('@expo/plist').default;
+const require = createRequire(import.meta.url);
+const { AndroidConfig } = require('expo/config-plugins');
+const plist = require('@expo/plist').default;
 
 // Inside the repository, so that the copy resolves the same packages.
 const projectDirectory = join(repositoryDirectory, '.cache/prebuild');
