@@ -1,7 +1,7 @@
 import { getBookableRange, listFreeTimes } from '@dog-walker/domain/availability/freeSlots.ts';
 import { listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import type { TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
-import type { PageContext } from './PageContext.ts';
+import type { PageContext } from './readPageContext.ts';
 
 export interface WalkDay {
   date: IsoDate;

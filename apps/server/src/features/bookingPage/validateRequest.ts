@@ -23,7 +23,7 @@ import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonInstant, type Interval } from '@dog-walker/domain/time/londonTime.ts';
 import { compact, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { PageContext } from './PageContext.ts';
+import type { PageContext } from './readPageContext.ts';
 import type { RequestErrors, RequestValues } from './requestValues.ts';
 
 export const MAX_MESSAGE_LENGTH = 2000;

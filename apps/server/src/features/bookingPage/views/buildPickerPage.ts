@@ -1,7 +1,7 @@
 import { html, type Html } from '@dog-walker/design/html.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { Page } from '../../../pages/sendPage.ts';
-import type { PageContext } from '../PageContext.ts';
+import type { PageContext } from '../readPageContext.ts';
 import { buildSitePage, getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import { renderSitPicker } from './renderSitPicker.ts';
 import { renderStateCard } from './renderStateCard.ts';

@@ -4,7 +4,7 @@ import type { Booking, Requester } from '@dog-walker/domain/model/schedule.ts';
 import { isActiveBooking } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import type { Page } from '../../../pages/sendPage.ts';
-import type { Site } from '../PageContext.ts';
+import type { Site } from '../findSite.ts';
 import { buildSitePage } from './buildSitePage.ts';
 import { renderStateCard, type StateCard } from './renderStateCard.ts';
 

@@ -1,7 +1,8 @@
 import { html, type Html } from '@dog-walker/design/html.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import type { Page } from '../../../pages/sendPage.ts';
-import type { PageContext, Site } from '../PageContext.ts';
+import type { Site } from '../findSite.ts';
+import type { PageContext } from '../readPageContext.ts';
 import { SITE_STYLES } from './siteStyles.ts';
 
 interface SitePage extends Pick<Page, 'title' | 'styles' | 'isIndexable'> {

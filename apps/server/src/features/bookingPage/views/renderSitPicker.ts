@@ -3,7 +3,7 @@ import { getBookableRange, isStayFree, MAX_REQUEST_NIGHT_COUNT } from '@dog-walk
 import { WEEKDAY_NAMES } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { addDays, getWeekday, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
-import type { PageContext } from '../PageContext.ts';
+import type { PageContext } from '../readPageContext.ts';
 import { getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import type { Picker } from './Picker.ts';
 

@@ -8,7 +8,7 @@ import {
 } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { listWalkDays, type WalkDay } from '../listWalkDays.ts';
-import type { PageContext } from '../PageContext.ts';
+import type { PageContext } from '../readPageContext.ts';
 import { getPickerUrl, noAccountCaption } from './buildSitePage.ts';
 import type { Picker } from './Picker.ts';
 
