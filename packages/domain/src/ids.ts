@@ -46,3 +46,12 @@ export function deriveFullPaymentId(invoiceId: string, paymentIndex: number): st
 export function deriveCardPaymentId(providerPaymentId: string): string {
   return deriveId('cardPayment', providerPaymentId);
 }
+
+/** The id of the client that accepting a booking request creates. */
+export function deriveRequestClientId(bookingId: string): string {
+  return deriveId('requestClient', bookingId);
+}
+
+export function deriveRequestDogId(bookingId: string, clientId: string, dogIndex: number): string {
+  return deriveId('requestDog', bookingId, clientId, String(dogIndex));
+}

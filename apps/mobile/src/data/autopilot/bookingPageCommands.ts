@@ -4,7 +4,7 @@ import { ApiClient } from '../../services/api/ApiClient.ts';
 import { CommandError } from '../CommandError.ts';
 import type { AppRuntime } from '../createAppRuntime.ts';
 import type { CommandContext } from '../executeCommand.ts';
-import { getWalker } from '../walker/walkerQueries.ts';
+import { updateWalker } from '../walker/walkerCommands.ts';
 
 export type BookingPageSettings = Pick<
   Walker,
@@ -21,9 +21,8 @@ export type BookingPageSettings = Pick<
 export const SLUG_TAKEN_MESSAGE = 'Another walker has that link. Try adding your town.';
 
 export async function updateBookingPage(context: CommandContext, changes: Partial<BookingPageSettings>): Promise<void> {
-  const { id } = await getWalker(context.transaction);
   context.describeChange('Booking page changed');
-  await context.writer.updateRows('walker', [{ id, ...changes }]);
+  await updateWalker(context, changes);
 }
 
 export async function checkSlugAvailability(

@@ -4,9 +4,10 @@ import { syncedTables } from '../../database/syncedTables.ts';
 import { dogs } from '../../database/tables/client.ts';
 import { dogNotes, visits } from '../../database/tables/visit.ts';
 import type { RowChanges } from '../../sync/SyncedWriter.ts';
-import { replaceDogPhoto } from '../dogs/dogCommands.ts';
+import { defaultDogFields, replaceDogPhoto } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { deleteUnreferencedAttachments } from '../visits/deleteUnreferencedAttachments.ts';
+import { deleteDogNotes } from '../visits/dogNotes.ts';
 import { eraseUnloggedVisits } from '../visits/eraseUnloggedVisits.ts';
 
 type ClientEntity = 'emergencyContact' | 'dog' | 'series' | 'booking' | 'visit';
@@ -33,29 +34,20 @@ async function eraseDogs(context: CommandContext, clientId: string): Promise<voi
     await replaceDogPhoto(context, dog.photoUri, null);
   }
   await overwriteClientRows(context, 'dog', clientId, (id) => ({
+    ...defaultDogFields,
     id,
     name: ERASED_NAME,
-    birthDate: null,
-    ageYears: null,
-    breed: '',
-    temperament: '',
-    diet: '',
-    medicalNotes: '',
-    photoUri: null,
     deletedAt: context.currentTime,
   }));
 }
 
 async function eraseVisits(context: CommandContext, clientId: string): Promise<void> {
-  const { transaction, writer, currentTime } = context;
+  const { transaction } = context;
   const clientVisits = await transaction.select().from(visits).where(eq(visits.clientId, clientId));
   const visitIds = clientVisits.map((visit) => visit.id);
   const notes = await transaction.select({ id: dogNotes.id }).from(dogNotes).where(isOneOf(dogNotes.visitId, visitIds));
 
-  await writer.updateRows(
-    'dogNote',
-    notes.map(({ id }) => ({ id, text: '', deletedAt: currentTime })),
-  );
+  await deleteDogNotes(context, notes);
   await overwriteClientRows(context, 'visit', clientId, (id) => ({
     id,
     routeId: null,

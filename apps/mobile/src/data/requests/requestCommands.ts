@@ -1,5 +1,5 @@
-import { deriveRequestClientId, deriveRequestDogId } from '@dog-walker/domain/availability/requestIds.ts';
 import { normalizeSearchText } from '@dog-walker/domain/clients/searchClients.ts';
+import { deriveRequestClientId, deriveRequestDogId } from '@dog-walker/domain/ids.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import type { Reader } from '../../database/Database.ts';
 import { assertBelowClientCap, defaultClientFields } from '../clients/clientCommands.ts';

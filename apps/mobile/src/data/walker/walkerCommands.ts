@@ -6,7 +6,7 @@ import type { WritableFields } from '@dog-walker/domain/sync/writableSchemas.ts'
 import type { CommandContext } from '../executeCommand.ts';
 import { getWalker } from './walkerQueries.ts';
 
-async function updateWalker(context: CommandContext, changes: Partial<WritableFields<'walker'>>): Promise<void> {
+export async function updateWalker(context: CommandContext, changes: Partial<WritableFields<'walker'>>): Promise<void> {
   const { id } = await getWalker(context.transaction);
   await context.writer.updateRows('walker', [{ id, ...changes }]);
 }
