@@ -125,10 +125,10 @@ test('requests', async ({ phone, server }) => {
   await phone.press('Accept');
   await phone.captureScreen('requests-accepted');
   await phone.press(/^Biscuit/);
+  await phone.captureScreen('requests-slot-filled');
   await phone.press('Change client');
   await phone.captureScreen('requests-change-client');
   await phone.press('Close');
-  await phone.captureScreen('requests-slot-filled');
   await phone.press('Decline');
   await phone.captureScreen('requests-decline');
   await phone.press('Decline request');
@@ -137,6 +137,26 @@ test('requests', async ({ phone, server }) => {
   await phone.press('Accept');
   await phone.expectText('No requests to answer');
   await phone.captureScreen('requests-empty');
+});
+
+test('a request at the client cap, then answered on another device', async ({ phone, server }) => {
+  const device = await publishBookingPage(server);
+  const bookingId = await receiveRequest(server, device);
+  for (let index = 1; index <= 10; index++) await addClient(device, { name: `Client ${index}` });
+  await expireSubscription(device);
+  await syncDevices(device);
+  await phone.openAccount();
+  await phone.press('1 booking request to answer');
+  await phone.expectText('If you accept');
+  await phone.scrollToEnd();
+  await phone.captureScreen('requests-at-cap');
+
+  await phone.setConditions({ isOnline: false });
+  await device.runCommand(declineRequest, bookingId);
+  await syncDevices(device);
+  await phone.setConditions({ isOnline: true });
+  await phone.expectText('Request declined');
+  await phone.captureScreen('requests-answered');
 });
 
 test('booking page', async ({ page, server }) => {

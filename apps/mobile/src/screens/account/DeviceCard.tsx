@@ -26,7 +26,7 @@ export function DeviceCard({ device, children }: { device: DeviceSummary; childr
         <IconTile icon={Smartphone} tone={badge.tone} />
         <View style={layout.fill}>
           <View style={[layout.wrappingRow, styles.title]}>
-            <Text variant="rowTitle" numberOfLines={2} style={layout.shrink}>
+            <Text variant="rowTitle" numberOfLines={4} style={layout.shrink}>
               {device.name}
             </Text>
             <Badge {...badge} />

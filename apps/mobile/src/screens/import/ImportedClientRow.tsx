@@ -3,7 +3,7 @@ import type { ImportedClient } from '@dog-walker/domain/import/ImportedClient.ts
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { formatPhoneNumber } from '@dog-walker/domain/phoneNumber.ts';
 import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
-import { compact } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
@@ -17,6 +17,7 @@ import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { layout } from '../../theme/layout.ts';
 
 interface Props {
@@ -41,11 +42,14 @@ function listBadges(client: ImportedClient): BadgeProps[] {
 }
 
 export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props): ReactNode {
+  const isNarrow = useIsNarrow();
   const contactText = compact([
     formatPhoneNumber(client.phone ?? ''),
     client.email ?? getStreet(client.addressText),
   ]).join(', ');
-  const badges = isNew ? listBadges(client) : [{ label: 'Already your client' }];
+  const badges: BadgeProps[] = isNew ? listBadges(client) : [{ label: 'Already your client' }];
+  // Badges would take a line each on a narrow row, so there only a warning remains one.
+  const [textBadges, drawnBadges] = partition(badges, (badge) => isNarrow && badge.tone !== 'warning');
   const selectionIcon = isSelected ? CircleCheck : Circle;
   return (
     <Touchable
@@ -61,12 +65,13 @@ export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props
         <Text variant="rowTitle" numberOfLines={2}>
           {client.name}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text variant="caption" color="textMuted" numberOfLines={isNarrow ? 1 : 2}>
           {contactText || 'No contact details'}
         </Text>
-        {badges.length > 0 && (
+        {textBadges.length > 0 && <Text variant="caption">{textBadges.map((badge) => badge.label).join(' · ')}</Text>}
+        {drawnBadges.length > 0 && (
           <View style={[layout.wrappingRow, styles.badges]}>
-            {badges.map((badge, index) => (
+            {drawnBadges.map((badge, index) => (
               <Badge key={index} {...badge} />
             ))}
           </View>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar.tsx';
 import { Text } from '../../components/Text.tsx';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { layout } from '../../theme/layout.ts';
 import type { BreakdownItem } from './listBreakdownItems.ts';
 
@@ -15,10 +16,11 @@ export function BreakdownRow({
   item: BreakdownItem;
   largestAmountPence: number;
 }): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible style={styles.row}>
-      <View style={layout.row}>
-        <Text variant="rowTitle" numberOfLines={2} style={layout.fill}>
+      <View style={!hasLargeText && layout.row}>
+        <Text variant="rowTitle" numberOfLines={2} style={!hasLargeText && layout.fill}>
           {item.title}
         </Text>
         <Text variant="rowTitle" color={item.amountPence === 0 ? 'textMuted' : 'text'} isTabular>

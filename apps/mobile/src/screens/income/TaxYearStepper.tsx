@@ -39,10 +39,10 @@ export function TaxYearStepper({ taxYear, firstTaxYear, lastTaxYear, onChange }:
     <Card style={styles.card}>
       {renderStepButton(-1)}
       <View accessible aria-live="polite" style={layout.fill}>
-        <Text variant="rowTitle" style={layout.centeredText}>
+        <Text variant="rowTitle" maxFontSizeMultiplier={1.5} style={layout.centeredText}>
           Tax year {formatTaxYear(taxYear)}
         </Text>
-        <Text variant="caption" color="textMuted" style={layout.centeredText}>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5} style={layout.centeredText}>
           {formatDate(startDate, 'dayMonthYear')} to {formatDate(endDate, 'dayMonthYear')}
         </Text>
       </View>

@@ -58,7 +58,7 @@ export function InvoiceMenu({
         !isVoidable &&
           state !== 'void' && {
             title: 'Correct it',
-            subtitle: 'It has a payment, so add a charge or a discount to their next invoice',
+            subtitle: 'With a charge or discount on their next invoice',
             icon: PencilLine,
             tone: 'neutral',
             onPress: onAddEntry,

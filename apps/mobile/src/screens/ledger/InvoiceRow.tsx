@@ -59,9 +59,11 @@ export function InvoiceRow({ invoice, currentDate, isClientHidden, onMarkPaid }:
         )}
       >
         <View style={lineStyle}>
-          <Text variant="rowTitle" numberOfLines={2} style={!hasLargeText && layout.fill}>
-            {isClientHidden ? number : clientName}
-          </Text>
+          <View style={!hasLargeText && layout.fill}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {isClientHidden ? number : clientName}
+            </Text>
+          </View>
           <Text variant="rowTitle" color={state === 'void' ? 'textMuted' : 'text'} isTabular>
             {amountText}
           </Text>

@@ -21,7 +21,7 @@ export function InvoicingNotices({ isBankTextMissing, newSuffix }: InvoicingWarn
         <Notice
           tone="neutral"
           icon={Smartphone}
-          message={`Invoice numbers will end in ${newSuffix}. New phone? Sign out the old one first.`}
+          message={`Invoices will end in ${newSuffix}. New phone? Sign out the old one.`}
           onPress={() => navigation.navigate('Devices')}
         />
       )}

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { HeroAmount } from '../../components/billing/HeroAmount.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Text } from '../../components/Text.tsx';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { layout } from '../../theme/layout.ts';
 import { useColors } from '../../theme/useColors.ts';
 
@@ -17,6 +18,7 @@ const segments = [
 
 export function OwedCard({ totals, children }: { totals: OwedTotals; children: ReactNode }): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   return (
     <Card isHero>
       <HeroAmount label="Owed to you" amountPence={totals.owedPence} />
@@ -34,7 +36,7 @@ export function OwedCard({ totals, children }: { totals: OwedTotals; children: R
           </View>
           <View style={layout.wrappingRow}>
             {segments.map(({ field, label, color }) => (
-              <View key={field} accessible style={styles.legendItem}>
+              <View key={field} accessible style={hasLargeText ? styles.legendRow : styles.legendItem}>
                 <Text variant="rowTitle" color="onHero" isTabular>
                   {formatPence(totals[field])}
                 </Text>
@@ -58,6 +60,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 10, minWidth: 10, flexBasis: 0, borderRadius: radii.pill },
   legendItem: { flexGrow: 1, minWidth: '30%' },
+  legendRow: { width: '100%', flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'space-between' },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 7, height: 7, borderRadius: radii.pill },
 });

@@ -26,7 +26,8 @@ const SHORT_WINDOW_HEIGHT = 640;
 export function UninvoicedSection({ totals, unloggedCount, warnings }: Props): ReactNode {
   const navigation = useStackNavigation();
   // On a short window a second row would push "Invoice all" out of view.
-  const previewRowCount = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 1 : 2;
+  const { height, fontScale } = useWindowDimensions();
+  const previewRowCount = height / fontScale < SHORT_WINDOW_HEIGHT ? 1 : 2;
   const unloggedNotice = unloggedCount > 0 && (
     <Notice
       tone="warning"

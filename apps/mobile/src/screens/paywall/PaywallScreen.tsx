@@ -27,6 +27,7 @@ import { getClientCap } from '../../data/clients/clientQueries.ts';
 import { getWalker } from '../../data/walker/walkerQueries.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useSubscription } from '../../hooks/useSubscription.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
@@ -76,6 +77,7 @@ export function PaywallScreen(): ReactNode {
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const { service, status, refreshStatus } = useSubscription();
   const isAtCap = useScreenQuery(getClientCap).data?.remainingCount === 0;
   const query = useScreenQuery(getWalker);
@@ -90,7 +92,7 @@ export function PaywallScreen(): ReactNode {
     <View style={styles.screen}>
       {isFocused && <StatusBar style="dark" />}
       <ScrollView bounces={false}>
-        <Illustration style={{ height: height * (height < 700 ? 0.32 : 0.38) }} />
+        <Illustration style={{ height: height * (height < 700 || hasLargeText ? 0.3 : 0.38) }} />
         <View style={styles.panel}>
           <View style={styles.intro}>
             {walker.isSubscribed ? (

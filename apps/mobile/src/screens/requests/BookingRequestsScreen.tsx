@@ -11,6 +11,7 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { listPendingRequests } from '../../data/requests/requestQueries.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useSyncOnMount } from '../../hooks/useSyncOnMount.ts';
@@ -32,6 +33,7 @@ function NoRequests({ isSyncing }: { isSyncing: boolean }): ReactNode {
 
 export function BookingRequestsScreen(): ReactNode {
   const navigation = useStackNavigation();
+  const isNarrow = useIsNarrow();
   const sync = useSyncOnMount();
   const query = useScreenQuery(listPendingRequests);
   const requests = query.data;
@@ -49,7 +51,7 @@ export function BookingRequestsScreen(): ReactNode {
             <ListRow
               title={`${joinNames(request.requester.dogNames)} · ${request.requester.name}`}
               subtitle={describeSlot(request)}
-              leading={<LedgerIcon kind={request.type} />}
+              leading={!isNarrow && <LedgerIcon kind={request.type} />}
               onPress={() => navigation.navigate('BookingRequest', { bookingId: request.id })}
             />
           )}

@@ -11,9 +11,11 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { useOpenDirections, useOpenUrl } from '../../hooks/useOpenUrl.ts';
 
 export function RequesterRows({ requester: { name, addressText, email, phone } }: { requester: Requester }): ReactNode {
+  const isNarrow = useIsNarrow();
   const openUrl = useOpenUrl();
   const openDirections = useOpenDirections();
   return (
@@ -21,20 +23,20 @@ export function RequesterRows({ requester: { name, addressText, email, phone } }
       <ListRow
         title={name}
         subtitle={formatAddressLine(addressText)}
-        leading={<IconTile icon={User} />}
+        leading={!isNarrow && <IconTile icon={User} />}
         action={<IconButton icon={Navigation} label="Directions" onPress={() => openDirections(addressText)} />}
       />
       <ListRow
         title="Email"
         subtitle={email}
-        leading={<IconTile icon={Mail} />}
+        leading={!isNarrow && <IconTile icon={Mail} />}
         onPress={() => openUrl(buildEmailUrl(email))}
       />
       {phone !== null && (
         <ListRow
           title="Phone"
           subtitle={formatPhoneNumber(phone)}
-          leading={<IconTile icon={Phone} />}
+          leading={!isNarrow && <IconTile icon={Phone} />}
           onPress={() => openUrl(buildCallUrl(phone))}
         />
       )}

@@ -6,15 +6,24 @@ import { screen } from '@testing-library/react-native';
 import { updateClient } from '../../data/clients/clientCommands.ts';
 import { updateBusinessDetails } from '../../data/walker/walkerCommands.ts';
 
-test('choosing Dark changes the theme and the system appearance', async () => {
+async function chooseDarkAppearance() {
   const device = await createOfflineDevice();
   await renderApp(device);
-
   await openTab('Settings');
   await press('Dark', 'radio');
-
   await screen.findByRole('radio', { name: 'Dark', checked: true });
+  return device;
+}
+
+test('choosing Dark changes the theme', async () => {
+  await chooseDarkAppearance();
+
   expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: '#EDF2EE' });
+});
+
+test('choosing Dark changes the system appearance', async () => {
+  const device = await chooseDarkAppearance();
+
   expect(device.services.systemUi.appearance).toBe('dark');
 });
 
