@@ -16,6 +16,7 @@ const colors = colorsByScheme.light;
 const STYLES = `
 @page { size: A4; margin: ${INVOICE_PAGE.marginPt}pt; @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 500 12px Figtree, system-ui, sans-serif; color: ${colors.textMuted} } }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+html { color-scheme: only light; background: ${colors.surface} }
 body { color: ${colors.text}; font: 500 13px/1.4 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
 ${buildInvoiceStyles((role) => colors[role])}
 .invoice { min-height: 760px }
