@@ -1,6 +1,6 @@
 import { DEMO_EMAIL } from '@dog-walker/dev-server/demo/demoBusiness.ts';
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
-import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
 import { acceptRequest, declineRequest } from '@dog-walker/mobile/data/requests/requestCommands.ts';
 import { expect } from '@playwright/test';
 import {

@@ -1,4 +1,5 @@
-import { claimBookingSlug, updateBookingPage } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { updateBookingPage } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
 import { memoize } from 'es-toolkit';
 import { buyAutopilot } from '../support/autopilot.ts';
 import { addSentInvoice, enableCardPayments } from '../support/billing.ts';

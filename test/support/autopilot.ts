@@ -1,4 +1,5 @@
-import { claimBookingSlug, updateBookingPage } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { updateBookingPage } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
 import { getWalker } from '@dog-walker/mobile/data/walker/walkerQueries.ts';
 import { createSignedInDevice, syncDevices } from './devices.ts';
 

@@ -1,12 +1,15 @@
 import { glob } from 'node:fs/promises';
+import { deriveVisitId } from '@dog-walker/domain/ids.ts';
 import { formatPhotoUri } from '@dog-walker/domain/photoUri.ts';
+import { eraseClientData } from '@dog-walker/mobile/data/clients/eraseClientData.ts';
 import { updateDog } from '@dog-walker/mobile/data/dogs/dogCommands.ts';
 import { loadPhotoUri } from '@dog-walker/mobile/data/photos/loadPhotoUri.ts';
 import { storeDraftPhoto } from '@dog-walker/mobile/data/photos/photoCommands.ts';
 import { listSignOutLosses } from '@dog-walker/mobile/data/session/listSignOutLosses.ts';
+import { editWalkDrafts, startWalk } from '@dog-walker/mobile/data/walks/liveWalkCommands.ts';
 import { expect, vi } from 'vitest';
 import { createSignedInDevice, syncDevices } from '../support/devices.ts';
-import { addClient } from '../support/records.ts';
+import { addBooking, addClient } from '../support/records.ts';
 import { test } from '../support/serverTest.ts';
 
 async function addDogPhoto(device, photo = device.services.photoPicker.photo) {
@@ -61,5 +64,19 @@ test('removing a photo deletes its file on the phone and on the server', async (
   await syncDevices(device);
 
   expect(await listServerFiles(server)).toEqual([]);
+  expect(device.services.fileStore.files.getState()).toEqual({});
+});
+
+test('erasing a client deletes the photo files of their unsaved walk', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+  const household = await addClient(device);
+  const bookingKey = await addBooking(device, household);
+  const photoIds = [await storeDraftPhoto(device, device.services.photoPicker.photo)];
+  await device.runCommand(startWalk, { bookingKeys: [bookingKey] });
+  await device.runCommand(editWalkDrafts, { type: 'assignPhotos', photoIds, visitIds: [deriveVisitId(bookingKey.id)] });
+
+  await device.runCommand(eraseClientData, household.clientId);
+  await syncDevices(device);
+
   expect(device.services.fileStore.files.getState()).toEqual({});
 });

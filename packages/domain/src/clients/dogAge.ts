@@ -8,7 +8,8 @@ export function calculateAgeMonths(
   { birthDate, ageYears, ageRecordedDate }: DogAge,
   currentDate: IsoDate,
 ): number | null {
-  if (birthDate) return countWholeMonthsBetween(birthDate, currentDate);
+  // An imported date can be mistyped.
+  if (birthDate) return birthDate > currentDate ? null : countWholeMonthsBetween(birthDate, currentDate);
   if (ageYears === null) return null;
   return Math.round(ageYears * 12) + countWholeMonthsBetween(ageRecordedDate ?? currentDate, currentDate);
 }

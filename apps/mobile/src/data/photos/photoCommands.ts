@@ -39,3 +39,8 @@ export async function saveDraftPhotos(
     drafts.map(({ photoId, widthPx, heightPx }) => ({ id: photoId, widthPx, heightPx, sitVisitId })),
   );
 }
+
+/** Has the next sync delete the file of each draft among `photoIds`. */
+export async function expireDraftPhotos({ transaction }: CommandContext, photoIds: readonly string[]): Promise<void> {
+  await transaction.update(photoFiles).set({ createdAt: 0 }).where(isOneOf(photoFiles.photoId, photoIds));
+}

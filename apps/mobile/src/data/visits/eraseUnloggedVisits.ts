@@ -1,7 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { difference, partition } from 'es-toolkit';
 import { dogs } from '../../database/tables/client.ts';
 import { dogNotes } from '../../database/tables/visit.ts';
 import type { CommandContext } from '../executeCommand.ts';
+import { expireDraftPhotos } from '../photos/photoCommands.ts';
 import { discardWalk } from '../walks/liveWalkCommands.ts';
 import { findLiveWalk } from '../walks/liveWalkQueries.ts';
 import { deleteDogNotes } from './dogNotes.ts';
@@ -27,7 +29,10 @@ export async function eraseUnloggedVisits(context: CommandContext, clientId: str
     photoIds.map((id) => ({ id })),
   );
 
-  const drafts = (await listStoredDrafts(transaction)).filter((draft) => draft.clientId === clientId);
+  const [drafts, otherDrafts] = partition(await listStoredDrafts(transaction), (draft) => draft.clientId === clientId);
+  const draftPhotoIds = drafts.flatMap((draft) => draft.photoIds);
+  const sharedPhotoIds = otherDrafts.flatMap((draft) => draft.photoIds);
+  await expireDraftPhotos(context, difference(draftPhotoIds, sharedPhotoIds));
   await deleteDrafts(
     context,
     drafts.map((draft) => draft.visitId),

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { delay } from 'es-toolkit';
-import { checkSlugAvailability } from '../../data/autopilot/bookingPageCommands.ts';
+import { checkSlugAvailability } from '../../data/autopilot/bookingSlug.ts';
 import { useRuntime } from '../../hooks/AppContext.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 

@@ -114,3 +114,13 @@ test.for([
     expect(await device.listRows('booking')).toMatchObject([expected]);
   },
 );
+
+test('the personal data of a request that is never answered is erased after its date', async ({ server }) => {
+  const device = await publishWithoutWorker(server);
+  await receiveRequest(server, device);
+  server.clock.advanceTime(60 * DAY_MS);
+
+  await eraseOldRequests(server.dependencies);
+
+  expect(await server.queryRows('select requester from bookings')).toEqual([{ requester: null }]);
+});

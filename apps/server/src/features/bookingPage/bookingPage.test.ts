@@ -1,5 +1,5 @@
 import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
-import { checkSlugAvailability, claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
+import { checkSlugAvailability, claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
 import { listPendingRequests } from '@dog-walker/mobile/data/requests/requestQueries.ts';
 import { createPriceListItem } from '@dog-walker/mobile/data/walker/priceListCommands.ts';
 import { callApi, createSession } from '@dog-walker/test/apiRequests.ts';

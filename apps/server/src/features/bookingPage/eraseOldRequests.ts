@@ -1,5 +1,5 @@
 import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
-import { and, eq, lt, ne } from 'drizzle-orm';
+import { and, eq, lt, ne, or } from 'drizzle-orm';
 import { requestEmails } from '../../database/tables/autopilot.ts';
 import { bookings } from '../../database/tables/schedule.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
@@ -10,25 +10,28 @@ import { isRequestOfEmail } from './sendAnswerEmails.ts';
 export const REQUEST_RETENTION_DAYS = 30;
 
 /**
- * Deletes the delivery state of long-answered requests. It also erases the personal data of the declined ones, which
- * have no client through which the walker could erase it.
+ * Deletes the delivery state of requests that were answered, or that passed unanswered, long ago. It also erases the
+ * personal data of those not accepted, which have no client through which the walker could erase it.
  */
 export async function eraseOldRequests(dependencies: ServerDependencies): Promise<void> {
   const { database, clock } = dependencies;
+  const cutoffTime = clock.getTime() - REQUEST_RETENTION_DAYS * DAY_MS;
   const oldRequests = await database
     .select({ walkerId: bookings.walkerId, id: bookings.id, requestState: bookings.requestState })
     .from(requestEmails)
     .innerJoin(bookings, isRequestOfEmail)
     .where(
-      and(
-        ne(bookings.requestState, 'pending'),
-        lt(bookings.updatedAt, clock.getTime() - REQUEST_RETENTION_DAYS * DAY_MS),
+      or(
+        and(ne(bookings.requestState, 'pending'), lt(bookings.updatedAt, cutoffTime)),
+        and(eq(bookings.requestState, 'pending'), lt(bookings.end, cutoffTime)),
       ),
     );
 
   for (const { walkerId, id, requestState } of oldRequests) {
     await withWalkerLock(dependencies, walkerId, async (lock) => {
-      if (requestState === 'declined') await updateServerRow(lock, 'booking', id, { requester: null, notes: '' });
+      if (requestState !== 'accepted') {
+        await updateServerRow(lock, 'booking', id, { requestState: 'declined', requester: null, notes: '' });
+      }
       await lock.transaction
         .delete(requestEmails)
         .where(and(eq(requestEmails.walkerId, walkerId), eq(requestEmails.bookingId, id)));

@@ -13,7 +13,7 @@ export const privacySections: Record<string, string[]> = {
   ],
   'If you are a dog owner': [
     'What you enter on a booking page goes to that walker, and we use your email address to send you their answer.',
-    `If the walker accepts, your details become part of their client records, which we store for them. If they decline, we erase your details ${REQUEST_RETENTION_DAYS} days later.`,
+    `If the walker accepts, your details become part of their client records, which we store for them. If they decline, we erase your details ${REQUEST_RETENTION_DAYS} days later. If they never answer, we erase them ${REQUEST_RETENTION_DAYS} days after the date you asked for.`,
     'Your walker decides what is kept about you, so ask them to show, correct or erase it. Invoices are kept for their accounts.',
   ],
   'Who else sees anything': [
