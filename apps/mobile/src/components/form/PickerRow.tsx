@@ -1,6 +1,7 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { layout } from '../../theme/layout.ts';
 import { Text } from '../Text.tsx';
 import { FieldError } from './FieldError.tsx';
@@ -13,9 +14,10 @@ interface Props {
 }
 
 export function PickerRow({ label, error, children }: Props): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={layout.tightStack}>
-      <View style={styles.row}>
+      <View style={hasLargeText ? layout.tightStack : styles.row}>
         <Text color="textMuted" style={styles.label}>
           {label}
         </Text>

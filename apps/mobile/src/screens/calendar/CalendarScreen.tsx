@@ -97,7 +97,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             onOpenRequests={openRequests}
             onBookTime={bookTime}
           />
-          {week.bookings.length === 0 && (
+          {week.bookings.length === 0 && week.timeOff.length === 0 && (
             <View style={styles.hint}>
               <Notice tone="primary" icon={Pointer} message="Nothing booked this week. Tap a time to book it." />
             </View>

@@ -4,7 +4,7 @@ import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
 import { formatMinuteOfDay, getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
 import { clamp, minBy, range } from 'es-toolkit';
-import { useRef, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Pressable, ScrollView } from 'react-native-gesture-handler';
 import { Text } from '../../components/Text.tsx';
@@ -54,13 +54,19 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
   const currentDate = getLondonDate(currentTime);
   const currentTimeTop = getTop(clamp(getMinuteOfDay(getLondonTime(currentTime)), startHour * 60, endHour * 60));
 
-  /** Shows the current time, or in another period the first walk. It stops at a whole hour. */
+  /** Scrolls to a whole hour: before the current time while later walks remain, or else that of the first walk. */
   function scrollToRelevantHour(): void {
     const firstBlock = minBy(allBlocks, (block) => block.startMinute);
     const firstBlockTop = firstBlock ? getTop(firstBlock.startMinute) : 0;
-    const top = dates.includes(currentDate) ? currentTimeTop - windowHeight / 6 : firstBlockTop;
+    const isAfterLastBlock =
+      firstBlock !== undefined && allBlocks.every((block) => getTop(block.endMinute) < currentTimeTop);
+    const top = dates.includes(currentDate) && !isAfterLastBlock ? currentTimeTop - windowHeight / 6 : firstBlockTop;
     scrollRef.current?.scrollTo({ y: Math.max(0, Math.floor(top / hourHeight) * hourHeight), animated: false });
   }
+
+  const [startDate] = dates;
+  const handlePeriodChange = useEffectEvent(scrollToRelevantHour);
+  useEffect(() => handlePeriodChange(), [startDate]);
 
   return (
     <ScrollView

@@ -33,6 +33,13 @@ export function ClientAccountSection({ detail }: { detail: ClientDetail }): Reac
             }
           />
           {uninvoicedPence > 0 && <Button label="Invoice" variant="tonal" onPress={invoicing.run} />}
+          {uninvoicedPence <= 0 && balancePence > 0 && (
+            <Button
+              label="Add payment"
+              variant="tonal"
+              onPress={() => navigation.navigate('PaymentEditor', { clientId: client.id })}
+            />
+          )}
         </View>
       </Card>
     </>

@@ -23,7 +23,7 @@ export function EmptyDay({ nextDayBookings, isCompact }: Props): ReactNode {
   const [firstBooking, ...laterBookings] = nextDayBookings;
   return (
     <>
-      <EmptyState title="No visits today" message="Put your feet up, or add a walk or a sit." isCompact={isCompact}>
+      <EmptyState title="No visits today" message="Put your feet up, or book a walk." isCompact={isCompact}>
         <Button label="Add booking" icon={Plus} onPress={() => navigation.navigate('NewBooking', {})} />
         <TextButton label="Log a visit" onPress={() => navigation.navigate('NewVisit')} />
       </EmptyState>
