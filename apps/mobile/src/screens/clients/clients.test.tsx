@@ -142,6 +142,19 @@ describe('Client detail', () => {
     expect(await device.listRows('photo')).toHaveLength(1);
   });
 
+  test('counts a client’s unlogged bookings before deleting it', async () => {
+    const { device, household } = await createDeviceWithClient();
+    await addBooking(device, household, { date: '2027-01-12' });
+    await addBooking(device, await addClient(device, { name: 'Tom Okafor' }), { date: '2027-01-12' });
+    await openClientDetail(device);
+
+    await press('Delete client');
+
+    expect(
+      await screen.findByText('1 visit not logged yet, which can’t be charged after you delete.'),
+    ).toBeOnTheScreen();
+  });
+
   test('says what a client owes before deleting it', async () => {
     const { device, household } = await createDeviceWithClient();
     await addLoggedVisit(device, household);
