@@ -63,6 +63,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   const server = await buildServer(dependencies);
   await server.register(cors, { origin: LOOPBACK_ORIGIN, methods: ['GET', 'POST', 'PUT', 'DELETE'] });
+  // The session check runs before the plugin's hook, so its 401 would otherwise lack this header.
+  server.addHook('onSend', async ({ headers: { origin } }, reply) => {
+    if (origin && LOOPBACK_ORIGIN.test(origin)) reply.header('access-control-allow-origin', origin);
+  });
   server.post('/dev/demo-code', { schema: { hide: true } }, async () => ({
     email: DEMO_EMAIL,
     code: await createSignInCode(dependencies, DEMO_EMAIL),

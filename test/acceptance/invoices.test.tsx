@@ -12,7 +12,7 @@ import {
 } from '../support/billing.ts';
 import { createOfflineDevice, createSignedInDevice } from '../support/devices.ts';
 import { addClient, addLoggedVisit } from '../support/records.ts';
-import { openTab, press, renderApp, startServer } from '../support/renderApp.tsx';
+import { openTab, pressControl, renderApp, startServer } from '../support/renderApp.tsx';
 
 test('acceptance 7: "Invoice all" drafts two invoices with consecutive numbers', async () => {
   const device = await createOfflineDevice();
@@ -21,7 +21,7 @@ test('acceptance 7: "Invoice all" drafts two invoices with consecutive numbers',
   await renderApp(device);
 
   await openTab('Ledger');
-  await press('Invoice all · £24.00');
+  await pressControl('Invoice all · £24.00');
 
   expect(await screen.findByRole('button', { name: /INV-0001.*Draft/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /INV-0002.*Draft/ })).toBeOnTheScreen();
@@ -46,9 +46,9 @@ test('acceptance 9: a card payment makes the invoice paid and notifies the walke
   await enableCardPayments(server, device);
   await renderApp(device);
   await openTab('Ledger');
-  await press(/^Hannah Clarke/);
-  await press('Send');
-  await press(/^WhatsApp/);
+  await pressControl(/^Hannah Clarke/);
+  await pressControl('Send');
+  await pressControl(/^WhatsApp/);
   await waitFor(async () =>
     expect(await server.queryRows('select id from devices where "pushToken" is not null')).toHaveLength(1),
   );
@@ -68,9 +68,9 @@ test('acceptance 10: WhatsApp is disabled for a client with no phone', async () 
   await addInvoice(device, await addClient(device, { email: 'hannah@example.com' }), 5000);
   await renderApp(device);
   await openTab('Ledger');
-  await press(/^Hannah Clarke/);
+  await pressControl(/^Hannah Clarke/);
 
-  await press('Send');
+  await pressControl('Send');
 
   expect(await screen.findByRole('button', { name: /^WhatsApp.*No phone number saved/ })).toBeDisabled();
   expect(screen.getByRole('button', { name: /^Email/ })).toBeEnabled();
@@ -85,9 +85,9 @@ test('from the Ledger, invoicing and emailing 25 clients takes 3 taps', async ()
   await renderApp(device);
   await openTab('Ledger');
 
-  await press('Invoice all · £250.00');
-  await press('Send all · 25 invoices');
-  await press('Email 25 invoices');
+  await pressControl('Invoice all · £250.00');
+  await pressControl('Send all · 25 invoices');
+  await pressControl('Email 25 invoices');
 
   expect(await screen.findByText('All sent')).toBeOnTheScreen();
   expect(server.mailbox.messages.flatMap((message) => message.recipients).sort()).toEqual(addresses);

@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOfflineDevice } from '../support/devices.ts';
 import { addClient } from '../support/records.ts';
-import { openTab, press, renderApp } from '../support/renderApp.tsx';
+import { openTab, pressControl, renderApp } from '../support/renderApp.tsx';
 
 function countCalendarBlocks() {
   return screen.queryAllByRole('button', { name: /, Biscuit$/ }).length;
@@ -13,18 +13,18 @@ test('acceptance 3: an alternate-week series from 6 January has none in the next
   await addClient(device);
   await renderApp(device);
   await openTab('Calendar');
-  await press('New booking');
-  await press('Every 2 weeks', 'radio');
-  await press('Wednesday', 'checkbox');
-  await press('Friday', 'checkbox');
-  await press(/^Save booking/);
+  await pressControl('New booking');
+  await pressControl('Every 2 weeks', 'radio');
+  await pressControl('Wednesday', 'checkbox');
+  await pressControl('Friday', 'checkbox');
+  await pressControl(/^Save booking/);
   await waitFor(() => expect(countCalendarBlocks()).toBe(3));
 
-  await press('Next week');
+  await pressControl('Next week');
   await screen.findByText('13–19 Jan');
   expect(countCalendarBlocks()).toBe(0);
 
-  await press('Next week');
+  await pressControl('Next week');
   await screen.findByText('20–26 Jan');
   expect(countCalendarBlocks()).toBe(3);
 });

@@ -2,12 +2,12 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOfflineDevice, createSignedInDevice } from '../support/devices.ts';
 import { addBooking, addClient } from '../support/records.ts';
-import { openTab, press, renderApp, startServer } from '../support/renderApp.tsx';
+import { openTab, pressControl, renderApp, startServer } from '../support/renderApp.tsx';
 
 async function logBookedWalk() {
-  await press(/^11:00, Biscuit/);
-  await press('Log visit');
-  await press('Save visit');
+  await pressControl(/^11:00, Biscuit/);
+  await pressControl('Log visit');
+  await pressControl('Save visit');
   await screen.findByText('Walk saved');
 }
 
@@ -35,7 +35,7 @@ test('acceptance 5: a visit logged offline empties the queue once online and app
 
   await renderApp(secondDevice);
   await openTab('Clients');
-  await press(/^Hannah Clarke/);
+  await pressControl(/^Hannah Clarke/);
   expect(await screen.findByText('Recent visits')).toBeOnTheScreen();
   expect(screen.getByText('Wed 13 Jan')).toBeOnTheScreen();
 });
@@ -46,11 +46,11 @@ test('acceptance 6: with location denied, a live walk shows "Location off" and c
   device.controls.setState({ location: 'denied' });
   await renderApp(device);
 
-  await press('Start walk');
+  await pressControl('Start walk');
 
   expect(await screen.findByText('Location off')).toBeOnTheScreen();
-  await press('Log without a route');
-  await press('Save visit');
+  await pressControl('Log without a route');
+  await pressControl('Save visit');
   await screen.findByText('Walk saved');
   expect(await device.listRows('visit')).toMatchObject([{ routeId: null, distanceM: 0 }]);
 });

@@ -20,15 +20,15 @@ test('a request made without JavaScript becomes a booking, a calendar event and 
   await test.step('subscribe', async () => {
     await phone.signIn(server, WALKER_EMAIL);
     await phone.openTab('Settings');
-    await phone.press(/^Booking page/);
-    await phone.press('Buy · £6.99 a month');
+    await phone.pressControl(/^Booking page/);
+    await phone.pressControl('Buy · £6.99 a month');
     await phone.expectText('You’re on Autopilot');
   });
 
   await test.step('publish the page', async () => {
-    await phone.press(/^Your own booking page/);
-    await phone.press('Set up my page');
-    await phone.press('Publish my page');
+    await phone.pressControl(/^Your own booking page/);
+    await phone.pressControl('Set up my page');
+    await phone.pressControl('Publish my page');
     await expect.poll(async () => (await fetch(`${server.url}/b/muddy-paws`)).status).toBe(200);
   });
 
@@ -44,8 +44,8 @@ test('a request made without JavaScript becomes a booking, a calendar event and 
 
   await test.step('accept it in the app', async () => {
     await page.getByRole('button', { name: 'Restart the app' }).click();
-    await phone.press('1 booking request to answer');
-    await phone.press('Accept');
+    await phone.pressControl('1 booking request to answer');
+    await phone.pressControl('Accept');
     await phone.expectText('Booked. We’ll email Nina now.');
   });
 

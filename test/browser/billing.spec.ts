@@ -26,7 +26,7 @@ test('acceptance 9: a card payment on the pay page shows as paid in the walker�
   const phone = await openPreview(page, server);
   await phone.signIn(server, WALKER_EMAIL);
   await phone.openTab('Ledger');
-  await phone.press('Paid', 'radio');
+  await phone.pressControl('Paid', 'radio');
   await expect(phone.root.getByRole('button', { name: /INV-0001.*£50.00.*Paid/ })).toBeVisible();
   await phone.expectText(/Owed to you\s*£0.00/);
 });

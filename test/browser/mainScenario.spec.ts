@@ -12,42 +12,42 @@ test('a walk that is logged and invoiced offline reaches a second device', async
     await phone.fillField('Trading address', '3 Orchard Lane, Bristol');
     await phone.fillField('Walk, per dog', '12');
     await phone.fillField('Sit, per night', '35');
-    await phone.press('Start walking');
+    await phone.pressControl('Start walking');
   });
 
   await test.step('add a client with two dogs at £15', async () => {
     await phone.openTab('Clients');
-    await phone.press('Add client');
+    await phone.pressControl('Add client');
     await phone.fillField('Owner’s name', 'Hannah Clarke');
     await phone.fillField('Dog’s name', 'Biscuit');
-    await phone.press('Add another dog');
+    await phone.pressControl('Add another dog');
     await phone.fillField('Dog 2’s name', 'Pepper');
     await phone.fillField('Walk, per dog', '15');
-    await phone.press('Save client');
+    await phone.pressControl('Save client');
   });
 
   await test.step('book a walk', async () => {
     await phone.openTab('Today');
-    await phone.press('New booking');
-    await phone.press('Save booking · £30.00');
+    await phone.pressControl('New booking');
+    await phone.pressControl('Save booking · £30.00');
   });
 
   await test.step('start the walk offline', async () => {
     await page.getByRole('button', { name: 'Offline' }).click();
-    await phone.press('Start walk');
-    await phone.press('Biscuit: Wee', 'checkbox');
+    await phone.pressControl('Start walk');
+    await phone.pressControl('Biscuit: Wee', 'checkbox');
     await expect(phone.root.getByRole('checkbox', { name: 'Biscuit: Wee' })).toBeChecked();
     await phone.expectText('No signal · still recording');
   });
 
   await test.step('restart the app during the walk, then log it', async () => {
     await page.getByRole('button', { name: 'Restart the app' }).click();
-    await phone.press('Walk in progress, Biscuit & Pepper');
-    await phone.press('Stop');
+    await phone.pressControl('Walk in progress, Biscuit & Pepper');
+    await phone.pressControl('Stop');
     await phone.expectText('Adds £30.00 to Hannah Clarke’s account');
     await expect(phone.root.getByRole('checkbox', { name: 'Biscuit: Wee' })).toBeChecked();
-    await phone.press('Save visit');
-    await phone.press('Done');
+    await phone.pressControl('Save visit');
+    await phone.pressControl('Done');
     await phone.openTab('Ledger');
     await phone.expectText(/Owed to you\s*£30.00/);
   });
@@ -56,7 +56,7 @@ test('a walk that is logged and invoiced offline reaches a second device', async
     await page.getByRole('button', { name: 'Restart the app' }).click();
     await expect(phone.root.getByRole('heading', { name: 'Today' })).toBeVisible();
     await phone.openTab('Ledger');
-    await phone.press('Invoice all · £30.00');
+    await phone.pressControl('Invoice all · £30.00');
     await phone.expectText('INV-0001');
     expect(await server.queryRows('select id from visits')).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
+import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
 import { expect } from '@playwright/test';
 import { getPreviewUrl, openPreview, test } from '../support/browser/browserTest.ts';
 
@@ -20,4 +21,16 @@ test('a second tab says that the preview is already open', async ({ page, contex
   await secondTab.goto(getPreviewUrl(server));
 
   await expect(secondTab.getByText('The preview is open in another tab')).toBeVisible();
+});
+
+test('the preview renews an expired session', async ({ page, server }) => {
+  const phone = await openPreview(page, server);
+  await phone.signIn(server, 'sam@example.com');
+  await phone.expectText('Your business');
+  server.clock.advanceTime(DAY_MS);
+  const renewal = page.waitForResponse('**/auth/refresh');
+
+  await page.getByRole('button', { name: 'Restart the app' }).click();
+
+  expect((await renewal).ok()).toBe(true);
 });

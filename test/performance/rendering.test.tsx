@@ -4,7 +4,7 @@ import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createOfflineDevice } from '../support/devices.ts';
-import { openTab, press, renderApp } from '../support/renderApp.tsx';
+import { openTab, pressControl, renderApp } from '../support/renderApp.tsx';
 import { addBookedClient } from '../support/walks.ts';
 
 test('the list of 500 clients mounts fewer than 50 rows', async () => {
@@ -25,7 +25,7 @@ test('a second of a walk re-renders only its timers', async () => {
   const device = await createOfflineDevice();
   await addBookedClient(device);
   await renderApp(device);
-  await press('Start walk');
+  await pressControl('Start walk');
   await screen.findByText('Finding your position…');
   device.clock.advanceTime(SECOND_MS);
   await screen.findByText(/0:01$/);

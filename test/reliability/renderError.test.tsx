@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { createOfflineDevice } from '../support/devices.ts';
 import { addClient } from '../support/records.ts';
-import { openTab, press, renderApp } from '../support/renderApp.tsx';
+import { openTab, pressControl, renderApp } from '../support/renderApp.tsx';
 
 test('a render error shows a recovery screen, from which the app starts again', async () => {
   const device = await createOfflineDevice();
@@ -15,8 +15,8 @@ test('a render error shows a recovery screen, from which the app starts again', 
   device.sqlite.exec(`update clients set addressText = x'00'`);
   console.error.mockImplementation(() => {});
 
-  await press(/Hannah Clarke/);
-  await press('Try again');
+  await pressControl(/Hannah Clarke/);
+  await pressControl('Try again');
 
   expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
   expect(device.services.reportError).toHaveBeenCalledWith(expect.any(TypeError), {

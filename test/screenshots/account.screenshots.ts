@@ -19,7 +19,7 @@ ${['Amy', 'Ben', 'Cal', 'Dev', 'Eve'].map((name) => `${name} Hill,,,Bo,,,,`).joi
 
 async function chooseFile({ phone, page }, name, text) {
   const fileChooser = page.waitForEvent('filechooser');
-  await phone.press('Choose a CSV file');
+  await phone.pressControl('Choose a CSV file');
   await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
@@ -40,23 +40,23 @@ async function addIncome(device) {
 
 async function openSettingsRow(phone, name) {
   await phone.openTab('Settings');
-  await phone.press(name);
+  await phone.pressControl(name);
 }
 
 test('income', async ({ phone }) => {
   await phone.openAccount(addIncome);
   await openSettingsRow(phone, /^Import and export/);
-  await phone.press(/^For your accountant/);
+  await phone.pressControl(/^For your accountant/);
   await phone.captureScreen('income');
-  await phone.press('Previous tax year');
+  await phone.pressControl('Previous tax year');
   await phone.captureScreen('income-previous-year');
-  await phone.press('Next tax year');
+  await phone.pressControl('Next tax year');
   for (const breakdown of ['month', 'client', 'method']) {
-    await phone.press(`By ${breakdown}`, 'radio');
+    await phone.pressControl(`By ${breakdown}`, 'radio');
     await phone.scrollToEnd();
     await phone.captureScreen(`income-by-${breakdown}`);
   }
-  await phone.press('Share with your accountant');
+  await phone.pressControl('Share with your accountant');
   await phone.captureScreen('income-share');
 });
 
@@ -68,14 +68,14 @@ test('export', async ({ phone }) => {
   await phone.expectText('Your data');
   await phone.scrollToEnd();
   await phone.captureScreen('account-settings');
-  await phone.press(/^Import and export/);
+  await phone.pressControl(/^Import and export/);
   await phone.captureScreen('export');
-  await phone.press(/^For your accountant/);
+  await phone.pressControl(/^For your accountant/);
   await phone.captureScreen('income-empty');
-  await phone.press('Back');
+  await phone.pressControl('Back');
   await phone.setConditions({ unlockResult: 'failed' });
-  await phone.press('Include entry instructions', 'switch');
-  await phone.press('Export everything');
+  await phone.pressControl('Include entry instructions', 'switch');
+  await phone.pressControl('Export everything');
   await phone.captureScreen('export-not-unlocked');
 });
 
@@ -84,24 +84,24 @@ test('import', async ({ phone, page }) => {
     for (const name of OWNER_NAMES) await addClient(device, { name });
   });
   await openSettingsRow(phone, /^Import and export/);
-  await phone.press(/^Import clients/);
+  await phone.pressControl(/^Import clients/);
   await phone.captureScreen('import');
   await chooseFile({ phone, page }, 'Clients.xlsx', 'PK');
   await phone.captureScreen('import-workbook');
   await chooseFile({ phone, page }, 'list.csv', 'Hannah Clarke,Biscuit,07700 900101');
   await phone.captureScreen('import-no-headings');
-  await phone.press('Change file');
+  await phone.pressControl('Change file');
 
   await chooseFile({ phone, page }, 'My clients.csv', CLIENT_CSV);
   await phone.captureScreen('import-preview');
-  await phone.press('3 problems', 'radio');
+  await phone.pressControl('3 problems', 'radio');
   await phone.captureScreen('import-problems');
-  await phone.press('Columns', 'radio');
+  await phone.pressControl('Columns', 'radio');
   await phone.captureScreen('import-columns');
-  await phone.press(/^Mobile/);
+  await phone.pressControl(/^Mobile/);
   await phone.captureScreen('import-column-meaning');
-  await phone.press('Close');
-  await phone.press('Add 6 clients');
+  await phone.pressControl('Close');
+  await phone.pressControl('Add 6 clients');
   await phone.captureScreen('import-done');
 });
 
@@ -115,14 +115,14 @@ test('devices', async ({ phone, server }) => {
   await openSettingsRow(phone, /^Signed-in devices/);
   await phone.captureScreen('account-devices-offline');
   await phone.setConditions({ isOnline: true });
-  await phone.press('Try again');
+  await phone.pressControl('Try again');
   await phone.captureScreen('account-devices');
-  await phone.press('Sign out Preview phone');
+  await phone.pressControl('Sign out Preview phone');
   await phone.captureScreen('account-devices-sign-out');
-  await phone.press('Sign it out');
+  await phone.pressControl('Sign it out');
   await phone.fillField('Next invoice number', '46');
   await phone.captureScreen('account-take-over');
-  await phone.press('Take over numbering');
+  await phone.pressControl('Take over numbering');
   await phone.expectText('Invoice numbers end in C');
   await phone.captureScreen('account-take-over-done');
 });
@@ -134,15 +134,15 @@ test('deletion in the app', async ({ phone, server }) => {
   await phone.setConditions({ isOnline: false });
   await phone.captureScreen('account-delete-offline');
   await phone.setConditions({ isOnline: true });
-  await phone.press('Email me a code');
+  await phone.pressControl('Email me a code');
   await phone.fillField('Code from the email', '123456');
   server.clock.advanceTime(11 * 60_000);
-  await phone.press('Delete my account');
+  await phone.pressControl('Delete my account');
   await phone.captureScreen('account-delete-code');
-  await phone.press('Send a new code');
+  await phone.pressControl('Send a new code');
   await phone.expectText('A new code is on its way.');
   await phone.fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
-  await phone.press('Delete my account');
+  await phone.pressControl('Delete my account');
   await phone.expectText('Your account and all its records have been deleted.');
   await phone.captureScreen('account-deleted');
 });
@@ -152,12 +152,12 @@ test('deletion on the web', async ({ phone, page, server }) => {
   await page.goto(`${server.url}/delete-account`);
   await phone.captureScreen('account-web');
   await phone.fillField('The email address you sign in with', WALKER_EMAIL);
-  await phone.press('Email me a code');
+  await phone.pressControl('Email me a code');
   await phone.fillField('Code from the email', '12');
-  await phone.press('Delete my account');
+  await phone.pressControl('Delete my account');
   await phone.captureScreen('account-web-code');
   await phone.fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
-  await phone.press('Delete my account');
+  await phone.pressControl('Delete my account');
   await phone.captureScreen('account-web-done');
   await page.goto('about:blank');
   await page.setContent(server.mailbox.messages.at(-1).html);

@@ -47,49 +47,49 @@ test('ledger and statement', async ({ phone }) => {
   await phone.captureScreen('ledger');
   await phone.scrollToEnd();
   await phone.captureScreen('ledger-invoices');
-  await phone.press(/^George Whitfield INV/);
+  await phone.pressControl(/^George Whitfield INV/);
   await phone.captureScreen('invoice-part-paid');
   await phone.scrollToEnd();
   await phone.captureScreen('invoice-history');
-  await phone.press('More');
+  await phone.pressControl('More');
   await phone.captureScreen('invoice-menu');
-  await phone.press('George’s statement');
+  await phone.pressControl('George’s statement');
   await phone.captureScreen('statement');
-  await phone.press('Payment');
-  await phone.press('Refund', 'radio');
+  await phone.pressControl('Payment');
+  await phone.pressControl('Refund', 'radio');
   await phone.captureScreen('statement-refund');
-  await phone.press('Payment', 'radio');
-  await phone.press('Close');
-  await phone.press('Invoices', 'radio');
+  await phone.pressControl('Payment', 'radio');
+  await phone.pressControl('Close');
+  await phone.pressControl('Invoices', 'radio');
   await phone.captureScreen('statement-invoices');
-  await phone.press('Charge');
-  await phone.press('Add charge');
+  await phone.pressControl('Charge');
+  await phone.pressControl('Add charge');
   await phone.captureScreen('statement-charge-errors');
   await phone.fillField('What it’s for', 'Worming tablets');
   await phone.fillField('Amount', '8.50');
-  await phone.press('Add charge');
-  await phone.press('Statement', 'radio');
-  await phone.press(/^Worming tablets/);
+  await phone.pressControl('Add charge');
+  await phone.pressControl('Statement', 'radio');
+  await phone.pressControl(/^Worming tablets/);
   await phone.captureScreen('statement-line-menu');
 });
 
 test('month end', async ({ phone }) => {
   await phone.openDemoAccount();
   await phone.openTab('Ledger');
-  await phone.press(/^See all \d clients/);
+  await phone.pressControl(/^See all \d clients/);
   await phone.captureScreen('ledger-ready-to-invoice');
-  await phone.press(/^Invoice all/);
+  await phone.pressControl(/^Invoice all/);
   await phone.expectText(/^Send all/);
   await phone.captureScreen('ledger-drafted');
-  await phone.press(/^Send all/);
+  await phone.pressControl(/^Send all/);
   await phone.captureScreen('send-all');
   await phone.setConditions({ isOnline: false });
   await phone.captureScreen('send-all-offline');
   await phone.setConditions({ isOnline: true });
-  await phone.press(/^Email \d invoices/);
+  await phone.pressControl(/^Email \d invoices/);
   await phone.expectText(/^[78] of \d sent/);
   await phone.captureScreen('send-all-whatsapp');
-  await phone.press('WhatsApp Tom');
+  await phone.pressControl('WhatsApp Tom');
   await phone.expectText('All sent');
   await phone.captureScreen('send-all-done');
 });
@@ -98,41 +98,41 @@ test('one invoice', async ({ phone, server }) => {
   await createSampleInvoice(server);
   await phone.openAccount();
   await phone.openTab('Ledger');
-  await phone.press('Paid', 'radio');
+  await phone.pressControl('Paid', 'radio');
   await phone.captureScreen('ledger-no-results');
-  await phone.press('Draft', 'radio');
-  await phone.press(/^Marta Nowak/);
+  await phone.pressControl('Draft', 'radio');
+  await phone.pressControl(/^Marta Nowak/);
   await phone.captureScreen('invoice-draft');
-  await phone.press('Send');
+  await phone.pressControl('Send');
   await phone.captureScreen('invoice-send');
-  await phone.press(/^Email/);
+  await phone.pressControl(/^Email/);
   await phone.expectText('Sent by email');
-  await phone.press('Mark paid');
+  await phone.pressControl('Mark paid');
   await phone.captureScreen('invoice-mark-paid');
-  await phone.press(/^Another amount/);
+  await phone.pressControl(/^Another amount/);
   await phone.fillField('Amount', '50');
   await phone.captureScreen('invoice-part-payment');
   await phone.fillField('Amount', '117');
-  await phone.press('Record payment');
+  await phone.pressControl('Record payment');
   await phone.captureScreen('invoice-paid');
-  await phone.press('Undo');
-  await phone.press('More');
-  await phone.press(/^Void invoice/);
+  await phone.pressControl('Undo');
+  await phone.pressControl('More');
+  await phone.pressControl(/^Void invoice/);
   await phone.captureScreen('invoice-void-confirmation');
-  await phone.press('Void invoice');
+  await phone.pressControl('Void invoice');
   await phone.expectText('Invoice again');
   await phone.captureScreen('invoice-void');
   await phone.setConditions({ isOnline: false });
-  await phone.press('Invoice again');
+  await phone.pressControl('Invoice again');
   await phone.expectText('INV-0002');
-  await phone.press('Send');
+  await phone.pressControl('Send');
   await phone.captureScreen('invoice-send-offline');
-  await phone.press('I’ve sent it another way');
-  await phone.press('Remind');
+  await phone.pressControl('I’ve sent it another way');
+  await phone.pressControl('Remind');
   await phone.captureScreen('invoice-remind');
-  await phone.press('Close');
-  await phone.press('More');
-  await phone.press(/^Write off/);
+  await phone.pressControl('Close');
+  await phone.pressControl('More');
+  await phone.pressControl(/^Write off/);
   await phone.captureScreen('invoice-written-off');
 });
 
@@ -155,13 +155,13 @@ test('invoices that need attention', async ({ phone, server }) => {
     [/Email failed/, 'invoice-email-failed'],
     [/^Żaneta/, 'invoice-long'],
   ]) {
-    await phone.press(rowName);
+    await phone.pressControl(rowName);
     await phone.captureScreen(state);
-    await phone.press('Back');
+    await phone.pressControl('Back');
     await phone.scrollToEnd();
   }
   await phone.captureScreen('ledger-long-names');
-  await phone.press(/^Send all/);
+  await phone.pressControl(/^Send all/);
   await phone.captureScreen('send-all-problems');
 });
 
@@ -173,7 +173,7 @@ test('an invoice that was written off and then paid by card', async ({ phone, se
   await syncDevices(device);
   await phone.openAccount();
   await phone.openTab('Ledger');
-  await phone.press(/^Check INV-0001/);
+  await phone.pressControl(/^Check INV-0001/);
   await phone.captureScreen('invoice-paid-after-write-off');
 });
 
@@ -182,7 +182,7 @@ test('an invoice whose rows have not all been pulled', async ({ phone, server })
   await server.queryRows('delete from clients');
   await phone.openAccount();
   await phone.openTab('Ledger');
-  await phone.press(/^Marta Nowak/);
+  await phone.pressControl(/^Marta Nowak/);
   await phone.captureScreen('invoice-not-pulled');
 });
 
@@ -195,12 +195,12 @@ test('first invoice on a second phone', async ({ phone }) => {
   });
   await phone.openTab('Ledger');
   await phone.captureScreen('ledger-first-invoice');
-  await phone.press(/^Tom Okafor/);
+  await phone.pressControl(/^Tom Okafor/);
   await phone.captureScreen('statement-credit');
-  await phone.press('Payment');
-  await phone.press('Write-off', 'radio');
+  await phone.pressControl('Payment');
+  await phone.pressControl('Write-off', 'radio');
   await phone.fillField('Amount', '10');
-  await phone.press('Record write-off');
+  await phone.pressControl('Record write-off');
   await phone.captureScreen('statement-write-off-refused');
 });
 
@@ -217,13 +217,13 @@ test('first use and card payments', async ({ phone, server }) => {
     [() => (server.dependencies.paymentProvider = null), 'card-payments-unavailable'],
   ]) {
     await applyCondition();
-    await phone.press(/^Take card payments/);
+    await phone.pressControl(/^Take card payments/);
     await phone.captureScreen(state);
-    await phone.press('Back');
+    await phone.pressControl('Back');
   }
   await phone.openTab('Clients');
-  await phone.press(/Hannah Clarke/);
-  await phone.press('See all charges and payments');
+  await phone.pressControl(/Hannah Clarke/);
+  await phone.pressControl('See all charges and payments');
   await phone.captureScreen('statement-empty');
 });
 

@@ -12,13 +12,13 @@ test('slow and failing storage', async ({ phone }) => {
   await phone.expectText('Something went wrong');
   await phone.captureScreen('state-load-failed');
   await phone.setStorageFault('none');
-  await phone.press('Try again');
+  await phone.pressControl('Try again');
   await phone.expectText('Hannah Clarke');
 
-  await phone.press('Add client');
+  await phone.pressControl('Add client');
   await phone.fillField('Owner’s name', 'Tom Okafor');
   await phone.setStorageFault('failing');
-  await phone.press('Save client');
+  await phone.pressControl('Save client');
   await phone.captureScreen('state-save-failed');
 });
 
@@ -26,14 +26,14 @@ test('a failed action', async ({ phone }) => {
   await phone.openAccount(addBookedClient);
   await phone.expectText('Start walk');
   await phone.captureScreen('today-first-booking');
-  await phone.press(/^11:00, Biscuit/);
-  await phone.press('Cancel…');
+  await phone.pressControl(/^11:00, Biscuit/);
+  await phone.pressControl('Cancel…');
   await phone.expectText('No charge');
   await phone.setStorageFault('failing');
-  await phone.press('Cancel this booking');
+  await phone.pressControl('Cancel this booking');
   await phone.captureScreen('state-action-failed');
   await phone.setStorageFault('none');
-  await phone.press('Retry');
+  await phone.pressControl('Retry');
   await phone.expectText('Booking cancelled');
 });
 

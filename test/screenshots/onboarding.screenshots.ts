@@ -2,14 +2,14 @@ import { test } from './screenshotTest.ts';
 
 test('sign-in and setup', async ({ phone, page, server }) => {
   await phone.captureScreen('onboarding-welcome');
-  await phone.press('Sign in with email');
+  await phone.pressControl('Sign in with email');
   await phone.fillField('Email address', 'sam@example.com');
   await phone.setConditions({ isOnline: false });
-  await phone.press('Email me a code');
+  await phone.pressControl('Email me a code');
   await phone.captureScreen('onboarding-email-offline');
 
   await phone.setConditions({ isOnline: true });
-  await phone.press('Email me a code');
+  await phone.pressControl('Email me a code');
   await phone.fillField('Sign-in code', '123');
   await phone.captureScreen('onboarding-code');
   const code = server.mailbox.readSignInCode('sam@example.com');
@@ -27,16 +27,24 @@ test('sign-in and setup', async ({ phone, page, server }) => {
   await phone.captureScreen('onboarding-download-paused');
 
   await page.unrouteAll();
-  await phone.press('Try again');
+  await phone.pressControl('Try again');
   await phone.expectText('Your business');
   await phone.captureScreen('onboarding-setup');
   await phone.scrollToEnd();
   await phone.captureScreen('onboarding-setup-end');
-  await phone.press('Start walking');
+  await phone.pressControl('Start walking');
   await page.waitForTimeout(600);
   await phone.captureScreen('onboarding-setup-errors');
 
   await page.goto('about:blank');
   await page.setContent(server.mailbox.messages[0].html);
   await phone.captureScreen('email-sign-in');
+});
+
+test('signed out remotely', async ({ phone, page, server }) => {
+  await phone.openAccount();
+  await server.queryRows('update devices set "refreshTokenHash" = null, "sessionTokenHash" = null');
+  await page.reload();
+  await phone.expectText('This phone was signed out');
+  await phone.captureScreen('onboarding-revoked');
 });

@@ -4,10 +4,10 @@ import { test } from './screenshotTest.ts';
 test('demo day', async ({ phone, page }) => {
   await phone.openDemoAccount();
   await phone.captureScreen('today');
-  await phone.press('Show entry instructions');
+  await phone.pressControl('Show entry instructions');
   await phone.captureScreen('today-entry-code');
-  await phone.press('Hide entry instructions');
-  await phone.press(/^13:30, 3 dogs/);
+  await phone.pressControl('Hide entry instructions');
+  await phone.pressControl(/^13:30, 3 dogs/);
   await phone.scrollToEnd();
   await phone.captureScreen('today-group-expanded');
 
@@ -18,33 +18,33 @@ test('demo day', async ({ phone, page }) => {
   await page.mouse.up();
   await phone.captureScreen('today-swipe');
   await page.mouse.click(row.x + row.width - 30, row.y + 30);
-  await phone.press('Half', 'radio');
+  await phone.pressControl('Half', 'radio');
   await phone.captureScreen('today-cancel');
-  await phone.press('Cancel this booking');
+  await phone.pressControl('Cancel this booking');
   await phone.expectText(/^Cancelled$/);
   await phone.captureScreen('today-undo');
 
-  await phone.press('Select');
-  await phone.press(/^13:30, 3 dogs/);
+  await phone.pressControl('Select');
+  await phone.pressControl(/^13:30, 3 dogs/);
   await phone.captureScreen('today-selection');
-  await phone.press('Done');
-  await phone.press('1 visit not logged yet');
+  await phone.pressControl('Done');
+  await phone.pressControl('1 visit not logged yet');
   await phone.captureScreen('today-unlogged');
 });
 
 test('new account', async ({ phone }) => {
   await phone.openAccount();
   await phone.captureScreen('today-first-use');
-  await phone.press('Book a walk');
+  await phone.pressControl('Book a walk');
   await phone.captureScreen('booking-new-no-clients');
-  await phone.press('Close');
+  await phone.pressControl('Close');
   await phone.openTab('Calendar');
   await phone.captureScreen('calendar-empty');
   await phone.openTab('Settings');
-  await phone.press(/^Time off/);
+  await phone.pressControl(/^Time off/);
   await phone.captureScreen('settings-time-off-empty');
-  await phone.press('Back');
-  await phone.press(/^Price list/);
+  await phone.pressControl('Back');
+  await phone.pressControl(/^Price list/);
   await phone.captureScreen('settings-price-list-empty');
 });
 

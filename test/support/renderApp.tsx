@@ -44,7 +44,7 @@ function settleApp() {
 }
 
 /** A second passes first, so that two steps of a test never count as a double tap. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name });
   currentDevice.clock.advanceTime(SECOND_MS);
   await fireEvent.press(control);
@@ -52,7 +52,7 @@ export async function press(name, role = 'button') {
 }
 
 export function openTab(name) {
-  return press(name, 'tab');
+  return pressControl(name, 'tab');
 }
 
 export async function fillField(label, text) {

@@ -14,35 +14,35 @@ export async function fillRequestForm(page) {
 /** Takes `page` through every state of the published page of `device`, then the legal pages, and yields each name. */
 export async function* visitBookingPageStates(page, server, device) {
   const pageUrl = `${server.url}/b/muddy-paws`;
-  async function follow(role, name) {
+  async function followControl(role, name) {
     await Promise.all([page.waitForEvent('load'), page.getByRole(role, { name }).click()]);
   }
 
   await page.goto(pageUrl);
   yield 'walk';
-  await follow('link', /^Sit/);
+  await followControl('link', /^Sit/);
   yield 'sit-start';
-  await follow('link', 'Friday 22 January');
+  await followControl('link', 'Friday 22 January');
   yield 'sit-end';
-  await follow('link', 'Monday 25 January');
+  await followControl('link', 'Monday 25 January');
   yield 'sit-form';
 
   await page.goto(`${pageUrl}?date=2027-01-19`);
   await page.getByRole('radio', { name: '15:00' }).check();
-  await follow('button', 'Request Tue 19 Jan, 15:00');
+  await followControl('button', 'Request Tue 19 Jan, 15:00');
   yield 'form';
   await fillRequestForm(page);
   await page.getByLabel('Phone').fill('0770');
-  await follow('button', 'Send request');
+  await followControl('button', 'Send request');
   yield 'field-error';
 
   await addBooking(device, await addClient(device), { date: '2027-01-19', time: '15:00' });
   await syncDevices(device);
   await page.getByLabel('Phone').fill('07700 900110');
-  await follow('button', 'Send request');
+  await followControl('button', 'Send request');
   yield 'slot-taken';
   await page.getByRole('radio', { name: 'Tue 19 Jan, 16:00' }).check();
-  await follow('button', 'Send request');
+  await followControl('button', 'Send request');
   await page.getByRole('heading', { name: 'Request sent' }).waitFor();
   yield 'sent';
 

@@ -23,19 +23,19 @@ export function getPreviewUrl(server) {
 
 /** The steps that a walker takes in `root`: a page that shows the phone alone, or the preview's iframe. */
 export function createPhoneDriver(root) {
-  const press = (name, role = 'button') => root.getByRole(role, { name, exact: true }).click();
+  const pressControl = (name, role = 'button') => root.getByRole(role, { name, exact: true }).click();
   const fillField = (label, text) => root.getByRole('textbox', { name: label, exact: true }).fill(text);
   const expectText = (text) => expect(root.getByText(text).filter({ visible: true }).first()).toBeVisible();
   return {
     root,
-    press,
+    pressControl,
     fillField,
     expectText,
-    openTab: (name) => press(name, 'tab'),
+    openTab: (name) => pressControl(name, 'tab'),
     async signIn(server, email) {
-      await press('Sign in with email');
+      await pressControl('Sign in with email');
       await fillField('Email address', email);
-      await press('Email me a code');
+      await pressControl('Email me a code');
       await expectText('Check your email');
       await fillField('Sign-in code', server.mailbox.readSignInCode(email));
     },

@@ -1,5 +1,5 @@
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
-import { openTab, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
@@ -35,7 +35,7 @@ test('a render error is reported', async () => {
 test('"Try again" recovers from a render error', async () => {
   await causeRenderError();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
-import { press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { addBookedClient } from '@dog-walker/test/walks.ts';
 import { expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
@@ -10,8 +10,8 @@ const SHEET_TITLE = 'Cancel Biscuit, Wed 13 Jan?';
 async function openCancelSheet(device) {
   await addBookedClient(device);
   await renderApp(device);
-  await press(/^11:00, Biscuit/);
-  await press('Cancel…');
+  await pressControl(/^11:00, Biscuit/);
+  await pressControl('Cancel…');
   await screen.findByText(SHEET_TITLE);
 }
 
@@ -21,7 +21,7 @@ test('the failure of a sheet’s action is shown in the sheet', async () => {
   await openCancelSheet(device);
   device.sqlite.exec('pragma query_only = on');
 
-  await press('Cancel this booking');
+  await pressControl('Cancel this booking');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import { createOfflineDevice, restartDevice } from '@dog-walker/test/devices.ts';
-import { press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { TEST_TIME } from '@dog-walker/test/testTime.ts';
 import { addBookedClient, buildFixes, startBookedWalk } from '@dog-walker/test/walks.ts';
 import { expect, jest, test } from '@jest/globals';
@@ -64,7 +64,7 @@ test('an app killed at minute 20 and opened at minute 25 has the task’s points
       expect.objectContaining({ foregroundService: expect.any(Object), pausesUpdatesAutomatically: false }),
     ),
   );
-  await press('Walk in progress, Biscuit');
+  await pressControl('Walk in progress, Biscuit');
   expect(await screen.findByText('0.93')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,6 @@
 import { createOfflineDevice, createSignedInDevice, WALKER_EMAIL } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
-import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { fillField, openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { deleteAccount, requestDeletionCode } from '../../data/account/deleteAccount.ts';
@@ -9,12 +9,12 @@ import { recordPayment } from '../../data/payments/paymentCommands.ts';
 async function openSettingsRow(device, name) {
   await renderApp(device);
   await openTab('Settings');
-  await press(name);
+  await pressControl(name);
 }
 
 async function openIncome(device) {
   await openSettingsRow(device, /^Import and export/);
-  await press(/^For your accountant/);
+  await pressControl(/^For your accountant/);
 }
 
 function listSharedFileNames(device) {
@@ -33,8 +33,8 @@ test('shows an earlier tax year’s income by method', async () => {
   });
   await openIncome(device);
 
-  await press('Previous tax year');
-  await press('By method', 'radio');
+  await pressControl('Previous tax year');
+  await pressControl('By method', 'radio');
 
   expect(await screen.findByText('Cash')).toBeOnTheScreen();
   expect(screen.getByText('£30.00')).toBeOnTheScreen();
@@ -44,8 +44,8 @@ test('shares the payments of the tax year', async () => {
   const device = await createOfflineDevice();
   await openIncome(device);
 
-  await press('Share with your accountant');
-  await press(/^Payments/);
+  await pressControl('Share with your accountant');
+  await pressControl(/^Payments/);
 
   await waitFor(() => expect(listSharedFileNames(device)).toEqual(['payments-2026-2027.csv']));
 });
@@ -54,7 +54,7 @@ test('exports one zip offline', async () => {
   const device = await createOfflineDevice();
   await openSettingsRow(device, /^Import and export/);
 
-  await press('Export everything');
+  await pressControl('Export everything');
 
   await waitFor(() => expect(listSharedFileNames(device)).toEqual(['dog-walking-records-2027-01-13.zip']));
 });
@@ -64,8 +64,8 @@ test('exports nothing when the unlock for entry instructions fails', async () =>
   device.controls.setState({ unlockResult: 'failed' });
   await openSettingsRow(device, /^Import and export/);
 
-  await press('Include entry instructions', 'switch');
-  await press('Export everything');
+  await pressControl('Include entry instructions', 'switch');
+  await pressControl('Export everything');
 
   expect(await screen.findByText('Not unlocked, so entry codes stay hidden.')).toBeOnTheScreen();
   expect(listSharedFileNames(device)).toEqual([]);
@@ -82,10 +82,10 @@ test('signing out a lost phone offers to take over its numbering', async () => {
   await createSignedInDevice(server);
   await openSettingsRow(await createSignedInDevice(server), /^Signed-in devices/);
 
-  await press(/^Sign out \w+ phone$/);
-  await press('Sign it out');
+  await pressControl(/^Sign out \w+ phone$/);
+  await pressControl('Sign it out');
   await fillField('Next invoice number', '44');
-  await press('Take over numbering');
+  await pressControl('Take over numbering');
 
   expect(await screen.findByText('Invoice numbers have no letter')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Invoice numbers end in B')).toBeNull());
@@ -96,11 +96,11 @@ test('deleting the account with the emailed code confirms that the records are g
   const device = await createSignedInDevice(server);
   await addClient(device);
   await openSettingsRow(device, /^Delete account/);
-  await press('Email me a code');
+  await pressControl('Email me a code');
   await screen.findByText('Last step');
 
   await fillField('Code from the email', server.mailbox.readSignInCode(WALKER_EMAIL));
-  await press('Delete my account');
+  await pressControl('Delete my account');
 
   expect(await screen.findByText('Your account and all its records have been deleted.')).toBeOnTheScreen();
   expect(await device.listRows('client')).toHaveLength(0);

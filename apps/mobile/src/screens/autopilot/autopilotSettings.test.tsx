@@ -1,5 +1,5 @@
 import { createSubscribedDevice, publishBookingPage } from '@dog-walker/test/autopilot.ts';
-import { openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -8,15 +8,15 @@ import { getWalker } from '../../data/walker/walkerQueries.ts';
 async function openSetting(device, name) {
   await renderApp(device);
   await openTab('Settings');
-  await press(name);
+  await pressControl(name);
 }
 
 test('publishing claims the suggested slug, switches the page on and registers for notifications', async () => {
   const server = await startServer();
   await openSetting(await createSubscribedDevice(server), /^Booking page/);
-  await press('Set up my page');
+  await pressControl('Set up my page');
 
-  await press('Publish my page');
+  await pressControl('Publish my page');
 
   await waitFor(async () =>
     expect(await server.queryRows('select * from walkers')).toMatchObject([
@@ -30,7 +30,7 @@ test('a slug of another walker is reported before saving', async () => {
   await publishBookingPage(server);
   await openSetting(await createSubscribedDevice(server, { email: 'other@example.com' }), /^Booking page/);
 
-  await press('Set up my page');
+  await pressControl('Set up my page');
 
   expect(await screen.findByText(/^Another walker has that link/)).toBeOnTheScreen();
 });
@@ -39,10 +39,10 @@ test('a working day can be added offline', async () => {
   const device = await publishBookingPage(await startServer());
   device.setOnline(false);
   await openSetting(device, /^Booking page/);
-  await press(/^Working hours/);
+  await pressControl(/^Working hours/);
 
-  await press('Saturday', 'checkbox');
-  await press('Save hours');
+  await pressControl('Saturday', 'checkbox');
+  await pressControl('Save hours');
 
   expect(await screen.findByText('Mon–Sat 09:00–17:00')).toBeOnTheScreen();
 });
@@ -52,7 +52,7 @@ test('Share passes the URL of the page to the share sheet', async () => {
   const device = await publishBookingPage(server);
   await openSetting(device, /^Booking page/);
 
-  await press('Share');
+  await pressControl('Share');
 
   expect(device.services.sharing.history.getState().sharedTexts).toEqual([
     `See when I’m free and book with Muddy Paws: ${server.url}/b/muddy-paws`,
@@ -64,7 +64,7 @@ test('"Add to my calendar" opens the webcal URL in the calendar of the platform'
   const webcalUrl = (await device.runQuery(getWalker)).calendarFeedUrl.replace('http:', 'webcal:');
   await openSetting(device, /^Calendar feed/);
 
-  await press('Add to my calendar');
+  await pressControl('Add to my calendar');
 
   expect(device.services.linking.history.getState().openedUrls).toEqual([
     Platform.select({

@@ -2,7 +2,7 @@ import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
 import { describeSchedule } from '@dog-walker/test/describeSchedule.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
 import { addBooking, addClient, listBookingsOn } from '@dog-walker/test/records.ts';
-import { changeAppState, fillField, openTab, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { changeAppState, fillField, openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
@@ -20,7 +20,7 @@ describe('Today', () => {
 
     await fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Skip' } });
     await screen.findByText('Skipped');
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('Next')).toBeOnTheScreen();
   });
@@ -28,9 +28,9 @@ describe('Today', () => {
   test('ticks off the first step of a new account’s checklist', async () => {
     await renderApp(await createOfflineDevice());
 
-    await press('Add a client');
+    await pressControl('Add a client');
     await fillField('Owner’s name', 'Hannah Clarke');
-    await press('Save client');
+    await pressControl('Save client');
 
     expect(await screen.findByRole('button', { name: 'Add a client, done' })).toBeOnTheScreen();
   });
@@ -39,9 +39,9 @@ describe('Today', () => {
     const device = await renderWithBooking();
     await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }));
 
-    await press('Select');
-    await press(/^11:00, 2 dogs/);
-    await press('Skip');
+    await pressControl('Select');
+    await pressControl(/^11:00, 2 dogs/);
+    await pressControl('Skip');
 
     expect(await describeSchedule(device, '2027-01-13')).toEqual(['01-13 11:00 skipped', '01-13 11:00 skipped']);
   });
@@ -76,12 +76,12 @@ describe('Today', () => {
 describe('the Booking editor', () => {
   test('selects the first client when it is added from the editor', async () => {
     await renderApp(await createOfflineDevice());
-    await press('Book a walk');
+    await pressControl('Book a walk');
 
-    await press('Add your first client');
+    await pressControl('Add your first client');
     await fillField('Owner’s name', 'Hannah Clarke');
     await fillField('Dog’s name', 'Biscuit');
-    await press('Save client');
+    await pressControl('Save client');
 
     expect(await screen.findByRole('checkbox', { name: 'Biscuit', checked: true })).toBeOnTheScreen();
   });
@@ -89,10 +89,10 @@ describe('the Booking editor', () => {
   test('previews the dates of alternate Mondays from a Wednesday', async () => {
     await renderWithBooking();
 
-    await press('New booking');
-    await press('Every 2 weeks', 'radio');
-    await press('Monday', 'checkbox');
-    await press('Wednesday', 'checkbox');
+    await pressControl('New booking');
+    await pressControl('Every 2 weeks', 'radio');
+    await pressControl('Monday', 'checkbox');
+    await pressControl('Wednesday', 'checkbox');
 
     expect(screen.getByText('25 Jan, then 8, 22 Feb, 8 Mar')).toBeOnTheScreen();
   });
@@ -103,11 +103,11 @@ describe('the Booking editor', () => {
   ])('applies an edit to "%s"', async (scope, expectedRates) => {
     const device = await renderWithBooking({ intervalWeeks: 1 });
 
-    await press(/^11:00, Biscuit/);
-    await press('Edit booking');
+    await pressControl(/^11:00, Biscuit/);
+    await pressControl('Edit booking');
     await fillField('Usual rate, per dog', '20');
-    await press(/^Save booking/);
-    await press(new RegExp(scope));
+    await pressControl(/^Save booking/);
+    await pressControl(new RegExp(scope));
 
     expect((await listBookingsOn(device, '2027-01-13', '2027-01-20')).map((booking) => booking.ratePence)).toEqual(
       expectedRates,
@@ -117,17 +117,17 @@ describe('the Booking editor', () => {
   test('offers a service from the price list at its rate', async () => {
     await renderWithBooking();
     await openTab('Settings');
-    await press(/^Price list/);
-    await press('Add a service');
+    await pressControl(/^Price list/);
+    await pressControl('Add a service');
     await fillField('Name', 'Pop-in');
     await fillField('Length in minutes', '20');
     await fillField('Rate, per dog', '9.50');
-    await press('Save service');
-    await press('Back');
+    await pressControl('Save service');
+    await pressControl('Back');
 
     await openTab('Today');
-    await press('New booking');
-    await press('Pop-in', 'radio');
+    await pressControl('New booking');
+    await pressControl('Pop-in', 'radio');
 
     expect(screen.getByRole('button', { name: 'Save booking · £9.50' })).toBeOnTheScreen();
   });
@@ -137,9 +137,9 @@ test('a tap on a free time in the Calendar books that time', async () => {
   const device = await renderWithBooking();
 
   await openTab('Calendar');
-  await press('Friday 15 January');
-  await press('Book Fri 15 Jan at 14:30');
-  await press(/^Save booking/);
+  await pressControl('Friday 15 January');
+  await pressControl('Book Fri 15 Jan at 14:30');
+  await pressControl(/^Save booking/);
 
   expect(await describeSchedule(device, '2027-01-15')).toEqual(['01-15 14:30']);
 });
@@ -148,22 +148,22 @@ test('a group in the Calendar opens the Booking editor at its time', async () =>
   const device = await renderWithBooking({ time: '14:00' });
   await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }), { time: '14:00' });
   await openTab('Calendar');
-  await press('Wed 13 Jan, 14:00, Biscuit & Otis');
+  await pressControl('Wed 13 Jan, 14:00, Biscuit & Otis');
 
-  await press('Add a dog to this walk');
+  await pressControl('Add a dog to this walk');
 
   expect(await screen.findByRole('button', { name: 'Start time, 14:00' })).toBeOnTheScreen();
 });
 
 test('the time picker sets any minute', async () => {
   await renderWithBooking();
-  await press('New booking');
-  await press(/^Start time/);
+  await pressControl('New booking');
+  await pressControl(/^Start time/);
 
-  await press('Hour 14', 'radio');
-  await press('Minute 45', 'radio');
-  await press('One minute later');
-  await press('Set to 14:46');
+  await pressControl('Hour 14', 'radio');
+  await pressControl('Minute 45', 'radio');
+  await pressControl('One minute later');
+  await pressControl('Set to 14:46');
 
   expect(screen.getByRole('button', { name: 'Start time, 14:46' })).toBeOnTheScreen();
 });
@@ -172,9 +172,9 @@ test('time off is one form', async () => {
   const device = await renderWithBooking({ intervalWeeks: 1 });
 
   await openTab('Settings');
-  await press(/^Time off/);
-  await press('Add time off');
-  await press('Save time off');
+  await pressControl(/^Time off/);
+  await pressControl('Add time off');
+  await pressControl('Save time off');
 
   expect(await describeSchedule(device, '2027-01-13', '2027-01-27')).toEqual(['01-13 11:00', '01-27 11:00']);
 });

@@ -1,7 +1,7 @@
 import { describeSchedule } from '@dog-walker/test/describeSchedule.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
 import { addBooking, addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
-import { changeAppState, fillField, openTab, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { changeAppState, fillField, openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { encryptEntryInstructions } from '../../data/clients/entryInstructions.ts';
@@ -22,14 +22,14 @@ async function createDeviceWithClient() {
 async function openClientDetail(device) {
   await renderApp(device);
   await openTab('Clients');
-  await press(/^Hannah Clarke/);
+  await pressControl(/^Hannah Clarke/);
 }
 
 async function openNewClient() {
   const device = await createOfflineDevice();
   await renderApp(device);
   await openTab('Clients');
-  await press('Add client');
+  await pressControl('Add client');
   return device;
 }
 
@@ -37,9 +37,9 @@ describe('the Client editor', () => {
   test('saves a picked contact with its first dog', async () => {
     const device = await openNewClient();
 
-    await press('Choose from contacts');
+    await pressControl('Choose from contacts');
     await fillField('Dog’s name', 'Juno');
-    await press('Save client');
+    await pressControl('Save client');
 
     expect(await device.listRows('client')).toMatchObject([{ name: 'Zoë Marsh', phone: '+447700900456' }]);
     expect(await device.listRows('dog')).toMatchObject([{ name: 'Juno' }]);
@@ -50,7 +50,7 @@ describe('the Client editor', () => {
 
     await fillField('Owner’s name', 'Hannah Clarke');
     await fillField('Entry instructions', ENTRY_CODE);
-    await press('Save client');
+    await pressControl('Save client');
 
     expect((await device.listRows('client'))[0].entryInstructions).toMatch(/^[0-9a-f]{82}$/);
   });
@@ -74,8 +74,8 @@ describe('the Client editor', () => {
     await openNewClient();
     await fillField('Owner’s name', 'Hannah');
 
-    await press('Close');
-    await press('Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(screen.getByLabelText('Owner’s name')).toHaveDisplayValue('Hannah');
   });
@@ -86,7 +86,7 @@ describe('the Client editor', () => {
     await fillField('Address', 'a'.repeat(10_000));
     device.sqlite.exec('pragma max_page_count = 1');
 
-    await press('Save client');
+    await pressControl('Save client');
 
     expect(await screen.findByText(/^Your phone’s storage is full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Owner’s name')).toHaveDisplayValue('Hannah');
@@ -103,7 +103,7 @@ describe('Client detail', () => {
     const { device } = await createDeviceWithClient();
     await openClientDetail(device);
 
-    await press(new RegExp(label));
+    await pressControl(new RegExp(label));
 
     expect(device.services.linking.history.getState().openedUrls).toEqual([expect.stringMatching(expectedUrl)]);
   });
@@ -112,8 +112,8 @@ describe('Client detail', () => {
     const { device } = await createDeviceWithClient();
     await openClientDetail(device);
 
-    await press('Book');
-    await press('Save booking · £12.00');
+    await pressControl('Book');
+    await pressControl('Save booking · £12.00');
 
     expect(await describeSchedule(device, '2027-01-13')).toEqual(['01-13 11:00']);
   });
@@ -122,10 +122,10 @@ describe('Client detail', () => {
     const { device } = await createDeviceWithClient();
     await openClientDetail(device);
 
-    await press('Add dog');
+    await pressControl('Add dog');
     await fillField('Name', 'Pepper');
     await fillField('Medical notes', 'Chicken allergy');
-    await press('Save dog');
+    await pressControl('Save dog');
 
     expect(await screen.findByText('Chicken allergy')).toBeOnTheScreen();
   });
@@ -134,10 +134,10 @@ describe('Client detail', () => {
     const { device } = await createDeviceWithClient();
     await openClientDetail(device);
 
-    await press(/^Biscuit/);
-    await press('Add photo');
-    await press('Take a photo');
-    await press('Save dog');
+    await pressControl(/^Biscuit/);
+    await pressControl('Add photo');
+    await pressControl('Take a photo');
+    await pressControl('Save dog');
 
     expect(await device.listRows('photo')).toHaveLength(1);
   });
@@ -148,7 +148,7 @@ describe('Client detail', () => {
     await addBooking(device, await addClient(device, { name: 'Tom Okafor' }), { date: '2027-01-12' });
     await openClientDetail(device);
 
-    await press('Delete client');
+    await pressControl('Delete client');
 
     expect(
       await screen.findByText('1 visit not logged yet, which can’t be charged after you delete.'),
@@ -160,7 +160,7 @@ describe('Client detail', () => {
     await addLoggedVisit(device, household);
     await openClientDetail(device);
 
-    await press('Delete client');
+    await pressControl('Delete client');
 
     expect(
       await screen.findByText('Hannah owes £12.00. £12.00 hasn’t been invoiced. That stays in your Ledger.'),
@@ -174,7 +174,7 @@ describe('entry instructions', () => {
     await addBooking(device, household);
     device.controls.setState(conditions);
     await renderApp(device);
-    await press('Show entry instructions');
+    await pressControl('Show entry instructions');
   }
 
   test('of the next visit take one tap and the unlock from Today', async () => {

@@ -1,6 +1,6 @@
 import { buildNumberedClientCsv, offerFile } from '@dog-walker/test/clientFiles.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
-import { openTab, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
@@ -9,8 +9,8 @@ async function openPreview(text, fileName?) {
   offerFile(device, text, fileName);
   await renderApp(device);
   await openTab('Clients');
-  await press('Import from a spreadsheet');
-  await press('Choose a CSV file');
+  await pressControl('Import from a spreadsheet');
+  await pressControl('Choose a CSV file');
   return device;
 }
 
@@ -21,8 +21,8 @@ async function listNames(device, entity) {
 test('adds the ticked clients offline and shows the Clients list', async () => {
   const device = await openPreview('Name,Dog\nBen Cole,Kit\nZoë Park,Bo');
 
-  await press(/^Ben Cole/, 'checkbox');
-  await press('Add 1 client');
+  await pressControl(/^Ben Cole/, 'checkbox');
+  await pressControl('Add 1 client');
 
   expect(await screen.findByText('1 of 10 free clients')).toBeOnTheScreen();
   expect(await listNames(device, 'client')).toEqual(['Zoë Park']);
@@ -31,10 +31,10 @@ test('adds the ticked clients offline and shows the Clients list', async () => {
 test('imports a column by the meaning that the walker gives it', async () => {
   const device = await openPreview('Name,Pooch\nBen Cole,Kit');
 
-  await press('Columns', 'radio');
-  await press(/^Pooch/);
-  await press('Dogs’ names', 'radio');
-  await press('Add 1 client');
+  await pressControl('Columns', 'radio');
+  await pressControl(/^Pooch/);
+  await pressControl('Dogs’ names', 'radio');
+  await pressControl('Add 1 client');
 
   await screen.findByText('1 client added');
   expect(await listNames(device, 'dog')).toEqual(['Kit']);
@@ -43,7 +43,7 @@ test('imports a column by the meaning that the walker gives it', async () => {
 test('names the row and the cause of a problem', async () => {
   await openPreview('Name,Phone\nBen Cole,\n,07700 900111');
 
-  await press('1 row can’t be added');
+  await pressControl('1 row can’t be added');
 
   expect(await screen.findByText('Row 3 can’t be added')).toBeOnTheScreen();
   expect(screen.getByText('It needs an owner’s name, of up to 200 characters.')).toBeOnTheScreen();
@@ -52,9 +52,9 @@ test('names the row and the cause of a problem', async () => {
 test('lets the walker choose who fits under the free cap', async () => {
   const device = await openPreview(buildNumberedClientCsv(11));
 
-  await press(/^Owner 1,/, 'checkbox');
-  await press(/^Owner 11,/, 'checkbox');
-  await press('Add 10 clients');
+  await pressControl(/^Owner 1,/, 'checkbox');
+  await pressControl(/^Owner 11,/, 'checkbox');
+  await pressControl('Add 10 clients');
 
   await screen.findByText('10 clients added');
   expect(await listNames(device, 'client')).toContain('Owner 11');
@@ -62,9 +62,9 @@ test('lets the walker choose who fits under the free cap', async () => {
 
 test('asks before discarding the choices of the preview', async () => {
   await openPreview('Name\nBen Cole');
-  await press(/^Ben Cole/, 'checkbox');
+  await pressControl(/^Ben Cole/, 'checkbox');
 
-  await press('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -8,7 +8,14 @@ import {
 } from '@dog-walker/test/billing.ts';
 import { createOfflineDevice, createSignedInDevice, restartDevice } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
-import { changeAppState, fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import {
+  changeAppState,
+  fillField,
+  openTab,
+  pressControl,
+  renderApp,
+  startServer,
+} from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { markInvoicePaid } from '../../data/payments/markInvoicePaid.ts';
@@ -20,17 +27,17 @@ async function openInvoice(addRecord = addInvoice) {
   const { id } = await addRecord(device, household, 5000);
   await renderApp(device);
   await openTab('Ledger');
-  await press(/^Hannah Clarke/);
+  await pressControl(/^Hannah Clarke/);
   return { device, invoiceId: id };
 }
 
 test('Undo after sending an email makes the invoice a draft again', async () => {
   await openInvoice();
-  await press('Send');
-  await press(/^Email/);
+  await pressControl('Send');
+  await pressControl(/^Email/);
   await screen.findByText('Sent by email');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByText('Draft')).toBeOnTheScreen();
 });
@@ -40,8 +47,8 @@ test('a cancelled email leaves the invoice a draft', async () => {
   const { mailComposer } = device.services;
   mailComposer.isCancelled = true;
 
-  await press('Send');
-  await press(/^Email/);
+  await pressControl('Send');
+  await pressControl(/^Email/);
 
   await waitFor(() => expect(mailComposer.history.getState().drafts).toHaveLength(1));
   await screen.findByRole('button', { name: 'Send', busy: false });
@@ -51,8 +58,8 @@ test('a cancelled email leaves the invoice a draft', async () => {
 test('a walker without a subscription can send a reminder', async () => {
   const { device } = await openInvoice(addSentInvoice);
 
-  await press('Remind');
-  await press(/^Email/);
+  await pressControl('Remind');
+  await pressControl(/^Email/);
 
   await waitFor(() =>
     expect(device.services.mailComposer.history.getState().drafts).toMatchObject([
@@ -63,33 +70,33 @@ test('a walker without a subscription can send a reminder', async () => {
 
 test('a part payment reduces what is left to pay', async () => {
   await openInvoice(addSentInvoice);
-  await press('Mark paid');
-  await press(/^Another amount or date/);
+  await pressControl('Mark paid');
+  await pressControl(/^Another amount or date/);
 
   await fillField('Amount', '20');
-  await press('Record payment');
+  await pressControl('Record payment');
 
   expect((await screen.findByText('Left to pay')).parent).toHaveTextContent('Left to pay£30.00');
 });
 
 test('a voided invoice returns its entries to "Ready to invoice"', async () => {
   await openInvoice();
-  await press('More');
-  await press(/^Void invoice/);
+  await pressControl('More');
+  await pressControl(/^Void invoice/);
 
-  await press('Void invoice');
+  await pressControl('Void invoice');
 
-  await press('Back');
+  await pressControl('Back');
   expect(await screen.findByRole('button', { name: 'Invoice all · £50.00' })).toBeOnTheScreen();
 });
 
 test('a voided invoice can be issued again from its own screen', async () => {
   await openInvoice();
-  await press('More');
-  await press(/^Void invoice/);
-  await press('Void invoice');
+  await pressControl('More');
+  await pressControl(/^Void invoice/);
+  await pressControl('Void invoice');
 
-  await press('Invoice again');
+  await pressControl('Invoice again');
 
   expect(await screen.findByRole('heading', { name: 'INV-0002' })).toBeOnTheScreen();
 });
@@ -121,7 +128,7 @@ test('a write-off that a card payment followed cannot be kept as credit', async 
   await renderApp(device);
   await openTab('Ledger');
 
-  await press(/^Check INV-0001/);
+  await pressControl(/^Check INV-0001/);
 
   await screen.findByRole('button', { name: 'Undo the write-off' });
   expect(screen.queryByRole('button', { name: 'Keep the credit' })).toBeNull();
@@ -135,9 +142,9 @@ test('"Needs attention" leads to undoing a duplicate payment', async () => {
   await payByCard(server, invoice);
   await renderApp(device);
   await openTab('Ledger');
-  await press(/May have been paid twice/);
+  await pressControl(/May have been paid twice/);
 
-  await press('Undo the one I recorded');
+  await pressControl('Undo the one I recorded');
 
   await screen.findByText('Payment removed');
   expect(await device.listRows('payment')).toMatchObject([{ method: 'card' }]);
@@ -149,14 +156,14 @@ test('offline, "Send all" resumes with the next client after a restart', async (
   await addInvoice(device, await addClient(device, { name: 'Tom Okafor', phone: '+447700900103' }), 3000);
   await renderApp(device);
   await openTab('Ledger');
-  await press('Send all · 2 invoices');
-  await press('Email Hannah');
+  await pressControl('Send all · 2 invoices');
+  await pressControl('Email Hannah');
   await screen.findByText('1 of 2 sent');
 
   await renderApp(await restartDevice(device));
   await openTab('Ledger');
-  await press('Send all · 1 invoice');
-  await press('WhatsApp Tom');
+  await pressControl('Send all · 1 invoice');
+  await pressControl('WhatsApp Tom');
 
   expect(await screen.findByText('All sent')).toBeOnTheScreen();
 });
@@ -167,8 +174,8 @@ test('card payments are on when the walker returns from the provider’s onboard
   const { history } = device.services.linking;
   await renderApp(device);
   await openTab('Settings');
-  await press(/^Take card payments/);
-  await press('Set up with Stripe');
+  await pressControl(/^Take card payments/);
+  await pressControl('Set up with Stripe');
   await waitFor(() => expect(history.getState().openedUrls).toHaveLength(1));
 
   await fetch(history.getState().openedUrls[0], { method: 'POST' });

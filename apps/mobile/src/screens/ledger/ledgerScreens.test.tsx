@@ -2,7 +2,7 @@ import { buyAutopilot } from '@dog-walker/test/autopilot.ts';
 import { addCharge, addSentInvoice } from '@dog-walker/test/billing.ts';
 import { createOfflineDevice, createSignedInDevice } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
-import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { fillField, openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
@@ -10,8 +10,8 @@ async function openStatement(device) {
   await addCharge(device, await addClient(device), 3000);
   await renderApp(device);
   await openTab('Clients');
-  await press(/Hannah Clarke/);
-  await press('See all charges and payments');
+  await pressControl(/Hannah Clarke/);
+  await pressControl('See all charges and payments');
 }
 
 test('marking an invoice paid from its row can be undone', async () => {
@@ -19,32 +19,32 @@ test('marking an invoice paid from its row can be undone', async () => {
   await addSentInvoice(device, await addClient(device), 5000);
   await renderApp(device);
   await openTab('Ledger');
-  await press('Mark INV-0001 paid');
+  await pressControl('Mark INV-0001 paid');
   await screen.findByText('No unpaid invoices. Nothing to chase.');
 
-  await press('Undo');
+  await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: /INV-0001.*£50.00.*Sent/ })).toBeOnTheScreen();
 });
 
 test('a discount reduces the amount to invoice', async () => {
   await openStatement(await createOfflineDevice());
-  await press('Charge');
-  await press('Discount', 'radio');
+  await pressControl('Charge');
+  await pressControl('Discount', 'radio');
   await fillField('What it’s for', 'Referral');
   await fillField('Amount', '5');
 
-  await press('Add discount');
+  await pressControl('Add discount');
 
   expect(await screen.findByRole('button', { name: 'Invoice £25.00' })).toBeOnTheScreen();
 });
 
 test('a prepayment above the balance shows as credit', async () => {
   await openStatement(await createOfflineDevice());
-  await press('Payment');
+  await pressControl('Payment');
   await fillField('Amount', '100');
 
-  await press('Record payment');
+  await pressControl('Record payment');
 
   expect((await screen.findByText('Hannah is in credit by')).parent).toHaveTextContent(/£70.00$/);
 });
@@ -52,7 +52,7 @@ test('a prepayment above the balance shows as credit', async () => {
 test('invoicing one client opens the draft', async () => {
   await openStatement(await createOfflineDevice());
 
-  await press('Invoice £30.00');
+  await pressControl('Invoice £30.00');
 
   expect(await screen.findByRole('heading', { name: 'INV-0001' })).toBeOnTheScreen();
 });
@@ -63,8 +63,8 @@ test('a subscriber can switch reminders off for one client', async () => {
   await buyAutopilot(device);
   await openStatement(device);
 
-  await press('Invoices', 'radio');
-  await press('Automatic reminders', 'switch');
+  await pressControl('Invoices', 'radio');
+  await pressControl('Automatic reminders', 'switch');
 
   await screen.findByRole('switch', { name: 'Automatic reminders', checked: false });
   expect(await device.listRows('client')).toMatchObject([{ areRemindersEnabled: false }]);

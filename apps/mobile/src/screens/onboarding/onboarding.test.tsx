@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import { createDevice, createSignedInDevice, WALKER_EMAIL } from '@dog-walker/test/devices.ts';
-import { changeAppState, fillField, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { changeAppState, fillField, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
@@ -10,14 +10,14 @@ async function openEmailStep() {
   const server = await startServer();
   const device = createDevice(server.url);
   await renderApp(device);
-  await press('Sign in with email');
+  await pressControl('Sign in with email');
   await fillField('Email address', WALKER_EMAIL);
   return { server, device };
 }
 
 async function openCodeStep() {
   const { server, device } = await openEmailStep();
-  await press('Email me a code');
+  await pressControl('Email me a code');
   await screen.findByText('Check your email');
   return { server, device, code: server.mailbox.readSignInCode(WALKER_EMAIL) };
 }
@@ -33,7 +33,7 @@ test('a pasted code signs in, and Business setup leads to Today', async () => {
   await fillField('Walk, per dog', '15');
   await fillField('Sit, per night', '35');
   await fillField('Half-hour walk (optional)', '11.50');
-  await press('Start walking');
+  await pressControl('Start walking');
 
   expect(await screen.findByText('No visits today')).toBeOnTheScreen();
   expect(await device.listRows('priceListItem')).toMatchObject([{ durationMin: 30, ratePence: 1150 }]);
@@ -42,7 +42,7 @@ test('a pasted code signs in, and Business setup leads to Today', async () => {
 test('Business setup shows an error at each missing field', async () => {
   await fillField('Sign-in code', (await openCodeStep()).code);
 
-  await press('Start walking');
+  await pressControl('Start walking');
 
   expect(await screen.findAllByRole('alert')).toHaveLength(6);
 });
@@ -69,7 +69,7 @@ test('a new code can be sent after the delay', async () => {
   device.clock.advanceTime(MINUTE_MS);
   await changeAppState('active');
 
-  await press('Send a new code');
+  await pressControl('Send a new code');
 
   await screen.findByText('A new code is on its way.');
   expect(server.mailbox.messages).toHaveLength(2);
@@ -79,7 +79,7 @@ test('the rate limit says how long to wait', async () => {
   const { device } = await openEmailStep();
   await Promise.all(range(5).map(() => requestSignInCode(device, WALKER_EMAIL)));
 
-  await press('Email me a code');
+  await pressControl('Email me a code');
 
   expect(await screen.findByText('Too many tries for now. Try again in 15 minutes.')).toBeOnTheScreen();
 });
@@ -88,7 +88,7 @@ test('no connection has its message', async () => {
   const { device } = await openEmailStep();
   device.setOnline(false);
 
-  await press('Email me a code');
+  await pressControl('Email me a code');
 
   expect(await screen.findByText('No connection. Check your signal and try again.')).toBeOnTheScreen();
 });
@@ -104,7 +104,7 @@ test('an interrupted first download continues on "Try again"', async () => {
   await screen.findByText('Download paused');
   fetchSpy.mockRestore();
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Your business')).toBeOnTheScreen();
 });
@@ -116,9 +116,9 @@ test('a revoked phone warns before another walker signs in', async () => {
   await renderApp(device);
   await screen.findByText(/^This phone was signed out/);
 
-  await press('Sign in with email');
+  await pressControl('Sign in with email');
   await fillField('Email address', 'other@example.com');
-  await press('Email me a code');
+  await pressControl('Email me a code');
 
   expect(await screen.findByText('Replace the records on this phone?')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createSubscribedDevice } from '@dog-walker/test/autopilot.ts';
 import { createOfflineDevice, createSignedInDevice } from '@dog-walker/test/devices.ts';
-import { openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 
@@ -9,13 +9,13 @@ const BUY_LABEL = 'Buy · £6.99 a month';
 async function openPaywall(device) {
   await renderApp(device);
   await openTab('Settings');
-  await press(/^Autopilot, /);
+  await pressControl(/^Autopilot, /);
 }
 
 test('buying shows the subscription with its renewal date', async () => {
   await openPaywall(await createSignedInDevice(await startServer()));
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(await screen.findByText('Renews on 12 February 2027.')).toBeOnTheScreen();
 });
@@ -29,7 +29,7 @@ test.each([
   device.controls.setState({ purchaseResult });
   await openPaywall(device);
 
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -38,11 +38,11 @@ test('Restore completes a purchase that the server could not confirm', async () 
   const server = await startServer();
   await openPaywall(await createSignedInDevice(server));
   server.purchaseVerifier.isAvailable = false;
-  await press(BUY_LABEL);
+  await pressControl(BUY_LABEL);
   await screen.findByText(/You won’t pay twice/);
   server.purchaseVerifier.isAvailable = true;
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText('You’re on Autopilot')).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ test('Restore completes a purchase that the server could not confirm', async () 
 test('Restore says when there is nothing to restore', async () => {
   await openPaywall(await createSignedInDevice(await startServer()));
 
-  await press('Restore');
+  await pressControl('Restore');
 
   expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
 });

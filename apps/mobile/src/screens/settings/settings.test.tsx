@@ -1,6 +1,6 @@
 import { createOfflineDevice, createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
-import { fillField, openTab, press, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
+import { fillField, openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
 import { updateClient } from '../../data/clients/clientCommands.ts';
@@ -10,7 +10,7 @@ async function chooseDarkAppearance() {
   const device = await createOfflineDevice();
   await renderApp(device);
   await openTab('Settings');
-  await press('Dark', 'radio');
+  await pressControl('Dark', 'radio');
   await screen.findByRole('radio', { name: 'Dark', checked: true });
   return device;
 }
@@ -31,11 +31,11 @@ test('saving a form keeps a field that changed while it was open', async () => {
   const device = await createOfflineDevice();
   await renderApp(device);
   await openTab('Settings');
-  await press(/^Muddy Paws/);
+  await pressControl(/^Muddy Paws/);
   await fillField('Business name', 'Clean Paws');
 
   await device.runCommand(updateBusinessDetails, { termsDays: 30 });
-  await press('Save details');
+  await pressControl('Save details');
 
   expect(await device.listRows('walker')).toMatchObject([{ businessName: 'Clean Paws', termsDays: 30 }]);
 });
@@ -45,7 +45,7 @@ test('the offline badge opens Backup, which lists the pending change', async () 
   await addClient(device);
   await renderApp(device);
 
-  await press('Offline · 1 to back up');
+  await pressControl('Offline · 1 to back up');
 
   expect(await screen.findByText('New client: Hannah Clarke')).toBeOnTheScreen();
 });
@@ -59,8 +59,8 @@ test('a rejected change can be retried from Backup', async () => {
   await device.runCommand(updateClient, clientId, { vetName: 'Ashgrove' });
   await renderApp(device);
 
-  await press('Check backup');
-  await press('Try again');
+  await pressControl('Check backup');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Everything backed up')).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
 import { createOfflineDevice, restartDevice } from '@dog-walker/test/devices.ts';
 import { addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
-import { fillField, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { fillField, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { addBookedClient, addBookedGroup } from '@dog-walker/test/walks.ts';
 import { expect, jest, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -10,7 +10,7 @@ import { createInvoices } from '../../data/invoices/createInvoices.ts';
 async function openDueVisitLog(device) {
   device.clock.advanceTime(HOUR_MS);
   await renderApp(device);
-  await press('Log without tracking');
+  await pressControl('Log without tracking');
 }
 
 test('a typed note survives a killed app', async () => {
@@ -21,7 +21,7 @@ test('a typed note survives a killed app', async () => {
 
   await renderApp(await restartDevice(device));
 
-  await press('Log without tracking');
+  await pressControl('Log without tracking');
   expect(await screen.findByLabelText('How did Biscuit get on?')).toHaveDisplayValue('Great recall');
 });
 
@@ -30,7 +30,7 @@ test('leaving a dog out lowers the charge that is shown before saving', async ()
   await addBookedClient(device, { dogNames: ['Biscuit', 'Pepper'] });
   await openDueVisitLog(device);
 
-  await press('Leave out Pepper');
+  await pressControl('Leave out Pepper');
 
   expect(await screen.findByText('Adds £12.00 to Hannah Clarke’s account')).toBeOnTheScreen();
 });
@@ -39,12 +39,12 @@ test('a visit without a booking appears on Today', async () => {
   const device = await createOfflineDevice();
   await addClient(device);
   await renderApp(device);
-  await press('Log a visit');
-  await press('Log a finished visit');
+  await pressControl('Log a visit');
+  await pressControl('Log a finished visit');
 
-  await press('Save visit');
+  await pressControl('Save visit');
 
-  await press('Done');
+  await pressControl('Done');
   expect(await screen.findByRole('button', { name: '09:40, Biscuit, Hannah Clarke, Done' })).toBeOnTheScreen();
 });
 
@@ -52,11 +52,11 @@ test('logging without a booking first offers the client’s unlogged booking of 
   const device = await createOfflineDevice();
   const { key } = await addBookedClient(device);
   await renderApp(device);
-  await press('Log a visit');
+  await pressControl('Log a visit');
 
-  await press(/^Log the 11:00 booking/);
+  await pressControl(/^Log the 11:00 booking/);
 
-  await press('Save visit');
+  await pressControl('Save visit');
   await screen.findByText('Walk saved');
   expect(await device.listRows('visit')).toMatchObject([{ bookingId: key.id }]);
 });
@@ -65,14 +65,14 @@ async function saveGroupWalk() {
   const device = await createOfflineDevice();
   await addBookedGroup(device);
   await openDueVisitLog(device);
-  await press('Save visits');
+  await pressControl('Save visits');
   return device;
 }
 
 test('a report that is sent by WhatsApp without a connection is ticked off', async () => {
   const device = await saveGroupWalk();
 
-  await press('Send report to Hannah Clarke');
+  await pressControl('Send report to Hannah Clarke');
 
   expect(await screen.findByText('1 of 3 shared')).toBeOnTheScreen();
   expect(decodeURIComponent(device.services.linking.history.getState().openedUrls[0])).toMatch(
@@ -84,7 +84,7 @@ test('a dismissed share sheet leaves the report unshared', async () => {
   const device = await saveGroupWalk();
   const shareText = jest.spyOn(device.services.sharing, 'shareText').mockResolvedValue(false);
 
-  await press('Send report to Priya Shah');
+  await pressControl('Send report to Priya Shah');
 
   await waitFor(() => expect(shareText).toHaveBeenCalled());
   await waitFor(async () =>
@@ -96,11 +96,11 @@ test('Visit detail shows an edited note', async () => {
   const device = await createOfflineDevice();
   await addLoggedVisit(device, await addClient(device));
   await renderApp(device);
-  await press(/^11:00, Biscuit/);
-  await press('Edit visit');
+  await pressControl(/^11:00, Biscuit/);
+  await pressControl('Edit visit');
   await fillField('How did Biscuit get on?', 'Found a ball');
 
-  await press('Save changes');
+  await pressControl('Save changes');
 
   expect(await screen.findByText('Found a ball')).toBeOnTheScreen();
 });
@@ -111,7 +111,7 @@ test('Visit detail names the invoice instead of offering edit and delete', async
   await device.runCommand(createInvoices);
   await renderApp(device);
 
-  await press(/^11:00, Biscuit/);
+  await pressControl(/^11:00, Biscuit/);
 
   expect(await screen.findByText('To edit or delete this visit, void invoice INV-0001 first.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Delete) visit$/ })).toBeNull();

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
-import { changeAppState, press, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { changeAppState, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { addBookedClient, addBookedGroup } from '@dog-walker/test/walks.ts';
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
@@ -14,7 +14,7 @@ async function createBookedDevice(householdCount = 1) {
 
 async function startNextWalk(device) {
   await renderApp(device);
-  await press('Start walk');
+  await pressControl('Start walk');
   await screen.findByRole('button', { name: 'Stop' });
 }
 
@@ -22,10 +22,10 @@ test.each([1, 5])('a walk for %i households takes 1 tap to start from Today and 
   const device = await createBookedDevice(householdCount);
   await renderApp(device);
 
-  await press('Start walk');
+  await pressControl('Start walk');
   await waitFor(() => expect(device.services.location.isTracking).toBe(true));
-  await press('Stop');
-  await press(/^Save visit/);
+  await pressControl('Stop');
+  await pressControl(/^Save visit/);
 
   await screen.findByText(/walk saved/i);
   expect(await device.listRows('visit')).toHaveLength(householdCount);
@@ -38,8 +38,8 @@ test.each([1, 5])(
     device.clock.advanceTime(3 * HOUR_MS);
     await renderApp(device);
 
-    await press(/^Log the 11:00/);
-    await press(/^Save visit/);
+    await pressControl(/^Log the 11:00/);
+    await pressControl(/^Save visit/);
 
     await screen.findByText(/walk saved/i);
     expect(await device.listRows('visit')).toHaveLength(householdCount);
@@ -53,7 +53,7 @@ test('location is explained before the system prompt', async () => {
   await screen.findByText('Record your route');
   expect(device.services.location.promptCount).toBe(0);
 
-  await press('Continue');
+  await pressControl('Continue');
 
   expect(await screen.findByText('Finding your position…')).toBeOnTheScreen();
   expect(device.services.location.promptCount).toBe(1);
@@ -65,7 +65,7 @@ test('a permission that is revoked during a walk offers the system settings', as
   device.controls.setState({ location: 'blocked' });
   await changeAppState('active');
 
-  await press('Open settings');
+  await pressControl('Open settings');
 
   expect(device.services.linking.history.getState().openedUrls).toEqual(['app-settings:']);
 });
@@ -75,7 +75,7 @@ test('the screen stays awake on Live walk only, while tracking continues on the 
   await startNextWalk(device);
   await waitFor(() => expect(device.services.location.isScreenKeptAwake).toBe(true));
 
-  await press('Hide walk');
+  await pressControl('Hide walk');
 
   await screen.findByRole('button', { name: 'Walk in progress, Biscuit' });
   expect(device.services.location).toMatchObject({ isScreenKeptAwake: false, isTracking: true });
@@ -96,7 +96,7 @@ test('Stop ends the tracking', async () => {
   await startNextWalk(device);
   await waitFor(() => expect(device.services.location.isTracking).toBe(true));
 
-  await press('Stop');
+  await pressControl('Stop');
 
   await waitFor(() => expect(device.services.location.isTracking).toBe(false));
 });
@@ -106,7 +106,7 @@ test('Stop cancels the reminder', async () => {
   await startNextWalk(device);
   await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(1));
 
-  await press('Stop');
+  await pressControl('Stop');
 
   await waitFor(() => expect(device.services.notifications.scheduled.size).toBe(0));
 });
@@ -114,9 +114,9 @@ test('Stop cancels the reminder', async () => {
 test('Stop can be taken back from the Visit log', async () => {
   const device = await createBookedDevice();
   await startNextWalk(device);
-  await press('Stop');
+  await pressControl('Stop');
 
-  await press('Keep walking');
+  await pressControl('Keep walking');
 
   expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
   await waitFor(() => expect(device.services.location.isTracking).toBe(true));
@@ -126,11 +126,11 @@ test('a tick for a dog that was added during the walk is in the Visit log', asyn
   const device = await createBookedDevice();
   await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] });
   await startNextWalk(device);
-  await press('Add a dog');
-  await press(/^Otis/);
-  await press('Otis: Poo', 'checkbox');
+  await pressControl('Add a dog');
+  await pressControl(/^Otis/);
+  await pressControl('Otis: Poo', 'checkbox');
 
-  await press('Stop');
+  await pressControl('Stop');
 
   await screen.findByText('Adds £24.00 across 2 clients');
   expect(screen.getByRole('checkbox', { name: 'Otis: Poo' })).toBeChecked();
@@ -140,10 +140,10 @@ test('"Not today" in the pick-up list takes a household off the running walk', a
   const device = await createOfflineDevice();
   await addBookedGroup(device);
   await startNextWalk(device);
-  await press('Pick-ups');
-  await press(/^Biscuit/);
+  await pressControl('Pick-ups');
+  await pressControl(/^Biscuit/);
 
-  await press('Not today: Biscuit');
+  await pressControl('Not today: Biscuit');
 
   expect(await screen.findByText('2 pick-ups · 2 dogs')).toBeOnTheScreen();
 });
@@ -152,13 +152,13 @@ async function takeGroupPhoto() {
   const device = await createOfflineDevice();
   await addBookedGroup(device);
   await startNextWalk(device);
-  await press('Photo');
+  await pressControl('Photo');
   return device;
 }
 
 async function saveAndCountPhotos(device) {
-  await press('Stop');
-  await press('Save visits');
+  await pressControl('Stop');
+  await pressControl('Save visits');
   await screen.findByText('Group walk saved');
   return (await device.listRows('visit')).map((visit) => visit.photoIds.length);
 }
@@ -166,8 +166,8 @@ async function saveAndCountPhotos(device) {
 test('a photo on a group walk goes to the chosen clients only', async () => {
   const device = await takeGroupPhoto();
 
-  await press(/^Otis/, 'checkbox');
-  await press('Done');
+  await pressControl(/^Otis/, 'checkbox');
+  await pressControl('Done');
 
   expect(await saveAndCountPhotos(device)).toEqual([0, 0, 1]);
 });
@@ -175,8 +175,8 @@ test('a photo on a group walk goes to the chosen clients only', async () => {
 test('a photo on a group walk goes to no client when none is chosen', async () => {
   const device = await takeGroupPhoto();
 
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
 
   expect(await saveAndCountPhotos(device)).toEqual([0, 0, 0]);
 });
