@@ -44,6 +44,9 @@ export async function pushSyncOps(
     if ((request.syncEpoch ?? syncEpoch) !== syncEpoch)
       return { syncEpoch, serverTime, rejections: [], writtenRows: [] };
 
+    // With the default cost, PostgreSQL scans all of a walker's rows instead of looking up a few hundred keys.
+    await lock.transaction.execute('set local random_page_cost = 1');
+
     // `device` was read before the body arrived, and a retry may have committed since.
     const isCaller = and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id));
     const [caller = device] = await lock.transaction.select().from(devices).where(isCaller);
