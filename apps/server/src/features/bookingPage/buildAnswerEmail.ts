@@ -18,7 +18,7 @@ interface Answer {
 }
 
 const colors = colorsByScheme.light;
-const SLOT_STYLE = `padding:${spacing.lg}px;border-radius:${radii.field}px;font-size:18px;font-weight:700`;
+const SLOT_STYLE = `padding:${spacing.lg}px;border-radius:${radii.field}px;font-size:16px;font-weight:700`;
 const ACCEPTED_STYLE = `${SLOT_STYLE};background:${colors.primaryContainer};color:${colors.primary}`;
 const DECLINED_STYLE = `${SLOT_STYLE};background:${colors.surfaceVariant};color:${colors.textMuted}`;
 const LINK_STYLE = `color:${colors.primary};font-weight:700`;
