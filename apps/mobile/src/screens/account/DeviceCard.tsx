@@ -1,3 +1,4 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
 import type { DeviceSummary } from '@dog-walker/domain/api/account.ts';
 import { formatPastInstant } from '@dog-walker/domain/time/formatDate.ts';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -48,4 +49,6 @@ export function DeviceCard({ device, children }: { device: DeviceSummary; childr
   );
 }
 
-const styles = StyleSheet.create({ title: { alignItems: 'center', justifyContent: 'space-between', rowGap: 0 } });
+const styles = StyleSheet.create({
+  title: { alignItems: 'center', justifyContent: 'space-between', rowGap: spacing.xs, marginBottom: 2 },
+});

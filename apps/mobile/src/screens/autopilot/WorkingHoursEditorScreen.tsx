@@ -56,7 +56,7 @@ function WorkingDayRow({ day, error, onChange }: RowProps): ReactNode {
               time={day.startTime}
               onChange={(startTime) => onChange({ startTime })}
             />
-            <Text aria-hidden color="textMuted">
+            <Text aria-hidden color="textMuted" maxFontSizeMultiplier={1.6}>
               to
             </Text>
             <TimeButton label={`${name} finish`} time={day.endTime} onChange={(endTime) => onChange({ endTime })} />

@@ -30,7 +30,7 @@ export function TaxYearStepper({ taxYear, firstTaxYear, lastTaxYear, onChange }:
         onPress={() => onChange(taxYear + step)}
         style={[layout.centered, styles.stepButton]}
       >
-        <Icon icon={step < 0 ? ChevronLeft : ChevronRight} color={isDisabled ? 'outline' : 'primary'} size={22} />
+        <Icon icon={step < 0 ? ChevronLeft : ChevronRight} color={isDisabled ? 'textMuted' : 'primary'} size={22} />
       </Touchable>
     );
   }

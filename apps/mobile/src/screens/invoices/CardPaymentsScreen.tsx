@@ -72,7 +72,6 @@ export function CardPaymentsScreen(): ReactNode {
   );
   return (
     <Screen header={<StackHeader />} footer={footer}>
-      <IconTile icon={CreditCard} isLarge />
       <PageIntro title="Take card payments" subtitle="Clients pay in a few taps, with no account or app." />
       {query.isError && <Notice tone="warning" icon={CloudOff} message={describeError(query.error)} />}
       {status === 'unavailable' && (

@@ -41,7 +41,7 @@ export function OwedCard({ totals, children }: { totals: OwedTotals; children: R
                   {formatPence(totals[field])}
                 </Text>
                 <View style={styles.legendLabel}>
-                  <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+                  <View style={[styles.dot, hasLargeText && styles.largeDot, { backgroundColor: colors[color] }]} />
                   <Text variant="caption" color="onHeroMuted">
                     {label}
                   </Text>
@@ -59,8 +59,9 @@ export function OwedCard({ totals, children }: { totals: OwedTotals; children: R
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3 },
   segment: { height: 10, minWidth: 10, flexBasis: 0, borderRadius: radii.pill },
-  legendItem: { flexGrow: 1, minWidth: '30%' },
+  legendItem: { flexGrow: 1, minWidth: '27%' },
   legendRow: { width: '100%', flexDirection: 'row-reverse', flexWrap: 'wrap', justifyContent: 'space-between' },
   legendLabel: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 7, height: 7, borderRadius: radii.pill },
+  largeDot: { width: 12, height: 12, marginRight: spacing.xs },
 });
