@@ -19,12 +19,14 @@ import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
+const MAX_HALF_WIDTH_NAME_LENGTH = 9;
+
 function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode {
   const summary = describeDog(dog, useCurrentDate());
-  const hasLargeText = useHasLargeText();
+  const isFullWidth = useHasLargeText() || dog.name.length > MAX_HALF_WIDTH_NAME_LENGTH;
   const isArchived = dog.archivedAt !== null;
   return (
-    <Touchable onPress={onPress} style={[styles.cell, hasLargeText && styles.fullWidthCell]}>
+    <Touchable onPress={onPress} style={[styles.cell, isFullWidth && styles.fullWidthCell]}>
       <Card style={styles.card}>
         <View style={layout.tightRow}>
           <DogAvatar dog={dog} size={46} />
