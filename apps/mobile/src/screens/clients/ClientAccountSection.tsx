@@ -28,6 +28,7 @@ export function ClientAccountSection({ detail }: { detail: ClientDetail }): Reac
         <View style={layout.row}>
           <Figure
             value={formatPence(Math.abs(balancePence))}
+            valueColor={balancePence < 0 ? 'primary' : 'text'}
             caption={
               uninvoicedPence > 0 ? `${balanceText} · ${formatPence(uninvoicedPence)} not invoiced` : balanceText
             }
