@@ -22,6 +22,7 @@ import { layout } from '../../theme/layout.ts';
 import { AllDayBars } from './AllDayBars.tsx';
 import { BookingListSheet } from './BookingListSheet.tsx';
 import { CalendarHeader, type CalendarMode } from './CalendarHeader.tsx';
+import { gridMargins } from './gridMargins.ts';
 import { TimeGrid } from './TimeGrid.tsx';
 import { usePeriodSwipe } from './usePeriodSwipe.ts';
 import { WeekStrip } from './WeekStrip.tsx';
@@ -119,5 +120,11 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  hint: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.lg, pointerEvents: 'none' },
+  hint: {
+    position: 'absolute',
+    left: gridMargins.paddingLeft,
+    right: gridMargins.paddingRight,
+    bottom: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

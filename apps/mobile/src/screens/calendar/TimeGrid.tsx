@@ -96,6 +96,8 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
               />
             ))}
           </View>
+          {/* The line renders below the blocks, so that it does not strike through their text. */}
+          {date === currentDate && <View style={[styles.currentTimeLine, { top: currentTimeTop }]} />}
           {bookingBlocks.map((block) => (
             <BookingBlock
               key={block.bookings[0]?.id}
@@ -114,11 +116,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
               onPress={() => onOpenRequests(block.requests)}
             />
           ))}
-          {date === currentDate && (
-            <View style={[styles.currentTimeLine, { top: currentTimeTop }]}>
-              <View style={styles.currentTimeDot} />
-            </View>
-          )}
+          {date === currentDate && <View style={[styles.currentTimeDot, { top: currentTimeTop }]} />}
         </View>
       ))}
     </ScrollView>
@@ -153,5 +151,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.error,
     pointerEvents: 'none',
   },
-  currentTimeDot: { top: -3, left: -5, width: 8, height: 8, borderRadius: 4, backgroundColor: colors.error },
+  currentTimeDot: {
+    position: 'absolute',
+    marginTop: -3,
+    left: -5,
+    width: 8,
+    height: 8,
+    borderRadius: 4,
+    backgroundColor: colors.error,
+    pointerEvents: 'none',
+  },
 }));
