@@ -1,3 +1,4 @@
+import { spacing } from '@dog-walker/design/tokens.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
 import { useIsFocused } from '@react-navigation/native';
@@ -107,4 +108,4 @@ export function TodayScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ overline: { minHeight: 24, marginTop: -2, marginBottom: 2 } });
+const styles = StyleSheet.create({ overline: { minHeight: 24, marginTop: -spacing.xs, marginBottom: spacing.xs } });
