@@ -13,6 +13,8 @@ interface Props extends TextProps {
 
 /** As in the platforms' own type scales, text that is already large grows less. */
 function getMaxScale(variant: TextVariant): number {
+  // A headline must stay larger than the body text and row titles below it.
+  if (variant === 'headline') return 1.5;
   return typeScale[variant].fontSize >= 22 ? 1.3 : 2;
 }
 
