@@ -6,7 +6,7 @@ export async function drawSamplePhoto(): Promise<PickedPhoto> {
   image.src = `data:image/svg+xml,${encodeURIComponent(ILLUSTRATION_SVG)}`;
   await image.decode();
 
-  const canvas = new OffscreenCanvas(800, 600);
+  const canvas = new OffscreenCanvas(780, 800);
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
   const jpeg = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
   return { bytes: new Uint8Array(await jpeg.arrayBuffer()), widthPx: canvas.width, heightPx: canvas.height };

@@ -54,6 +54,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xs,
   },
   compactChip: { paddingLeft: 5, paddingRight: 7, gap: 2 },

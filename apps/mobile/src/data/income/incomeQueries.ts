@@ -83,7 +83,7 @@ export async function getIncomeOutline(reader: Reader, currentDate: IsoDate): Pr
   const [firstInvoice] = await reader
     .select({ issueDate: invoices.issueDate })
     .from(invoices)
-    .orderBy(invoices.sequenceNumber)
+    .orderBy(invoices.sequenceNumber, invoices.number)
     .limit(1);
   const taxYears = compact([firstIncomeDate, lastIncomeDate, firstInvoice?.issueDate, currentDate]).map(getTaxYear);
 

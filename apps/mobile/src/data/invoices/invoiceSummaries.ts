@@ -52,7 +52,7 @@ export async function readInvoiceListItems(
     .from(invoices)
     .leftJoin(clients, eq(clients.id, clientId))
     .where(condition);
-  return orderBy(rows, ['sequenceNumber'], ['desc']).map((row) => {
+  return orderBy(rows, ['sequenceNumber', 'number'], ['desc', 'desc']).map((row) => {
     const amountDuePence = amountsDuePence.get(row.id) ?? 0;
     return { ...row, amountDuePence, state: getInvoiceState(row, amountDuePence, currentDate) };
   });

@@ -49,7 +49,7 @@ export async function getSendList(
   const avatarDogs = await getAvatarDogs(reader, clientIds);
   const mismatchedIds = new Set((await listMismatchedInvoices(reader)).map((invoice) => invoice.id));
 
-  return sortBy(items, ['sequenceNumber']).flatMap((item) => {
+  return sortBy(items, ['sequenceNumber', 'number']).flatMap((item) => {
     const client = clientsById.get(item.clientId);
     if (!client || item.state === 'void') return [];
     const sendStatus = getSendStatus(item, mismatchedIds.has(item.id));

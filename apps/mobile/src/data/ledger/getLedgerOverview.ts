@@ -70,7 +70,7 @@ async function getInvoiceList(
 
   const condition = matchInvoices(unpaidInvoices.filter(({ state }) => filter === 'unpaid' || state === filter));
   const items = await readInvoiceListItems(reader, { ...listOptions, condition });
-  return { invoices: sortBy(items, ['dueDate', 'sequenceNumber']), hasOlderInvoices: false };
+  return { invoices: sortBy(items, ['dueDate', 'sequenceNumber', 'number']), hasOlderInvoices: false };
 }
 
 export async function getLedgerOverview(

@@ -20,7 +20,7 @@ const kindOptions = [
 ] as const;
 
 const textsByKind = {
-  charge: { placeholder: 'Dog food, key cutting, bank holiday', hint: 'Added to their next invoice' },
+  charge: { placeholder: 'Dog food', hint: 'Added to their next invoice' },
   discount: { placeholder: 'Referral thank-you, short walk', hint: 'Taken off their next invoice' },
 };
 

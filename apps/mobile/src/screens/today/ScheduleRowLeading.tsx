@@ -11,6 +11,7 @@ const TIME_COLUMN_WIDTH = 48;
 /** The time column and the avatar of a row. The member of a group has no `time`. */
 export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; dogs: readonly Dog[] }): ReactNode {
   const isRegularWidth = !useIsNarrow();
+  const hasMedicalAlert = dogs.some((dog) => dog.medicalNotes !== '');
   const { fontScale } = useWindowDimensions();
   return (
     <>
@@ -24,7 +25,9 @@ export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; do
           </Text>
         </View>
       )}
-      {(time === null || isRegularWidth) && <HouseholdAvatar dogs={dogs} />}
+      {(time === null || isRegularWidth || hasMedicalAlert) && (
+        <HouseholdAvatar dogs={dogs} size={isRegularWidth ? undefined : 30} />
+      )}
     </>
   );
 }
