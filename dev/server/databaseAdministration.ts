@@ -1,3 +1,4 @@
+import { retry } from 'es-toolkit';
 import pg from 'pg';
 
 export const developmentDatabaseUrl: string =
@@ -32,7 +33,11 @@ export async function createDatabase(name: string, templateName = 'template0'): 
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runStatement(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // Only a superuser can terminate an autovacuum worker, so for other roles this fails until the worker has finished.
+  await retry(() => runStatement(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`), {
+    retries: 50,
+    delay: 200,
+  });
 }
 
 export async function ensureDevelopmentDatabase(): Promise<void> {
