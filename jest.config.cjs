@@ -41,4 +41,6 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
+  // On a busy machine a worker can need more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 15_000,
 };
