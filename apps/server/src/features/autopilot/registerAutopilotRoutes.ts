@@ -1,7 +1,6 @@
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { registerPrivateRoutes } from '../auth/registerPrivateRoutes.ts';
-import { registerAnswerEmailHook } from '../bookingPage/registerAnswerEmailHook.ts';
 import { registerBookingPageRoutes } from '../bookingPage/registerBookingPageRoutes.ts';
 import { registerSlugRoutes } from '../bookingPage/registerSlugRoutes.ts';
 import { registerCalendarFeedRoutes } from '../calendarFeed/registerCalendarFeedRoutes.ts';
@@ -11,7 +10,6 @@ import { registerSubscriptionRoutes } from '../subscriptions/registerSubscriptio
 export function registerAutopilotRoutes(server: Server, dependencies: ServerDependencies): void {
   registerLegalRoutes(server);
   registerBookingPageRoutes(server, dependencies);
-  registerAnswerEmailHook(server, dependencies);
   registerCalendarFeedRoutes(server, dependencies);
   registerPrivateRoutes(server, dependencies, [registerSubscriptionRoutes, registerSlugRoutes]);
 }

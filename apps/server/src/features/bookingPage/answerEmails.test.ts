@@ -40,6 +40,12 @@ test('the push of an acceptance emails the requester without waiting for the sch
     ]);
 });
 
+test('a push that answers no request queues no job', async ({ server }) => {
+  await publishWithoutWorker(server);
+
+  expect(await server.dependencies.jobQueue.findJobs(ANSWER_EMAIL_JOB)).toEqual([]);
+});
+
 test('a pending request causes no email', async ({ server }) => {
   await receiveRequest(server, await publishWithoutWorker(server));
 

@@ -9,6 +9,7 @@ import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { buildAnswerEmail } from './buildAnswerEmail.ts';
 
 export const ANSWER_EMAIL_JOB = 'send-answer-emails';
+export const ANSWERED_STATES = ['accepted', 'declined'] as const;
 
 /** The delay doubles from one minute, so the attempts span nearly three days. */
 const MAX_ATTEMPT_COUNT = 13;
@@ -56,7 +57,7 @@ export async function sendAnswerEmails(dependencies: ServerDependencies): Promis
     .innerJoin(walkers, eq(walkers.walkerId, requestEmails.walkerId))
     .where(
       and(
-        inArray(bookings.requestState, ['accepted', 'declined']),
+        inArray(bookings.requestState, ANSWERED_STATES),
         ne(bookings.requestState, requestEmails.emailedState),
         lt(requestEmails.attemptCount, MAX_ATTEMPT_COUNT),
         lte(requestEmails.nextAttemptAt, clock.getTime()),
