@@ -64,6 +64,10 @@ test('first client', async ({ phone }) => {
   await phone.pressControl('Add dog');
   await phone.fillField('Name', 'Juno');
   await phone.captureScreen('clients-dog-new');
+  await phone.pressControl('Date of birth', 'radio');
+  await phone.pressControl(/^Born/);
+  await phone.captureScreen('clients-dog-birth-date');
+  await phone.pressControl('Close');
   await phone.pressControl('Save dog');
   await phone.pressControl(/^Juno/);
   await phone.pressControl('Added by mistake? Delete');

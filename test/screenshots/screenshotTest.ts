@@ -1,10 +1,9 @@
-import { join } from 'node:path';
 import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts';
 import { expect } from '@playwright/test';
 import { test as browserTest, createPhoneDriver, getPreviewUrl } from '../support/browser/browserTest.ts';
 import { createSignedInDevice, syncDevices, WALKER_EMAIL } from '../support/devices.ts';
+import { capturePage } from './capturePage.ts';
 import { listScreenViolations } from './listScreenViolations.ts';
-import { screenshotDirectory } from './writeIndex.ts';
 
 /** Long enough for a query, a layout pass and the double-tap interval. */
 const SETTLE_DELAY_MS = 450;
@@ -17,7 +16,7 @@ async function scrollBy(page, deltaY) {
 /** Adds a `phone` fixture: the app alone, filling the viewport. */
 export const test = browserTest.extend({
   fontScale: [1, { option: true }],
-  phone: async ({ page, server, fontScale }, provide, testInfo) => {
+  phone: async ({ page, server, fontScale }, provide) => {
     await page.goto(`${getPreviewUrl(server)}&phone&fontScale=${fontScale}`);
     const driver = createPhoneDriver(page);
     await driver.expectText('Sign in with email');
@@ -28,7 +27,7 @@ export const test = browserTest.extend({
         await page.waitForTimeout(SETTLE_DELAY_MS / 2);
         if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await page.waitForTimeout(SETTLE_DELAY_MS / 2);
-        await page.screenshot({ path: join(screenshotDirectory, `${state}.${testInfo.project.name}.png`) });
+        await capturePage(page, state, { fullPage: false });
         expect.soft(await listScreenViolations(page), state).toEqual([]);
       },
       scrollToStart: () => scrollBy(page, -10_000),
