@@ -2,7 +2,9 @@ import { deriveVisitId } from '@dog-walker/domain/ids.ts';
 import { HOUR_MS, SECOND_MS } from '@dog-walker/domain/time/durations.ts';
 import { applyDraftEdit } from '@dog-walker/domain/visits/applyDraftEdit.ts';
 import { storeDraftPhoto } from '@dog-walker/mobile/data/photos/photoCommands.ts';
-import { findBookedVisitLog } from '@dog-walker/mobile/data/visits/visitLogQueries.ts';
+import { saveVisits } from '@dog-walker/mobile/data/visits/saveVisits.ts';
+import { updateVisits } from '@dog-walker/mobile/data/visits/visitCommands.ts';
+import { findBookedVisitLog, findLoggedHousehold } from '@dog-walker/mobile/data/visits/visitLogQueries.ts';
 import { saveWalk, startWalk, stopWalk } from '@dog-walker/mobile/data/walks/liveWalkCommands.ts';
 import { findWalkLog } from '@dog-walker/mobile/data/walks/liveWalkQueries.ts';
 import { recordLocationFixes } from '@dog-walker/mobile/data/walks/recordLocationFixes.ts';
@@ -53,6 +55,14 @@ export async function readBookedDrafts(device, bookedClients, edits = []) {
     bookedClients.map(({ key }) => key),
   );
   return applyEdits(log.households, edits);
+}
+
+export async function logVisit(device, bookedClient, edits = []) {
+  return device.runCommand(saveVisits, await readBookedDrafts(device, [bookedClient], edits));
+}
+
+export async function editVisit(device, { visitId }, edits) {
+  return device.runCommand(updateVisits, applyEdits([await device.runQuery(findLoggedHousehold, visitId)], edits));
 }
 
 /** Stops the live walk, and saves its Visit log after `edits`. */

@@ -30,6 +30,10 @@ export function deriveDogNoteId(visitId: string, dogId: string): string {
   return deriveId('dogNote', visitId, dogId);
 }
 
+export function deriveVisitPhotoId(visitId: string, photoId: string): string {
+  return deriveId('visitPhoto', visitId, photoId);
+}
+
 /**
  * `sourceId` is the booking id, or the visit id when the visit has no booking. `kind` keeps a cancellation on one device
  * from overwriting the charge of a visit on another. `dogId` is null for a sit's main charge, whichever dog is first.

@@ -2,7 +2,7 @@ import type { MatchingTables } from '@dog-walker/domain/model/entities.ts';
 import { invoices, ledgerEntries, payments } from './tables/billing.ts';
 import { clients, dogs, emergencyContacts } from './tables/client.ts';
 import { bookings, series, timeOff } from './tables/schedule.ts';
-import { dogNotes, photos, routes, visits } from './tables/visit.ts';
+import { dogNotes, photos, routes, visitPhotos, visits } from './tables/visit.ts';
 import { priceListItems, walkers } from './tables/walker.ts';
 
 const tables = {
@@ -18,6 +18,7 @@ const tables = {
   dogNote: dogNotes,
   route: routes,
   photo: photos,
+  visitPhoto: visitPhotos,
   ledgerEntry: ledgerEntries,
   invoice: invoices,
   payment: payments,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { MAX_DURATION_MIN, MAX_SIT_NIGHT_COUNT } from '../limits.ts';
+import { MAX_DURATION_MIN, MAX_SIT_NIGHT_COUNT, MAX_VISIT_PHOTO_COUNT } from '../limits.ts';
 import { countNights } from '../schedule/countNights.ts';
 import { getDurationMin } from '../time/londonTime.ts';
+import { listAddedPhotoIds } from '../visits/draftPhotos.ts';
 import { getDraftInterval, hasPresentDogs, visitDraftSchema, type VisitDraft } from '../visits/VisitDraft.ts';
 
 function findIntervalError(draft: VisitDraft): string | null {
@@ -13,10 +14,20 @@ function findIntervalError(draft: VisitDraft): string | null {
   return getDurationMin(interval) > MAX_DURATION_MIN ? `A visit can be up to ${MAX_DURATION_MIN / 60} hours` : null;
 }
 
-const validDraftSchema = visitDraftSchema.superRefine((draft, context) => {
-  const message = findIntervalError(draft);
-  if (message) context.addIssue({ code: 'custom', path: ['actualInterval'], message });
-});
+/** The photos of two devices can exceed the limit together. Such a visit keeps them all, and takes no more. */
+function isWithinPhotoLimit(draft: VisitDraft): boolean {
+  return draft.photoIds.length <= MAX_VISIT_PHOTO_COUNT || listAddedPhotoIds(draft).length === 0;
+}
+
+const validDraftSchema = visitDraftSchema
+  .superRefine((draft, context) => {
+    const message = findIntervalError(draft);
+    if (message) context.addIssue({ code: 'custom', path: ['actualInterval'], message });
+  })
+  .refine(isWithinPhotoLimit, {
+    path: ['photoIds'],
+    message: `A visit can have up to ${MAX_VISIT_PHOTO_COUNT} photos`,
+  });
 
 export const visitLogFormSchema = z
   .object({ drafts: z.array(validDraftSchema) })

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { invoiceSchema, ledgerEntrySchema, paymentSchema } from './billing.ts';
 import { clientSchema, dogSchema, emergencyContactSchema } from './client.ts';
 import { bookingSchema, seriesSchema, timeOffSchema } from './schedule.ts';
-import { dogNoteSchema, photoSchema, routeSchema, visitSchema } from './visit.ts';
+import { dogNoteSchema, photoSchema, routeSchema, visitPhotoSchema, visitSchema } from './visit.ts';
 import { priceListItemSchema, walkerSchema } from './walker.ts';
 
 /** Every entity that syncs between device and server. */
@@ -19,6 +19,7 @@ export const entitySchemas = {
   dogNote: dogNoteSchema,
   route: routeSchema,
   photo: photoSchema,
+  visitPhoto: visitPhotoSchema,
   ledgerEntry: ledgerEntrySchema,
   invoice: invoiceSchema,
   payment: paymentSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ROUTE_POINT_COUNT, MAX_VISIT_PHOTO_COUNT } from '../limits.ts';
+import { MAX_ROUTE_POINT_COUNT } from '../limits.ts';
 import {
   dogIdsSchema,
   idSchema,
@@ -22,7 +22,6 @@ export const visitSchema = syncedRowSchema.extend({
   routeId: idSchema.nullable(),
   distanceM: z.int32().nonnegative(),
   groupId: idSchema.nullable(),
-  photoIds: z.array(idSchema).max(MAX_VISIT_PHOTO_COUNT, `A visit can have up to ${MAX_VISIT_PHOTO_COUNT} photos`),
   /** The 128-bit token in the walk report's URL. Null while the report is not shared. */
   reportToken: z.hex().length(32).nullable(),
 });
@@ -51,8 +50,14 @@ export const routeSchema = syncedRowSchema.extend({
 export const photoSchema = syncedRowSchema.extend({
   widthPx: z.int32().positive(),
   heightPx: z.int32().positive(),
-  /** For a photo that was saved during a sit, the id that its visit has from check-out. */
-  sitVisitId: idSchema.nullable(),
+});
+
+/** Links a Photo to a Visit. Each link is a row, so the photos that two devices add to one visit do not conflict. */
+export const visitPhotoSchema = syncedRowSchema.extend({
+  visitId: idSchema,
+  photoId: idSchema,
+  /** Orders the links that have the same `updatedAt`, because they were saved together. */
+  sortIndex: z.int32().nonnegative(),
 });
 
 export type Visit = z.infer<typeof visitSchema>;

@@ -2,9 +2,9 @@ import { isEqual, pickBy } from 'es-toolkit';
 import type { EntityName } from '../model/entities.ts';
 import type { FieldValues } from './syncOp.ts';
 
-/** What a visit that is logged "as booked" has in place of a route, photos, notes and ticks. */
+/** What a visit that is logged "as booked" has in place of a route, notes and ticks. */
 const blankObservations: Partial<Record<EntityName, FieldValues>> = {
-  visit: { distanceM: 0, photoIds: [] },
+  visit: { distanceM: 0 },
   dogNote: { text: '', hasUrinated: false, hasDefecated: false, wasGivenWater: false, wasFed: false },
 };
 

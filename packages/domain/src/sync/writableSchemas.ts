@@ -30,6 +30,7 @@ export const writableSchemas = {
   dogNote: entitySchemas.dogNote.omit(metadataFields),
   route: entitySchemas.route.omit(metadataFields),
   photo: entitySchemas.photo.omit(metadataFields),
+  visitPhoto: entitySchemas.visitPhoto.omit(metadataFields),
   ledgerEntry: entitySchemas.ledgerEntry.omit(metadataFields),
   invoice: entitySchemas.invoice.omit({ ...metadataFields, payLinkUrl: true, lastReminderAt: true, emailStatus: true }),
   payment: entitySchemas.payment

@@ -5,7 +5,7 @@ import { bookingSchema } from '../model/schedule.ts';
 import { dogNoteSchema } from '../model/visit.ts';
 import type { Interval } from '../time/londonTime.ts';
 
-const dogNoteFieldsSchema = dogNoteSchema.pick({
+export const dogNoteFieldsSchema = dogNoteSchema.pick({
   text: true,
   hasUrinated: true,
   hasDefecated: true,
@@ -35,8 +35,9 @@ export const visitDraftSchema = z.object({
   addedDogIds: dogIdsSchema,
   absentDogIds: dogIdsSchema,
   notesByDogId: z.record(idSchema, dogNoteFieldsSchema),
-  /** Limited only on saving, because the photos that two devices add to one sit can exceed the limit together. */
   photoIds: z.array(idSchema),
+  /** The visit's photos when the draft was opened. Saving writes only their difference from `photoIds`. */
+  savedPhotoIds: z.array(idSchema),
 });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
@@ -61,6 +62,7 @@ export function buildVisitDraft(fields: Pick<VisitDraft, RequiredField> & Partia
     absentDogIds: [],
     notesByDogId: {},
     photoIds: [],
+    savedPhotoIds: [],
     ...fields,
   });
 }

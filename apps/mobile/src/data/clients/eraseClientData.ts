@@ -6,9 +6,10 @@ import { dogNotes, visits } from '../../database/tables/visit.ts';
 import type { RowChanges } from '../../sync/SyncedWriter.ts';
 import { defaultDogFields, replaceDogPhoto } from '../dogs/dogCommands.ts';
 import type { CommandContext } from '../executeCommand.ts';
-import { deleteUnreferencedAttachments } from '../visits/deleteUnreferencedAttachments.ts';
 import { deleteDogNotes } from '../visits/dogNotes.ts';
 import { eraseUnloggedVisits } from '../visits/eraseUnloggedVisits.ts';
+import { deleteVisitPhotos } from '../visits/visitPhotos.ts';
+import { deleteUnreferencedRoutes } from '../visits/visitRoutes.ts';
 
 type ClientEntity = 'emergencyContact' | 'dog' | 'series' | 'booking' | 'visit';
 
@@ -48,13 +49,9 @@ async function eraseVisits(context: CommandContext, clientId: string): Promise<v
   const notes = await transaction.select({ id: dogNotes.id }).from(dogNotes).where(isOneOf(dogNotes.visitId, visitIds));
 
   await deleteDogNotes(context, notes);
-  await overwriteClientRows(context, 'visit', clientId, (id) => ({
-    id,
-    routeId: null,
-    photoIds: [],
-    reportToken: null,
-  }));
-  await deleteUnreferencedAttachments(context, clientVisits);
+  await overwriteClientRows(context, 'visit', clientId, (id) => ({ id, routeId: null, reportToken: null }));
+  await deleteVisitPhotos(context, visitIds);
+  await deleteUnreferencedRoutes(context, clientVisits);
 }
 
 /** Overwrites the personal data of a deleted client. The name, ledger entries, invoices and payments are kept as accounts. */

@@ -26,7 +26,6 @@ export async function storeDraftPhoto(
 export async function saveDraftPhotos(
   { transaction, writer }: CommandContext,
   photoIds: readonly string[],
-  sitVisitId: string | null = null,
 ): Promise<void> {
   if (photoIds.length === 0) return;
   const drafts = await transaction
@@ -36,7 +35,7 @@ export async function saveDraftPhotos(
     .returning();
   await writer.createRows(
     'photo',
-    drafts.map(({ photoId, widthPx, heightPx }) => ({ id: photoId, widthPx, heightPx, sitVisitId })),
+    drafts.map(({ photoId, widthPx, heightPx }) => ({ id: photoId, widthPx, heightPx })),
   );
 }
 

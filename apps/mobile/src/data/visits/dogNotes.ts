@@ -1,6 +1,11 @@
 import { deriveDogNoteId } from '@dog-walker/domain/ids.ts';
 import type { DogNote } from '@dog-walker/domain/model/visit.ts';
-import { emptyDogNote, getDogNote, listPresentDogIds, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
+import {
+  dogNoteFieldsSchema,
+  emptyDogNote,
+  listPresentDogIds,
+  type VisitDraft,
+} from '@dog-walker/domain/visits/VisitDraft.ts';
 import { and, isNull } from 'drizzle-orm';
 import { differenceBy, keyBy } from 'es-toolkit';
 import { isOneOf } from '../../database/conditions.ts';
@@ -30,19 +35,21 @@ export function deleteDogNotes(
   );
 }
 
-/** Leaves the visit of each draft with one DogNote for each dog that is present. */
+/**
+ * Leaves the visit of each draft with one DogNote for each dog that is present. A dog for which the draft has no input
+ * keeps the note that another device has saved in the meantime.
+ */
 export async function replaceDogNotes(context: CommandContext, drafts: readonly VisitDraft[]): Promise<void> {
   const storedNotes = await listDogNotes(
     context.transaction,
     drafts.map((draft) => draft.visitId),
   );
   const notes = drafts.flatMap((draft) =>
-    listPresentDogIds(draft).map((dogId) => ({
-      ...getDogNote(draft, dogId),
-      id: deriveDogNoteId(draft.visitId, dogId),
-      visitId: draft.visitId,
-      dogId,
-    })),
+    listPresentDogIds(draft).map((dogId) => {
+      const id = deriveDogNoteId(draft.visitId, dogId);
+      const note = draft.notesByDogId[dogId] ?? storedNotes.find((storedNote) => storedNote.id === id) ?? emptyDogNote;
+      return { ...dogNoteFieldsSchema.parse(note), id, visitId: draft.visitId, dogId };
+    }),
   );
   await deleteDogNotes(
     context,

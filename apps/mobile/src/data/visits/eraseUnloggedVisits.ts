@@ -7,26 +7,22 @@ import { expireDraftPhotos } from '../photos/photoCommands.ts';
 import { discardWalk } from '../walks/liveWalkCommands.ts';
 import { findLiveWalk } from '../walks/liveWalkQueries.ts';
 import { deleteDogNotes } from './dogNotes.ts';
-import { listSitPhotoIds } from './sitNotes.ts';
 import { deleteDrafts, listStoredDrafts, readDrafts } from './storedDrafts.ts';
+import { deleteVisitPhotos } from './visitPhotos.ts';
 
 /** Erases a client's visit data that no Visit row references: drafts, and the notes and photos of an unfinished sit. */
 export async function eraseUnloggedVisits(context: CommandContext, clientId: string): Promise<void> {
-  const { transaction, writer } = context;
+  const { transaction } = context;
   context.describeChange('A client’s unfinished visits erased');
   const notes = await transaction
     .select({ id: dogNotes.id, visitId: dogNotes.visitId })
     .from(dogNotes)
     .innerJoin(dogs, eq(dogs.id, dogNotes.dogId))
     .where(and(eq(dogs.clientId, clientId), isNull(dogNotes.deletedAt)));
-  const photoIds = await listSitPhotoIds(
-    transaction,
-    notes.map((note) => note.visitId),
-  );
   await deleteDogNotes(context, notes);
-  await writer.deleteRows(
-    'photo',
-    photoIds.map((id) => ({ id })),
+  await deleteVisitPhotos(
+    context,
+    notes.map((note) => note.visitId),
   );
 
   const [drafts, otherDrafts] = partition(await listStoredDrafts(transaction), (draft) => draft.clientId === clientId);

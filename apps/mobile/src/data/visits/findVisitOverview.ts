@@ -8,11 +8,13 @@ import { findRow } from '../../database/readRows.ts';
 import { invoices, ledgerEntries } from '../../database/tables/billing.ts';
 import { getNotesByDogId } from './dogNotes.ts';
 import type { VisitDetails } from './visitDetails.ts';
+import { listVisitPhotoIds } from './visitPhotos.ts';
 import { listGroupVisitIds, listVisitsById } from './visitQueries.ts';
 
 export interface VisitOverview {
   visit: VisitDetails;
   notesByDogId: Record<string, DogNote>;
+  photoIds: string[];
   points: RoutePoint[];
   /** Includes `visit`. Empty for a visit without a group. */
   groupVisitIds: string[];
@@ -33,6 +35,7 @@ export async function findVisitOverview(reader: Reader, visitId: string): Promis
   return {
     visit,
     notesByDogId: await getNotesByDogId(reader, visitId),
+    photoIds: await listVisitPhotoIds(reader, visitId),
     points: route ? decodeRoutePoints(route.encodedPoints) : [],
     groupVisitIds: visit.groupId === null ? [] : await listGroupVisitIds(reader, visit.groupId),
     chargedPence: sumAmountsPence(entries),

@@ -1,7 +1,4 @@
 import { visitLogFormSchema } from '@dog-walker/domain/forms/visitLogForm.ts';
-import type { Visit } from '@dog-walker/domain/model/visit.ts';
-import { calculateRouteDistanceM } from '@dog-walker/domain/route/calculateRouteDistanceM.ts';
-import { encodeRoutePoints } from '@dog-walker/domain/route/routeEncoding.ts';
 import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import { hasPresentDogs, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
 import { compact, partition } from 'es-toolkit';
@@ -9,27 +6,13 @@ import type { BookingDetails } from '../bookings/bookingDetails.ts';
 import { changeBookings } from '../bookings/bookingRows.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { replaceCharges } from '../ledger/replaceCharges.ts';
-import { saveDraftPhotos } from '../photos/photoCommands.ts';
-import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
 import { replaceDogNotes } from './dogNotes.ts';
 import { readPricedHouseholds } from './households.ts';
 import { listBookingsByKey } from './listBookingsByKey.ts';
-import { deleteRemovedSitPhotos } from './sitNotes.ts';
 import { deleteDrafts } from './storedDrafts.ts';
+import { saveVisitPhotos } from './visitPhotos.ts';
+import { createRoute, deleteUnreferencedRoutes } from './visitRoutes.ts';
 import { buildVisitChargeSet, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
-
-async function createRoute(
-  { writer, createId }: CommandContext,
-  points: readonly RoutePoint[],
-): Promise<Pick<Visit, 'routeId' | 'distanceM'>> {
-  const distanceM = calculateRouteDistanceM(points);
-  if (distanceM === 0) return { routeId: null, distanceM };
-  const routeId = createId();
-  await writer.createRows('route', [
-    { id: routeId, pointCount: points.length, encodedPoints: encodeRoutePoints(points) },
-  ]);
-  return { routeId, distanceM };
-}
 
 function listDraftBookings({ transaction }: CommandContext, drafts: readonly VisitDraft[]): Promise<BookingDetails[]> {
   return listBookingsByKey(transaction, compact(drafts.map((draft) => draft.bookingKey)));
@@ -43,11 +26,7 @@ async function createVisits(
   const households = await readPricedHouseholds(context.transaction, drafts);
   const route = await createRoute(context, points);
   const groupId = drafts.length > 1 ? context.createId() : null;
-  await saveDraftPhotos(
-    context,
-    drafts.flatMap((draft) => draft.photoIds),
-  );
-  await deleteRemovedSitPhotos(context, drafts);
+  await saveVisitPhotos(context, drafts);
   await replaceDogNotes(context, drafts);
   await context.writer.createRows(
     'visit',
@@ -58,13 +37,14 @@ async function createVisits(
       type: draft.plan.type,
       priceListItemId: draft.plan.priceListItemId,
       ...getEditableFields(draft),
-      ...route,
       groupId,
-      // Another device may have logged the booking since this draft was opened. A link that it sent stays valid.
+      // `savedVisit` exists if another device has logged the booking since this draft was opened.
+      routeId: (route ?? savedVisit)?.routeId ?? null,
+      distanceM: (route ?? savedVisit)?.distanceM ?? 0,
       reportToken: savedVisit?.reportToken ?? null,
     })),
   );
-  await deleteUnreferencedAttachments(context, compact(households.map((household) => household.savedVisit)));
+  await deleteUnreferencedRoutes(context, compact(households.map((household) => household.savedVisit)));
 
   for (const household of households) {
     context.describeChange(

@@ -6,10 +6,10 @@ import { findRow } from '../../database/readRows.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { createMissingRowError, getRow } from '../getRow.ts';
 import { replaceCharges } from '../ledger/replaceCharges.ts';
-import { saveDraftPhotos } from '../photos/photoCommands.ts';
-import { deleteUnreferencedAttachments } from './deleteUnreferencedAttachments.ts';
 import { deleteDogNotes, listDogNotes, replaceDogNotes } from './dogNotes.ts';
 import { readPricedHouseholds } from './households.ts';
+import { deleteVisitPhotos, saveVisitPhotos } from './visitPhotos.ts';
+import { deleteUnreferencedRoutes } from './visitRoutes.ts';
 import { buildVisitChargeSet, describeHouseholdVisit, getEditableFields } from './visitRows.ts';
 
 // `replaceCharges` blocks both commands while the visit is invoiced.
@@ -21,16 +21,15 @@ export async function updateVisits(context: CommandContext, editedDrafts: readon
     const { draft, savedVisit } = household;
     if (!savedVisit) throw createMissingRowError('visit');
     context.describeChange(`Visit changed: ${describeHouseholdVisit(household)}`);
-    await saveDraftPhotos(context, draft.photoIds);
     await context.writer.updateRows('visit', [{ id: savedVisit.id, ...getEditableFields(draft) }]);
     // After the visit, because the server deletes a charge for a dog that the visit does not have.
     await replaceCharges(context, [buildVisitChargeSet(household, savedVisit.bookingId)]);
-    await deleteUnreferencedAttachments(context, [savedVisit]);
   }
+  await saveVisitPhotos(context, drafts);
   await replaceDogNotes(context, drafts);
 }
 
-/** Deletes the visit with its ledger entries, notes and report link. Its booking is scheduled again. */
+/** Deletes the visit with its ledger entries, notes, photos, route and report link. Its booking is scheduled again. */
 export async function deleteVisit(context: CommandContext, visitId: string): Promise<void> {
   const { transaction, writer, currentTime } = context;
   const visit = await getRow(transaction, 'visit', visitId);
@@ -41,7 +40,8 @@ export async function deleteVisit(context: CommandContext, visitId: string): Pro
   await replaceCharges(context, [{ clientId, bookingId, visitId, serviceType: visit.type, serviceDate, charges: [] }]);
   await deleteDogNotes(context, await listDogNotes(transaction, [visitId]));
   await writer.updateRows('visit', [{ id: visitId, reportToken: null, deletedAt: currentTime }]);
-  await deleteUnreferencedAttachments(context, [visit]);
+  await deleteVisitPhotos(context, [visitId]);
+  await deleteUnreferencedRoutes(context, [visit]);
   const booking = await findRow(transaction, 'booking', bookingId);
   if (booking) await writer.updateRows('booking', [{ id: booking.id, status: 'scheduled' }]);
 }

@@ -11,6 +11,7 @@ import { readPricedHouseholds, type PricedHousehold } from './households.ts';
 import { listBookingsByKey } from './listBookingsByKey.ts';
 import { getBookedDrafts } from './newDrafts.ts';
 import { readDrafts } from './storedDrafts.ts';
+import { listVisitPhotoIds } from './visitPhotos.ts';
 
 export interface BookedVisitLog {
   households: PricedHousehold[];
@@ -42,6 +43,7 @@ export async function findLoggedHousehold(reader: Reader, visitId: string): Prom
   const booking = await findRow(reader, 'booking', visit.bookingId);
   const client = await findClientProfile(reader, visit.clientId);
   const otherDogIds = difference(client?.dogs.map((dog) => dog.id) ?? [], visit.dogIds);
+  const photoIds = await listVisitPhotoIds(reader, visitId);
   const draft = buildVisitDraft({
     visitId,
     clientId: visit.clientId,
@@ -49,7 +51,8 @@ export async function findLoggedHousehold(reader: Reader, visitId: string): Prom
     addedDogIds: otherDogIds,
     absentDogIds: otherDogIds,
     notesByDogId: await getNotesByDogId(reader, visitId),
-    photoIds: visit.photoIds,
+    photoIds,
+    savedPhotoIds: photoIds,
   });
   const [household = null] = await readPricedHouseholds(reader, [draft]);
   return household;

@@ -7,8 +7,8 @@ import type { ChargeSet } from '../ledger/replaceCharges.ts';
 import { calculateHouseholdCharges, listPresentDogs, type Household, type PricedHousehold } from './households.ts';
 
 /** The fields of a Visit that the Visit log edits. */
-export function getEditableFields(draft: VisitDraft): Pick<Visit, 'dogIds' | 'start' | 'end' | 'photoIds'> {
-  return { dogIds: listPresentDogIds(draft), ...getDraftInterval(draft), photoIds: draft.photoIds };
+export function getEditableFields(draft: VisitDraft): Pick<Visit, 'dogIds' | 'start' | 'end'> {
+  return { dogIds: listPresentDogIds(draft), ...getDraftInterval(draft) };
 }
 
 /** "Biscuit & Pepper, Wed 13 Jan". */

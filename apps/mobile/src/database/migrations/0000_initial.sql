@@ -124,6 +124,7 @@ CREATE TABLE `live_walk_points` (
 CREATE TABLE `photo_files` (
 	`photoId` text PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,
+	`rejectionCode` text,
 	`widthPx` integer NOT NULL,
 	`heightPx` integer NOT NULL,
 	`createdAt` integer NOT NULL
@@ -234,11 +235,9 @@ CREATE TABLE `photos` (
 	`updatedAt` integer NOT NULL,
 	`deletedAt` integer,
 	`widthPx` integer NOT NULL,
-	`heightPx` integer NOT NULL,
-	`sitVisitId` text
+	`heightPx` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `photos_by_sit_visit_id` ON `photos` (`sitVisitId`);--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -247,6 +246,17 @@ CREATE TABLE `routes` (
 	`encodedPoints` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `visit_photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`deletedAt` integer,
+	`visitId` text NOT NULL,
+	`photoId` text NOT NULL,
+	`sortIndex` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `visit_photos_by_visit_id` ON `visit_photos` (`visitId`);--> statement-breakpoint
+CREATE INDEX `visit_photos_by_photo_id` ON `visit_photos` (`photoId`);--> statement-breakpoint
 CREATE TABLE `visits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -261,7 +271,6 @@ CREATE TABLE `visits` (
 	`routeId` text,
 	`distanceM` integer NOT NULL,
 	`groupId` text,
-	`photoIds` text NOT NULL,
 	`reportToken` text
 );
 --> statement-breakpoint

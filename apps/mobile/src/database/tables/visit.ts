@@ -16,7 +16,6 @@ export const visits = sqliteTable(
     routeId: text(),
     distanceM: integer().notNull(),
     groupId: text(),
-    photoIds: text({ mode: 'json' }).$type<Visit['photoIds']>().notNull(),
     reportToken: text(),
   },
   (table) => [
@@ -48,13 +47,19 @@ export const routes = sqliteTable('routes', {
   encodedPoints: text().notNull(),
 });
 
-export const photos = sqliteTable(
-  'photos',
+export const photos = sqliteTable('photos', {
+  ...syncedColumns,
+  widthPx: integer().notNull(),
+  heightPx: integer().notNull(),
+});
+
+export const visitPhotos = sqliteTable(
+  'visit_photos',
   {
     ...syncedColumns,
-    widthPx: integer().notNull(),
-    heightPx: integer().notNull(),
-    sitVisitId: text(),
+    visitId: text().notNull(),
+    photoId: text().notNull(),
+    sortIndex: integer().notNull(),
   },
-  (table) => [index('photos_by_sit_visit_id').on(table.sitVisitId)],
+  (table) => [index('visit_photos_by_visit_id').on(table.visitId), index('visit_photos_by_photo_id').on(table.photoId)],
 );

@@ -160,7 +160,8 @@ async function saveAndCountPhotos(device) {
   await pressControl('Stop');
   await pressControl('Save visits');
   await screen.findByText('Group walk saved');
-  return (await device.listRows('visit')).map((visit) => visit.photoIds.length);
+  const links = await device.listRows('visitPhoto');
+  return (await device.listRows('visit')).map(({ id }) => links.filter((link) => link.visitId === id).length);
 }
 
 test('a photo on a group walk goes to the chosen clients only', async () => {

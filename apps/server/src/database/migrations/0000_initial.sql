@@ -293,7 +293,6 @@ CREATE TABLE "photos" (
 	"deletedAt" bigint,
 	"widthPx" integer NOT NULL,
 	"heightPx" integer NOT NULL,
-	"sitVisitId" uuid,
 	CONSTRAINT "photos_walkerId_id_pk" PRIMARY KEY("walkerId","id")
 );
 --> statement-breakpoint
@@ -307,6 +306,19 @@ CREATE TABLE "routes" (
 	"pointCount" integer NOT NULL,
 	"encodedPoints" text NOT NULL,
 	CONSTRAINT "routes_walkerId_id_pk" PRIMARY KEY("walkerId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "visit_photos" (
+	"walkerId" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"syncVersion" bigint NOT NULL,
+	"fieldTimes" jsonb NOT NULL,
+	"updatedAt" bigint NOT NULL,
+	"deletedAt" bigint,
+	"visitId" uuid NOT NULL,
+	"photoId" uuid NOT NULL,
+	"sortIndex" integer NOT NULL,
+	CONSTRAINT "visit_photos_walkerId_id_pk" PRIMARY KEY("walkerId","id")
 );
 --> statement-breakpoint
 CREATE TABLE "visits" (
@@ -326,7 +338,6 @@ CREATE TABLE "visits" (
 	"routeId" uuid,
 	"distanceM" integer NOT NULL,
 	"groupId" uuid,
-	"photoIds" jsonb NOT NULL,
 	"reportToken" text,
 	CONSTRAINT "visits_walkerId_id_pk" PRIMARY KEY("walkerId","id")
 );
@@ -406,6 +417,7 @@ ALTER TABLE "time_off" ADD CONSTRAINT "time_off_walkerId_accounts_id_fk" FOREIGN
 ALTER TABLE "dog_notes" ADD CONSTRAINT "dog_notes_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visit_photos" ADD CONSTRAINT "visit_photos_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "visits" ADD CONSTRAINT "visits_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "walkers" ADD CONSTRAINT "walkers_walkerId_accounts_id_fk" FOREIGN KEY ("walkerId") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -434,6 +446,8 @@ CREATE INDEX "time_off_walkerId_syncVersion_index" ON "time_off" USING btree ("w
 CREATE INDEX "dog_notes_walkerId_syncVersion_index" ON "dog_notes" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "photos_walkerId_syncVersion_index" ON "photos" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "routes_walkerId_syncVersion_index" ON "routes" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "visit_photos_walkerId_syncVersion_index" ON "visit_photos" USING btree ("walkerId","syncVersion");--> statement-breakpoint
+CREATE INDEX "visit_photos_walkerId_visitId_index" ON "visit_photos" USING btree ("walkerId","visitId");--> statement-breakpoint
 CREATE INDEX "visits_walkerId_syncVersion_index" ON "visits" USING btree ("walkerId","syncVersion");--> statement-breakpoint
 CREATE INDEX "visits_reportToken_index" ON "visits" USING btree ("reportToken") WHERE "visits"."reportToken" is not null;--> statement-breakpoint
 CREATE INDEX "price_list_items_walkerId_syncVersion_index" ON "price_list_items" USING btree ("walkerId","syncVersion");--> statement-breakpoint

@@ -18,7 +18,6 @@ export const visits = pgTable(
     routeId: uuid(),
     distanceM: integer().notNull(),
     groupId: uuid(),
-    photoIds: jsonb().$type<Visit['photoIds']>().notNull(),
     reportToken: text(),
   },
   (table) => [...buildSyncedKeys(table), index().on(table.reportToken).where(isNotNull(table.reportToken))],
@@ -55,7 +54,17 @@ export const photos = pgTable(
     ...syncedColumns,
     widthPx: integer().notNull(),
     heightPx: integer().notNull(),
-    sitVisitId: uuid(),
   },
   buildSyncedKeys,
+);
+
+export const visitPhotos = pgTable(
+  'visit_photos',
+  {
+    ...syncedColumns,
+    visitId: uuid().notNull(),
+    photoId: uuid().notNull(),
+    sortIndex: integer().notNull(),
+  },
+  (table) => [...buildSyncedKeys(table), index().on(table.walkerId, table.visitId)],
 );

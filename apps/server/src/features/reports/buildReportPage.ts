@@ -53,7 +53,7 @@ function renderDog({ id, name, note }: Report['dogs'][number], photoPath: string
 }
 
 export function buildReportPage(report: Report, reportToken: string, publicUrl: string): Page {
-  const { visit, businessName, priceListItem, dogs, points, photoIds } = report;
+  const { visit, businessName, priceListItem, dogs, points, photoIds, pendingPhotoCount } = report;
   const service = { type: visit.type, priceListItem };
   const title = formatReportTitle(service, dogs);
   const dateText = formatVisitDates(report);
@@ -64,7 +64,6 @@ export function buildReportPage(report: Report, reportToken: string, publicUrl: 
   const photoLinks = photoPaths.map(
     (path, index) => html`<a href=${path}><img src=${path} alt="Photo ${index + 1} of ${photoPaths.length}" /></a>`,
   );
-  const pendingPhotoCount = visit.photoIds.length - photoIds.length;
   const description = `${[dateText, ...figures.map((figure) => figure.value)].join(' · ')}. ${credit}.`;
 
   return {

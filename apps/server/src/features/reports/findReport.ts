@@ -6,10 +6,10 @@ import { decodeRoutePoints } from '@dog-walker/domain/route/routeEncoding.ts';
 import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import { emptyDogNote, type DogNoteFields } from '@dog-walker/domain/visits/VisitDraft.ts';
 import { and, eq, inArray, isNull, type Column, type SQL } from 'drizzle-orm';
-import { compact, filterAsync, intersection } from 'es-toolkit';
+import { compact, difference, filterAsync, intersection } from 'es-toolkit';
 import type { Database } from '../../database/openDatabase.ts';
 import { dogs } from '../../database/tables/client.ts';
-import { dogNotes, routes, visits } from '../../database/tables/visit.ts';
+import { dogNotes, photos, routes, visitPhotos, visits } from '../../database/tables/visit.ts';
 import { priceListItems, walkers } from '../../database/tables/walker.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { hasPhotoFile } from '../photos/photoFiles.ts';
@@ -19,6 +19,7 @@ type ReportDog = Pick<Dog, 'id' | 'name' | 'photoUri'>;
 export interface SharedVisit {
   visit: Visit & { walkerId: string };
   dogs: ReportDog[];
+  photoIds: string[];
 }
 
 /** Of one visit, so it has nothing of the other clients in a group. */
@@ -30,6 +31,18 @@ export interface Report {
   points: RoutePoint[];
   /** The visit's photos whose files have been uploaded. */
   photoIds: string[];
+  /** The number of the visit's other photos. */
+  pendingPhotoCount: number;
+}
+
+async function listVisitPhotoIds(database: Database, { walkerId, id }: SharedVisit['visit']): Promise<string[]> {
+  const links = await database
+    .select({ photoId: visitPhotos.photoId })
+    .from(visitPhotos)
+    .innerJoin(photos, and(eq(photos.walkerId, walkerId), eq(photos.id, visitPhotos.photoId), isNull(photos.deletedAt)))
+    .where(and(eq(visitPhotos.walkerId, walkerId), eq(visitPhotos.visitId, id), isNull(visitPhotos.deletedAt)))
+    .orderBy(visitPhotos.updatedAt, visitPhotos.sortIndex);
+  return links.map((link) => link.photoId);
 }
 
 /** Null when the token is unknown or withdrawn, or its visit has been deleted. */
@@ -43,12 +56,16 @@ export async function findSharedVisit(database: Database, reportToken: string): 
     .select({ id: dogs.id, name: dogs.name, photoUri: dogs.photoUri })
     .from(dogs)
     .where(and(eq(dogs.walkerId, visit.walkerId), eq(dogs.clientId, visit.clientId), inArray(dogs.id, visit.dogIds)));
-  return { visit, dogs: compact(visit.dogIds.map((dogId) => dogRows.find((dog) => dog.id === dogId))) };
+  return {
+    visit,
+    dogs: compact(visit.dogIds.map((dogId) => dogRows.find((dog) => dog.id === dogId))),
+    photoIds: await listVisitPhotoIds(database, visit),
+  };
 }
 
 /** The only photos that the visit's token gives access to. */
-export function listSharedPhotoIds({ visit, dogs: visitDogs }: SharedVisit): string[] {
-  return [...visit.photoIds, ...compact(visitDogs.map((dog) => parsePhotoId(dog.photoUri)))];
+export function listSharedPhotoIds({ photoIds, dogs: visitDogs }: SharedVisit): string[] {
+  return [...photoIds, ...compact(visitDogs.map((dog) => parsePhotoId(dog.photoUri)))];
 }
 
 export async function findReport(dependencies: ServerDependencies, reportToken: string): Promise<Report | null> {
@@ -90,6 +107,7 @@ export async function findReport(dependencies: ServerDependencies, reportToken: 
       note: notes.find((note) => note.dogId === id) ?? emptyDogNote,
     })),
     points: route ? decodeRoutePoints(route.encodedPoints) : [],
-    photoIds: intersection(visit.photoIds, uploadedPhotoIds),
+    photoIds: intersection(sharedVisit.photoIds, uploadedPhotoIds),
+    pendingPhotoCount: difference(sharedVisit.photoIds, uploadedPhotoIds).length,
   };
 }

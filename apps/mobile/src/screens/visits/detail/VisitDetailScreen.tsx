@@ -57,7 +57,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
   const query = useScreenQuery(findVisitOverview, visitId);
   if (!query.data) return <QueryFallbackScreen query={query} recordName="visit" />;
 
-  const { visit, notesByDogId, points, invoiceNumber } = query.data;
+  const { visit, notesByDogId, photoIds, points, invoiceNumber } = query.data;
   const date = getLondonDate(visit.start);
   const editButton = (
     <IconButton icon={Pencil} label="Edit visit" onPress={() => navigation.navigate('EditVisit', { visitId })} />
@@ -94,7 +94,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
       {visit.dogs.map((dog) => (
         <DogNoteCard key={dog.id} dog={dog} note={notesByDogId[dog.id] ?? emptyDogNote} />
       ))}
-      <PhotoGrid photos={visit.photoIds.map((photoId) => ({ photoId }))} onOpen={setOpenPhotoId} />
+      <PhotoGrid photos={photoIds.map((photoId) => ({ photoId }))} onOpen={setOpenPhotoId} />
       <VisitRows {...query.data} />
       {invoiceNumber === null && <DeleteVisitButton {...query.data} />}
       {openPhotoId !== null && <PhotoViewerSheet photoId={openPhotoId} onDismiss={() => setOpenPhotoId(null)} />}

@@ -3,7 +3,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { QueryFallbackScreen } from '../../../components/screen/QueryFallbackScreen.tsx';
 import type { BookingKey } from '../../../data/bookings/bookingDetails.ts';
-import { saveSitNotes } from '../../../data/visits/sitNotes.ts';
+import { saveSitNotes } from '../../../data/visits/saveSitNotes.ts';
 import { findBookedVisitLog } from '../../../data/visits/visitLogQueries.ts';
 import { useOverlays, useRuntime } from '../../../hooks/AppContext.ts';
 import { useStackNavigation } from '../../../hooks/useStackNavigation.ts';
