@@ -98,6 +98,18 @@ test('a booking that one device logs and another cancels with a fee is charged o
   expect(await second.listRows('ledgerEntry')).toMatchObject([{ amountPence: 1200 }]);
 });
 
+test('a one-off booking that one device logs and another makes weekly is not left to log again', async ({ server }) => {
+  const { first, second, household } = await createSharedSeries(server);
+  const key = await addBooking(first, household, { date: '2027-01-12' });
+  await syncDevices(first, second);
+  await first.runCommand(logBookedVisits, [key]);
+  await second.runCommand(updateBooking, key, buildPlan(household, { date: '2027-01-12', intervalWeeks: 1 }));
+
+  await syncDevices(first, second, first);
+
+  expect(await describeSchedule(first, '2027-01-12')).toEqual(['01-12 11:00 completed']);
+});
+
 test('of two concurrent "this and future" edits, the later one applies', async ({ server }) => {
   const { first, second, household } = await createSharedSeries(server);
   const [january11] = await listBookingsOn(first, '2027-01-11');

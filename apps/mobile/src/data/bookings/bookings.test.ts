@@ -5,6 +5,7 @@ import { TEST_TIME } from '@dog-walker/test/testTime.ts';
 import { describe, expect, test } from 'vitest';
 import { createInvoices } from '../invoices/createInvoices.ts';
 import { runUndoableCommand } from '../runUndoableCommand.ts';
+import { createTimeOff } from '../timeOff/timeOffCommands.ts';
 import { logBookedVisits } from '../visits/logBookedVisits.ts';
 import { listUnloggedBookings } from './bookingQueries.ts';
 import { cancelBooking, reinstateBooking, skipBookings } from './bookingStatusCommands.ts';
@@ -96,6 +97,38 @@ describe('editing', () => {
     await device.runCommand(updateBooking, key, buildPlan(household, { intervalWeeks: 1 }));
 
     expect(await describeSchedule(device, '2027-01-13', '2027-01-20')).toEqual(['01-13 11:00', '01-20 11:00']);
+  });
+
+  test('a one-off booking that becomes a series on another weekday leaves its date', async () => {
+    const device = await createOfflineDevice();
+    const household = await addClient(device);
+    const key = await addBooking(device, household);
+
+    await device.runCommand(updateBooking, key, buildPlan(household, { intervalWeeks: 1, weekdays: [4] }));
+
+    expect(await describeSchedule(device, '2027-01-13', '2027-01-20')).toEqual(['01-14 11:00']);
+  });
+
+  test('"this and future" keeps an occurrence that the walker kept inside time off', async () => {
+    const { device, household, occurrences, editSeriesFrom } = await createSeries();
+    await device.runCommand(updateBooking, occurrences[1], buildPlan(household, { date: '2027-01-20', time: '09:00' }));
+    const period = { clientId: null, startDate: '2027-01-20', endDate: '2027-01-22' };
+    await device.runCommand(createTimeOff, { ...period, skippedBookingIds: [] });
+
+    await editSeriesFrom(occurrences[1], { time: '08:00' });
+
+    expect(await describeSchedule(device, '2027-01-20', '2027-01-27')).toEqual(['01-20 08:00', '01-27 08:00']);
+  });
+
+  test.each([
+    ['this one', updateBooking],
+    ['this and future', updateSeriesFrom],
+  ])('"%s" rejects a booking that was logged while the editor was open', async (_scope, command) => {
+    const { device, household, occurrences } = await createSeries();
+    await device.runCommand(logBookedVisits, [occurrences[0]]);
+    const plan = buildPlan(household, { date: '2027-01-14', intervalWeeks: 1 });
+
+    await expect(device.runCommand(command, occurrences[0], plan)).rejects.toThrow('has already been logged');
   });
 });
 
