@@ -19,6 +19,10 @@ test.each([
     { type: 'sit', sitEndDate: '2027-01-16', intervalWeeks: 1, weekdays: [3, 5] },
     'Each stay must end before the next one starts, so within 2 nights',
   ],
+  [
+    { type: 'sit', sitEndDate: '2027-01-15', sitEndTime: '12:00', intervalWeeks: 1, weekdays: [3, 5] },
+    'Each stay must end before the next one starts, so by 11:00',
+  ],
 ])('%j has the message %j', (values, expected) => {
   expect(bookingFormSchema.safeParse({ ...wednesdayWalk, ...values }).error.issues[0].message).toBe(expected);
 });

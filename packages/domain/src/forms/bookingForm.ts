@@ -59,8 +59,9 @@ function findSitError({ time, endTime, nightCount, recurrence }: BookingPlan): F
   if (nightCount > MAX_SIT_NIGHT_COUNT) return ['sitEndDate', `A sit can be up to ${MAX_SIT_NIGHT_COUNT} nights`];
   if (!recurrence) return null;
   const gapDays = calculateShortestGapDays(recurrence);
-  if (nightCount <= gapDays) return null;
-  return ['sitEndDate', `Each stay must end before the next one starts, so within ${formatCount(gapDays, 'night')}`];
+  if (nightCount < gapDays || (nightCount === gapDays && endTime <= time)) return null;
+  const limitText = nightCount > gapDays ? `within ${formatCount(gapDays, 'night')}` : `by ${time}`;
+  return ['sitEndDate', `Each stay must end before the next one starts, so ${limitText}`];
 }
 
 function findRecurrenceError(plan: BookingPlan): FieldError | null {
