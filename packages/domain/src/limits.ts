@@ -15,3 +15,6 @@ export const MAX_PHOTO_BYTES = 5_000_000;
 export const MAX_PHOTO_EDGE_PX = 1600;
 export const MAX_SIT_NIGHT_COUNT = 365;
 export const MAX_DOG_AGE_YEARS = 30;
+export const MAX_IMPORT_MEGABYTES = 5;
+export const MAX_IMPORT_ROW_COUNT = 5000;
+export const MAX_IMPORT_COLUMN_COUNT = 500;

@@ -32,9 +32,10 @@ const FOOTER_PATTERN = /^(?:(?:grand |sub-?)?totals?(?:$|:)|(?:exported|generate
 function inferDateOrder(rows: readonly CsvRow[], mapping: ColumnMapping): DateOrder | null {
   const texts = uniq(rows.flatMap((row) => row.cells.filter((_cell, index) => mapping[index] === 'dogBirthDate')));
   const countValidDates = (order: DateOrder): number => texts.filter((text) => parseWrittenDate(text, order)).length;
-  const dayFirstLead = countValidDates('dayFirst') - countValidDates('monthFirst');
-  if (dayFirstLead === 0) return null;
-  return dayFirstLead > 0 ? 'dayFirst' : 'monthFirst';
+  const dayFirstCount = countValidDates('dayFirst');
+  const monthFirstCount = countValidDates('monthFirst');
+  if (dayFirstCount === monthFirstCount) return null;
+  return dayFirstCount > monthFirstCount ? 'dayFirst' : 'monthFirst';
 }
 
 function hasOwnerCells({ cells }: CsvRow, mapping: ColumnMapping): boolean {

@@ -1,9 +1,9 @@
 import { compact, isEqual, maxBy, range, uniq } from 'es-toolkit';
 import Papa from 'papaparse';
 import { unescapeCsvCell } from '../export/formatCsv.ts';
+import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '../limits.ts';
 import { cleanText, formatCount } from '../text.ts';
 import { createWrongFormatError, ImportFileError } from './ImportFileError.ts';
-import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from './importLimits.ts';
 import { recognizeHeading } from './recognizeColumns.ts';
 
 export interface CsvRow {

@@ -6,7 +6,7 @@ import { parseWrittenDate, type DateOrder } from '../time/parseWrittenDate.ts';
 import { cellTypes } from './cellTypes.ts';
 import type { ImportedDog } from './ImportedClient.ts';
 import type { ImportField } from './importFields.ts';
-import { RowReader } from './RowReader.ts';
+import type { RowReader } from './RowReader.ts';
 
 /** "Biscuit, Pepper & Rolo" has three items. A separator inside brackets does not count. */
 function splitListCell(text: string): string[] {

@@ -18,6 +18,17 @@ test.each([
 });
 
 test.each([
+  ['utf8', 'Name,Dog,Rate,Phone\r\nDev Cole,Pepper,£12,07700 900707\r\n'],
+  ['latin1', 'Name\r\nJosé Shah\r\n'],
+])('decodes a short %s file with one non-ASCII character', async (encoding, text) => {
+  expect(await readImportText(buildFile('clients.csv', Buffer.from(text, encoding)))).toBe(text);
+});
+
+test('decodes the curly apostrophe of Windows-1252', async () => {
+  expect(await readImportText(buildFile('clients.csv', Buffer.from('O\x92Neill', 'latin1')))).toBe('O’Neill');
+});
+
+test.each([
   ['clients.xlsx', 10, 'This is a workbook. Save your list as CSV'],
   ['clients.pdf', 10, 'This isn’t a CSV file. Save your list as CSV'],
   ['clients.csv', 5_000_001, 'This file is over the 5 MB limit.'],

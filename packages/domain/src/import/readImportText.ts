@@ -1,6 +1,6 @@
 import { analyse } from 'chardet';
+import { MAX_IMPORT_MEGABYTES } from '../limits.ts';
 import { createWrongFormatError, ImportFileError } from './ImportFileError.ts';
-import { MAX_IMPORT_MEGABYTES } from './importLimits.ts';
 
 export interface ImportFile {
   name: string;
@@ -11,11 +11,10 @@ export interface ImportFile {
 const WORKBOOK_NAME_PATTERN = /\.(?:xls[xmb]?|numbers|ods|gsheet)$/i;
 const OTHER_EXTENSION_PATTERN = /\.(?!csv$|tsv$|tab$|txt$)[a-z]{2,5}$/i;
 
-/** What spreadsheets write in the UK. Among all of chardet's encodings, a short list can rank as Polish, where £ is Ł. */
-const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252', 'ISO-8859-1'];
-
+/** UK spreadsheets write Unicode or Windows-1252. chardet's first choice for a short file can turn £ into Ł or Â£. */
 function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder(analyse(bytes).find(({ name }) => ENCODINGS.includes(name))?.name).decode(bytes);
+  const unicodeMatch = analyse(bytes).find(({ name }) => /^UTF-(?:8|16)/.test(name));
+  return new TextDecoder(unicodeMatch?.name ?? 'windows-1252').decode(bytes);
 }
 
 /** Throws an ImportFileError, without reading `file`, if its name or size rules it out. */

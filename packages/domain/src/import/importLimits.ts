@@ -1,3 +1,0 @@
-export const MAX_IMPORT_MEGABYTES = 5;
-export const MAX_IMPORT_ROW_COUNT = 5000;
-export const MAX_IMPORT_COLUMN_COUNT = 500;
