@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
+import { cancelBooking } from '@dog-walker/mobile/data/bookings/bookingStatusCommands.ts';
 import { acceptRequest, declineRequest } from '@dog-walker/mobile/data/requests/requestCommands.ts';
 import { publishBookingPage, receiveRequest, REQUESTER_EMAIL } from '@dog-walker/test/autopilot.ts';
 import { createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
@@ -76,7 +77,7 @@ test('an email that the mail server refused is sent by a later run', async ({ se
   expect(listSubjects(server)).toHaveLength(1);
 });
 
-test('a refused email does not hold up another one', async ({ server }) => {
+test('a refused email does not block another one', async ({ server }) => {
   const device = await publishWithoutWorker(server);
   await addDeclinedRequest(server, device, { email: REFUSED_ADDRESS });
   await addDeclinedRequest(server, device);
@@ -84,6 +85,18 @@ test('a refused email does not hold up another one', async ({ server }) => {
   await sendAnswerEmails(server.dependencies);
 
   expect(listSubjects(server)).toHaveLength(1);
+});
+
+test('a request that is accepted and cancelled offline is not confirmed', async ({ server }) => {
+  const device = await publishWithoutWorker(server);
+  await device.runCommand(acceptRequest, await receiveRequest(server, device), null);
+  const [booking] = await device.listRows('booking');
+  await device.runCommand(cancelBooking, booking, { fee: 'none', scope: 'single' });
+  await syncDevices(device);
+
+  await sendAnswerEmails(server.dependencies);
+
+  expect(listSubjects(server)).toEqual([expect.stringMatching(/^Sorry/)]);
 });
 
 test('an answer that another device reverses is followed by the final one', async ({ server }) => {

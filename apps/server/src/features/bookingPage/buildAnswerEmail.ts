@@ -6,6 +6,7 @@ import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
 import type { Booking, Requester } from '@dog-walker/domain/model/schedule.ts';
 import type { Walker } from '@dog-walker/domain/model/walker.ts';
 import { formatPhoneNumber } from '@dog-walker/domain/phoneNumber.ts';
+import { isActiveBooking } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import { compact } from 'es-toolkit';
 import type { Email } from '../../adapters/Mailer.ts';
@@ -24,14 +25,16 @@ const DECLINED_STYLE = `${SLOT_STYLE};background:${colors.surfaceVariant};color:
 const LINK_STYLE = `color:${colors.primary};font-weight:700`;
 
 export function buildAnswerEmail({ walker, booking, requester }: Answer, publicUrl: string): Email {
-  const isAccepted = booking.requestState === 'accepted';
+  // An acceptance made offline can reach the server together with its cancellation.
+  const isBooked = isActiveBooking(booking);
   const walkerName = getFirstName(walker.name);
   const service = `${booking.type} for ${joinNames(requester.dogNames)}`;
-  const heading = isAccepted ? `Your ${booking.type} is booked` : `Sorry, this ${booking.type} isn’t possible`;
-  const answer = `Hi ${getFirstName(requester.name)}, ${walkerName} ${isAccepted ? 'has confirmed' : 'can’t do'} the ${service}.`;
+  const heading = isBooked ? `Your ${booking.type} is booked` : `Sorry, this ${booking.type} isn’t possible`;
+  const answer = `Hi ${getFirstName(requester.name)}, ${walkerName} ${isBooked ? 'has confirmed' : 'can’t do'} the ${service}.`;
   const slot = describeSlot(booking);
-  const contact = `Any questions? Reply to this email${isAccepted && walker.phone ? ` or call ${formatPhoneNumber(walker.phone)}` : ''}.`;
-  const pageUrl = !isAccepted && walker.bookingSlug ? publicUrl + getBookingPagePath(walker.bookingSlug) : null;
+  const phoneClause = isBooked && walker.phone ? ` or call ${formatPhoneNumber(walker.phone)}` : '';
+  const contact = `Any questions? Reply to this email${phoneClause}.`;
+  const pageUrl = !isBooked && walker.bookingSlug ? publicUrl + getBookingPagePath(walker.bookingSlug) : null;
 
   return {
     to: requester.email,
@@ -45,7 +48,7 @@ export function buildAnswerEmail({ walker, booking, requester }: Answer, publicU
       heading,
       body: html`
         <p>${answer}</p>
-        <p style=${isAccepted ? ACCEPTED_STYLE : DECLINED_STYLE}>${slot}</p>
+        <p style=${isBooked ? ACCEPTED_STYLE : DECLINED_STYLE}>${slot}</p>
         ${pageUrl && html`<p><a href=${pageUrl} style=${LINK_STYLE}>See other times</a></p>`}
         <div>${contact}</div>
       `,
