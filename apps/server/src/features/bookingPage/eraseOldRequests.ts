@@ -4,10 +4,25 @@ import { requestEmails } from '../../database/tables/autopilot.ts';
 import { bookings } from '../../database/tables/schedule.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { updateServerRow } from '../sync/versionedRows.ts';
-import { withWalkerLock } from '../sync/withWalkerLock.ts';
+import { withWalkerLock, type WalkerLock } from '../sync/withWalkerLock.ts';
 import { isRequestOfEmail } from './sendAnswerEmails.ts';
 
 export const REQUEST_RETENTION_DAYS = 30;
+
+async function eraseRequest(lock: WalkerLock, bookingId: string): Promise<void> {
+  const { transaction, account } = lock;
+  // Read under the lock, because a device can accept the request while the job runs.
+  const [booking] = await transaction
+    .select({ requestState: bookings.requestState })
+    .from(bookings)
+    .where(and(eq(bookings.walkerId, account.id), eq(bookings.id, bookingId)));
+  if (booking?.requestState !== 'accepted') {
+    await updateServerRow(lock, 'booking', bookingId, { requestState: 'declined', requester: null, notes: '' });
+  }
+  await transaction
+    .delete(requestEmails)
+    .where(and(eq(requestEmails.walkerId, account.id), eq(requestEmails.bookingId, bookingId)));
+}
 
 /**
  * Deletes the delivery state of requests that were answered, or that passed unanswered, long ago. It also erases the
@@ -17,7 +32,7 @@ export async function eraseOldRequests(dependencies: ServerDependencies): Promis
   const { database, clock } = dependencies;
   const cutoffTime = clock.getTime() - REQUEST_RETENTION_DAYS * DAY_MS;
   const oldRequests = await database
-    .select({ walkerId: bookings.walkerId, id: bookings.id, requestState: bookings.requestState })
+    .select({ walkerId: bookings.walkerId, id: bookings.id })
     .from(requestEmails)
     .innerJoin(bookings, isRequestOfEmail)
     .where(
@@ -27,14 +42,7 @@ export async function eraseOldRequests(dependencies: ServerDependencies): Promis
       ),
     );
 
-  for (const { walkerId, id, requestState } of oldRequests) {
-    await withWalkerLock(dependencies, walkerId, async (lock) => {
-      if (requestState !== 'accepted') {
-        await updateServerRow(lock, 'booking', id, { requestState: 'declined', requester: null, notes: '' });
-      }
-      await lock.transaction
-        .delete(requestEmails)
-        .where(and(eq(requestEmails.walkerId, walkerId), eq(requestEmails.bookingId, id)));
-    });
+  for (const { walkerId, id } of oldRequests) {
+    await withWalkerLock(dependencies, walkerId, (lock) => eraseRequest(lock, id));
   }
 }
