@@ -6,13 +6,13 @@ import { createFileStorage } from '@dog-walker/server/adapters/createFileStorage
 import { createSmtpMailer } from '@dog-walker/server/adapters/createSmtpMailer.ts';
 import { buildServer } from '@dog-walker/server/buildServer.ts';
 import { openDatabase } from '@dog-walker/server/database/openDatabase.ts';
-import { createSignInCode } from '@dog-walker/server/features/auth/signInCodes.ts';
 import type { Server } from '@dog-walker/server/http/Server.ts';
 import { openJobQueue } from '@dog-walker/server/jobs/openJobQueue.ts';
 import { startJobs } from '@dog-walker/server/jobs/startJobs.ts';
 import { MasterKey } from '@dog-walker/server/security/MasterKey.ts';
 import type { ServerDependencies } from '@dog-walker/server/ServerDependencies.ts';
 import cors from '@fastify/cors';
+import { createSignInCode } from './createSignInCode.ts';
 import { DEMO_EMAIL } from './demo/demoBusiness.ts';
 
 interface DevServerOptions extends Pick<ServerDependencies, 'clock' | 'logger'> {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { buildServer } from '@dog-walker/server/buildServer.ts';
-import { createEmailCode } from '@dog-walker/server/features/auth/signInCodes.ts';
+import { createEmailCode } from '@dog-walker/server/features/auth/emailCodes.ts';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { callApi, createSession } from '../support/apiRequests.ts';
 import { createSubscribedDevice, publishBookingPage } from '../support/autopilot.ts';

@@ -1,11 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { createSignInCode } from '@dog-walker/dev-server/createSignInCode.ts';
 import { createDatabase, dropDatabase, getDatabaseUrl } from '@dog-walker/dev-server/databaseAdministration.ts';
 import { startDevServer } from '@dog-walker/dev-server/startDevServer.ts';
 import { FakeClock } from '@dog-walker/fakes/FakeClock.ts';
 import { createLogger } from '@dog-walker/server/createLogger.ts';
-import { createSignInCode } from '@dog-walker/server/features/auth/signInCodes.ts';
 import { startMailbox } from './startMailbox.ts';
 import { createDatabaseName } from './templateDatabase.ts';
 import { TEST_TIME } from './testTime.ts';

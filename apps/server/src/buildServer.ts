@@ -9,6 +9,7 @@ import { registerPrivateRoutes } from './features/auth/registerPrivateRoutes.ts'
 import { registerAutopilotRoutes } from './features/autopilot/registerAutopilotRoutes.ts';
 import { registerBillingRoutes } from './features/billing/registerBillingRoutes.ts';
 import { registerHealthRoute } from './features/health/registerHealthRoute.ts';
+import { registerLegalRoutes } from './features/legal/registerLegalRoutes.ts';
 import { registerPhotoRoutes } from './features/photos/registerPhotoRoutes.ts';
 import { registerPushRoutes } from './features/push/registerPushRoutes.ts';
 import { registerReportRoutes } from './features/reports/registerReportRoutes.ts';
@@ -31,6 +32,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
     trustProxy: dependencies.trustProxy,
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { ignoreTrailingSlash: true },
   }).withTypeProvider<ZodTypeProvider>();
 
   server.setValidatorCompiler(validatorCompiler);
@@ -48,6 +50,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Ser
 
   registerHealthRoute(server, dependencies);
   registerAssetRoutes(server);
+  registerLegalRoutes(server);
   registerAuthRoutes(server, dependencies);
   registerReportRoutes(server, dependencies);
   registerBillingRoutes(server, dependencies);

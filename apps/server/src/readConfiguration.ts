@@ -1,3 +1,4 @@
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { storeVariables } from './adapters/stores/storeVariables.ts';
 import { stripeVariables } from './adapters/stripe/stripeVariables.ts';
@@ -24,7 +25,7 @@ export type Configuration = z.infer<typeof environmentSchema>;
 
 /** Throws an error that names each missing or invalid variable, and never includes a value. */
 export function readConfiguration(environment: Record<string, string | undefined>): Configuration {
-  const definedVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const definedVariables = pickBy(environment, Boolean);
   const result = environmentSchema.safeParse(definedVariables);
   if (result.success) return result.data;
 

@@ -6,7 +6,7 @@ import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
 import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
 import { completeBusinessSetup } from '@dog-walker/mobile/data/walker/walkerCommands.ts';
 import { getWalker } from '@dog-walker/mobile/data/walker/walkerQueries.ts';
-import { createSignInCode } from '@dog-walker/server/features/auth/signInCodes.ts';
+import { createSignInCode } from '../createSignInCode.ts';
 import type { DevServer } from '../startDevServer.ts';
 import { DEMO_EMAIL, demoBusiness } from './demoBusiness.ts';
 import { seedAutopilot } from './seedAutopilot.ts';

@@ -1,6 +1,8 @@
 import type { ErrorResponse } from '@dog-walker/domain/api/errorResponse.ts';
 import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { failurePage, notFoundPage } from '../pages/errorPages.ts';
+import { sendPage } from '../pages/sendPage.ts';
 import { HttpError } from './HttpError.ts';
 
 const MAX_MESSAGE_LENGTH = 500;
@@ -17,8 +19,13 @@ function convertError(error: FastifyError, request: FastifyRequest): HttpError {
   return new HttpError('internal_error', 'Internal server error');
 }
 
+/** Responds with a page to a browser, and with JSON to any other caller. */
 export function handleError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): FastifyReply {
   const { statusCode, code, message, retryAfterMs } = convertError(error, request);
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.ceil(retryAfterMs / SECOND_MS));
-  return reply.status(statusCode).send({ code, message, retryAfterMs } satisfies ErrorResponse);
+  reply.status(statusCode);
+  if (request.headers.accept?.includes('text/html')) {
+    return sendPage(reply, code === 'not_found' ? notFoundPage : failurePage);
+  }
+  return reply.send({ code, message, retryAfterMs } satisfies ErrorResponse);
 }

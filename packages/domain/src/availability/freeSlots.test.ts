@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildInitialWalker } from '../model/buildInitialWalker.ts';
 import { getLondonInstant } from '../time/londonTime.ts';
-import { isStayFree, listFreeTimes } from './freeSlots.ts';
+import { isSitFree, listFreeTimes } from './freeSlots.ts';
 
 const CURRENT_TIME = Date.parse('2027-01-13T10:40:00Z');
 const THURSDAY = '2027-01-14';
@@ -120,7 +120,7 @@ describe('listFreeTimes', () => {
   });
 });
 
-describe('isStayFree', () => {
+describe('isSitFree', () => {
   test.each([
     ['ends on the day that another sit starts', true, '2027-01-18', '2027-01-20'],
     ['starts on the day that another sit ends', true, '2027-01-22', '2027-01-23'],
@@ -130,12 +130,12 @@ describe('isStayFree', () => {
     ['ends during time off', false, '2027-01-26', '2027-01-27'],
     ['has 29 nights', false, '2027-02-01', '2027-03-02'],
     ['has no night', false, '2027-02-01', '2027-02-01'],
-  ])('a stay that %s is free: %s', (_description, expected, startDate, endDate) => {
+  ])('a sit that %s is free: %s', (_description, expected, startDate, endDate) => {
     const schedule = buildSchedule({
       bookings: [buildWalk('10:00'), buildSit('2027-01-20', '2027-01-22')],
       timeOff: [{ clientId: null, startDate: '2027-01-27', endDate: '2027-01-28' }],
     });
 
-    expect(isStayFree(schedule, { startDate, endDate }, CURRENT_TIME)).toBe(expected);
+    expect(isSitFree(schedule, { startDate, endDate }, CURRENT_TIME)).toBe(expected);
   });
 });

@@ -65,7 +65,7 @@ export function listFreeTimes(schedule: Schedule, walk: WalkOptions, date: IsoDa
 }
 
 /** Whether an owner can request a sit that starts on `startDate` and ends on the later `endDate`. */
-export function isStayFree(schedule: Schedule, { startDate, endDate }: DateRange, currentTime: EpochMs): boolean {
+export function isSitFree(schedule: Schedule, { startDate, endDate }: DateRange, currentTime: EpochMs): boolean {
   if (endDate <= startDate || endDate > addDays(startDate, MAX_REQUEST_NIGHT_COUNT)) return false;
   const start = getLondonInstant(startDate, defaultSitTimes.startTime);
   const end = getLondonInstant(endDate, defaultSitTimes.endTime);

@@ -1,9 +1,10 @@
 import type { DeletionStatusRequest } from '@dog-walker/domain/api/account.ts';
-import { eq, like, or } from 'drizzle-orm';
-import { accounts, devices, rateLimits } from '../../database/tables/accounts.ts';
+import { eq } from 'drizzle-orm';
+import { accounts, devices } from '../../database/tables/accounts.ts';
 import { deviceTombstones } from '../../database/tables/deviceTombstones.ts';
+import { deleteRateLimits } from '../../http/rateLimits.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
-import { deleteEmailCodes } from '../auth/signInCodes.ts';
+import { deleteEmailCodes } from '../auth/emailCodes.ts';
 import { withWalkerLock } from '../sync/withWalkerLock.ts';
 
 function calculateTombstoneDigest(
@@ -20,11 +21,6 @@ export async function wasAccountDeleted(
 ): Promise<boolean> {
   const digest = calculateTombstoneDigest(dependencies, device);
   return (await dependencies.database.$count(deviceTombstones, eq(deviceTombstones.digest, digest))) > 0;
-}
-
-async function deleteRateLimits({ database, masterKey }: ServerDependencies, keys: readonly string[]): Promise<void> {
-  const conditions = keys.map((key) => like(rateLimits.key, `%:${masterKey.calculateDigest('rateLimit', key)}`));
-  await database.delete(rateLimits).where(or(...conditions));
 }
 
 /** Deletes every row and file of the account of `email`. Returns false if there is no such account. */

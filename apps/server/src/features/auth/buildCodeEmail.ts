@@ -4,7 +4,7 @@ import { colorsByScheme, radii, spacing } from '@dog-walker/design/tokens.ts';
 import { SIGN_IN_CODE_LIFETIME_MIN } from '@dog-walker/domain/api/auth.ts';
 import type { Email } from '../../adapters/Mailer.ts';
 import { renderEmailHtml } from '../../email/renderEmailHtml.ts';
-import type { CodePurpose } from './signInCodes.ts';
+import type { CodePurpose } from './emailCodes.ts';
 
 const colors = colorsByScheme.light;
 const CODE_STYLE = `margin:${spacing.lg}px 0;padding:${spacing.lg}px;border-radius:${radii.field}px;background:${colors.primaryContainer};color:${colors.primary};font-size:36px;line-height:44px;font-weight:700;letter-spacing:8px;text-align:center`;

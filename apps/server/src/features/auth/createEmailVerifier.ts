@@ -1,10 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import type { FastifyRequest } from 'fastify';
-import { createRateLimiter } from '../../http/createRateLimiter.ts';
 import { HttpError } from '../../http/HttpError.ts';
+import { createRateLimiter } from '../../http/rateLimits.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { buildCodeEmail } from './buildCodeEmail.ts';
-import { consumeEmailCode, createEmailCode, type CodePurpose } from './signInCodes.ts';
+import { consumeEmailCode, createEmailCode, type CodePurpose } from './emailCodes.ts';
 
 /** Proves that the caller can read an email address. Both methods throw an HttpError with the reason for a refusal. */
 interface EmailVerifier {

@@ -4,11 +4,9 @@ import { registerPrivateRoutes } from '../auth/registerPrivateRoutes.ts';
 import { registerBookingPageRoutes } from '../bookingPage/registerBookingPageRoutes.ts';
 import { registerSlugRoutes } from '../bookingPage/registerSlugRoutes.ts';
 import { registerCalendarFeedRoutes } from '../calendarFeed/registerCalendarFeedRoutes.ts';
-import { registerLegalRoutes } from '../legal/registerLegalRoutes.ts';
 import { registerSubscriptionRoutes } from '../subscriptions/registerSubscriptionRoutes.ts';
 
 export function registerAutopilotRoutes(server: Server, dependencies: ServerDependencies): void {
-  registerLegalRoutes(server);
   registerBookingPageRoutes(server, dependencies);
   registerCalendarFeedRoutes(server, dependencies);
   registerPrivateRoutes(server, dependencies, [registerSubscriptionRoutes, registerSlugRoutes]);

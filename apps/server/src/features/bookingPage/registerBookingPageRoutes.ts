@@ -4,9 +4,10 @@ import { and, eq } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { bookings } from '../../database/tables/schedule.ts';
-import { createRateLimiter } from '../../http/createRateLimiter.ts';
 import { HttpError } from '../../http/HttpError.ts';
+import { createRateLimiter } from '../../http/rateLimits.ts';
 import type { Server } from '../../http/Server.ts';
+import { notFoundPage } from '../../pages/errorPages.ts';
 import { buildMessagePage, sendPage } from '../../pages/sendPage.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { createRequest } from './createRequest.ts';
@@ -35,18 +36,12 @@ const routeSchemas = {
   sent: { summary: 'The state of a request', params: params.extend({ bookingId: z.string() }) },
 };
 
-function sendUnknownPage(reply: FastifyReply): FastifyReply {
-  return sendPage(
-    reply.status(404),
-    buildMessagePage(
-      'We can’t find that page',
-      'Check the link for a typo, or ask your dog walker for their latest one.',
-    ),
-  );
+function sendNotFoundPage(reply: FastifyReply): FastifyReply {
+  return sendPage(reply.status(404), notFoundPage);
 }
 
 function sendClosedPage(reply: FastifyReply, site: Site | null): FastifyReply {
-  if (!site) return sendUnknownPage(reply);
+  if (!site) return sendNotFoundPage(reply);
   return sendPage(
     reply.status(404),
     buildMessagePage(
@@ -107,12 +102,12 @@ export function registerBookingPageRoutes(server: Server, dependencies: ServerDe
     { schema: routeSchemas.sent },
     async ({ params: { slug, bookingId } }, reply) => {
       const site = await findSite(database, slug);
-      if (!site || !idSchema.safeParse(bookingId).success) return sendUnknownPage(reply);
+      if (!site || !idSchema.safeParse(bookingId).success) return sendNotFoundPage(reply);
       const [booking] = await database
         .select()
         .from(bookings)
         .where(and(eq(bookings.walkerId, site.walker.id), eq(bookings.id, bookingId)));
-      if (!booking?.requester) return sendUnknownPage(reply);
+      if (!booking?.requester) return sendNotFoundPage(reply);
       return sendPage(reply, buildSentPage(site, booking, booking.requester));
     },
   );

@@ -56,7 +56,7 @@ const detailsSchema = z.object({
   notes: textSchema.max(MAX_MESSAGE_LENGTH, `Use ${formatCount(MAX_MESSAGE_LENGTH, 'character')} or fewer`),
 });
 
-const staySchema = z.object({
+const sitSchema = z.object({
   startDate: dateSchema,
   startTime: timeOfDaySchema,
   endDate: dateSchema,
@@ -93,12 +93,12 @@ function validateWalk({ schedule, service, currentTime }: PageContext, values: R
 }
 
 function validateSit({ schedule, service, currentTime }: PageContext, values: RequestValues): Validation<Interval> {
-  const { value: stay, errors } = parseValues(staySchema, values);
+  const { value: sit, errors } = parseValues(sitSchema, values);
   if (errors) return { errors };
 
   const bookableRange = getBookableRange(currentTime);
-  const nightCount = countDaysBetween(stay.startDate, stay.endDate);
-  if (!isDateInRange(stay.startDate, bookableRange)) {
+  const nightCount = countDaysBetween(sit.startDate, sit.endDate);
+  if (!isDateInRange(sit.startDate, bookableRange)) {
     return { errors: { startDate: `Choose a day from today to ${formatDate(bookableRange.endDate, 'dayMonth')}` } };
   }
   if (nightCount < 1 || nightCount > MAX_REQUEST_NIGHT_COUNT) {
@@ -106,8 +106,8 @@ function validateSit({ schedule, service, currentTime }: PageContext, values: Re
   }
 
   const interval = {
-    start: getLondonInstant(stay.startDate, stay.startTime),
-    end: getLondonInstant(stay.endDate, stay.endTime),
+    start: getLondonInstant(sit.startDate, sit.startTime),
+    end: getLondonInstant(sit.endDate, sit.endTime),
   };
   if (!isBookableStart(schedule, interval.start, currentTime))
     return { errors: { startDate: 'That’s too soon. Choose a later start' } };

@@ -5,7 +5,7 @@ import {
   subscriptionStatusSchema,
 } from '@dog-walker/domain/api/subscription.ts';
 import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
-import { createRateLimiter } from '../../http/createRateLimiter.ts';
+import { createRateLimiter } from '../../http/rateLimits.ts';
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { confirmPurchase } from './confirmPurchase.ts';

@@ -7,7 +7,7 @@ import { errorResponseSchema } from '@dog-walker/domain/api/errorResponse.ts';
 import { HOUR_MS } from '@dog-walker/domain/time/durations.ts';
 import { eq } from 'drizzle-orm';
 import { paymentAccounts } from '../../../database/tables/billing.ts';
-import { createRateLimiter } from '../../../http/createRateLimiter.ts';
+import { createRateLimiter } from '../../../http/rateLimits.ts';
 import type { Server } from '../../../http/Server.ts';
 import type { ServerDependencies } from '../../../ServerDependencies.ts';
 import { ensurePaymentAccount, getPaymentProvider, refreshCardPaymentsStatus } from './paymentAccounts.ts';

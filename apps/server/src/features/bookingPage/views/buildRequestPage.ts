@@ -11,7 +11,7 @@ import type { PageContext } from '../readPageContext.ts';
 import type { RequestErrors, RequestValues } from '../requestValues.ts';
 import { countRequestedDogs, MAX_MESSAGE_LENGTH, validateSlot } from '../validateRequest.ts';
 import { buildSitePage, getPickerUrl } from './buildSitePage.ts';
-import { renderStayFields } from './renderStayFields.ts';
+import { renderSitFields } from './renderSitFields.ts';
 
 const ALTERNATIVE_COUNT = 6;
 
@@ -105,7 +105,7 @@ export function buildRequestPage(context: PageContext, values: RequestValues, er
       <form id="request" class="card" method="post" action="${path}/request">
         <input type="hidden" name="service" value=${service.key} />
         ${service.type === 'walk' && interval && html`<input type="hidden" name="start" value=${values.start} />`}
-        ${service.type === 'sit' && renderStayFields(values, errors)}
+        ${service.type === 'sit' && renderSitFields(values, errors)}
         ${detailFields.map((field) => renderField({ ...field, value: values[field.name], error: errors?.[field.name] }))}
       </form>
       <div class="actions">

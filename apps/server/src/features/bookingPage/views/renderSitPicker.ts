@@ -1,5 +1,5 @@
 import { html, type Html } from '@dog-walker/design/html.ts';
-import { getBookableRange, isStayFree, MAX_REQUEST_NIGHT_COUNT } from '@dog-walker/domain/availability/freeSlots.ts';
+import { getBookableRange, isSitFree, MAX_REQUEST_NIGHT_COUNT } from '@dog-walker/domain/availability/freeSlots.ts';
 import { WEEKDAY_NAMES } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { addDays, getWeekday, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
@@ -36,7 +36,7 @@ function renderEndStep(context: PageContext, startDate: IsoDate): Html {
   const { path, schedule, currentTime } = context;
   const dates = listDates({ startDate, endDate: addDays(startDate, MAX_REQUEST_NIGHT_COUNT) });
   const getUrl = (endDate: IsoDate): string | null =>
-    isStayFree(schedule, { startDate, endDate }, currentTime)
+    isSitFree(schedule, { startDate, endDate }, currentTime)
       ? `${path}/request?service=sit&startDate=${startDate}&endDate=${endDate}`
       : null;
   return html`
@@ -53,7 +53,7 @@ export function renderSitPicker(context: PageContext, requestedDate: string): Pi
   const { schedule, currentTime } = context;
   const dates = listDates(getBookableRange(currentTime));
   const startDates = dates.filter((startDate) =>
-    isStayFree(schedule, { startDate, endDate: addDays(startDate, 1) }, currentTime),
+    isSitFree(schedule, { startDate, endDate: addDays(startDate, 1) }, currentTime),
   );
   if (startDates.length === 0) return null;
 

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
-import { getTableName } from 'drizzle-orm';
+import { getTableName, like, or } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { rateLimits } from '../database/tables/accounts.ts';
 import type { ServerDependencies } from '../ServerDependencies.ts';
@@ -37,4 +37,13 @@ export function createRateLimiter({ database, masterKey }: ServerDependencies, l
       }
     },
   };
+}
+
+/** Deletes the counters of `keys` in every limiter. */
+export async function deleteRateLimits(
+  { database, masterKey }: ServerDependencies,
+  keys: readonly string[],
+): Promise<void> {
+  const conditions = keys.map((key) => like(rateLimits.key, `%:${masterKey.calculateDigest('rateLimit', key)}`));
+  await database.delete(rateLimits).where(or(...conditions));
 }

@@ -35,10 +35,6 @@ export async function createEmailCode(
   return code;
 }
 
-export function createSignInCode(dependencies: ServerDependencies, email: string): Promise<string> {
-  return createEmailCode(dependencies, 'signIn', email);
-}
-
 export async function deleteEmailCodes(dependencies: ServerDependencies, email: string): Promise<void> {
   const emailDigests = CODE_PURPOSES.map((purpose) => calculateEmailDigest(dependencies, purpose, email));
   await dependencies.database.delete(signInCodes).where(inArray(signInCodes.emailDigest, emailDigests));

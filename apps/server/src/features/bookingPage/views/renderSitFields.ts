@@ -8,7 +8,7 @@ import type { RequestErrors, RequestValues } from '../requestValues.ts';
 const TIME_OPTIONS = range(6 * 60, 23 * 60, 30).map(formatMinuteOfDay);
 
 /** The dates come from the picker, and become editable only when they have an error. */
-export function renderStayFields(values: RequestValues, errors: RequestErrors = {}): Html {
+export function renderSitFields(values: RequestValues, errors: RequestErrors = {}): Html {
   function renderDateField(name: 'startDate' | 'endDate', label: string): Html {
     if (!errors.startDate && !errors.endDate) return html`<input type="hidden" name=${name} value=${values[name]} />`;
     return renderField({
