@@ -118,6 +118,27 @@ test.for([
   expect(await second.listRows('dogNote')).toContainEqual(expect.objectContaining({ text: 'Great recall' }));
 });
 
+test('Undo of a synced visit leaves the notes that another device wrote', async ({ server }) => {
+  const { first, second, client } = await createDevicePair(server);
+  await logVisit(first, client, [buildNoteEdit(client, 'Great recall')]);
+  const undoCommand = await runUndoableCommand(second, logBookedVisits, [client.key]);
+  await mergeChanges(server, first, second);
+
+  await expect(undoCommand()).rejects.toThrow('it can’t be undone');
+  expect(await second.listRows('dogNote')).toContainEqual(expect.objectContaining({ text: 'Great recall' }));
+});
+
+test('Undo deletes a synced visit that no other device has changed', async ({ server }) => {
+  const { first, second, client } = await createDevicePair(server);
+  const undoCommand = await runUndoableCommand(first, logBookedVisits, [client.key]);
+  await syncDevices(first);
+
+  await undoCommand();
+
+  await syncDevices(first, second);
+  expect(await second.listRows('visit')).toEqual([]);
+});
+
 test('an undone "Mark paid" leaves the payment that another device recorded', async ({ server }) => {
   const { first, second, client } = await createDevicePair(server);
   const invoice = await addSentInvoice(first, client, 5000);
