@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { DAY_MS, MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import { updateClient } from '@dog-walker/mobile/data/clients/clientCommands.ts';
-import { readPushBatch } from '@dog-walker/mobile/sync/syncOpQueue.ts';
 import { expect } from 'vitest';
 import { createSignedInDevice, syncDevices } from '../support/devices.ts';
 import { addClient } from '../support/records.ts';
@@ -10,7 +9,7 @@ import { test } from '../support/serverTest.ts';
 
 /** Sends only the headers of the next push of `device`, and returns a function that sends its body. */
 async function startStalledPush(server, device) {
-  const body = JSON.stringify({ ops: await device.runQuery(readPushBatch, 100) });
+  const body = JSON.stringify({ ops: await device.listSyncOps() });
   const pushRequest = request(`${server.url}/sync/push`, {
     method: 'POST',
     headers: {

@@ -1,19 +1,19 @@
-import { pushResponseSchema, type PushRequest } from '@dog-walker/domain/api/sync.ts';
+import { pushResponseSchema } from '@dog-walker/domain/api/sync.ts';
 import { MAX_PUSH_OP_COUNT } from '@dog-walker/domain/limits.ts';
-import type { Rejection, SyncOp } from '@dog-walker/domain/sync/syncOp.ts';
+import type { Rejection } from '@dog-walker/domain/sync/syncOp.ts';
 import { hasErrorCode } from '../services/api/ApiError.ts';
 import { adoptSyncEpoch } from './adoptSyncEpoch.ts';
 import type { SyncContext } from './SyncContext.ts';
-import { readPushBatch, recordPushResult } from './syncOpQueue.ts';
+import { readPushBatch, recordPushResult, type SerializedOp } from './syncOpQueue.ts';
 import { getSyncState, recordServerTime } from './syncState.ts';
 
-async function pushBatch(context: SyncContext, batch: SyncOp[], signal: AbortSignal): Promise<void> {
+async function pushBatch(context: SyncContext, batch: SerializedOp[], signal: AbortSignal): Promise<void> {
   const { database, apiClient, services, createId } = context;
   const { syncEpoch } = await database.read(getSyncState);
   const response = await apiClient.sendRequest({
     method: 'POST',
     path: '/sync/push',
-    body: { syncEpoch, ops: batch } satisfies PushRequest,
+    body: `{"syncEpoch":${JSON.stringify(syncEpoch)},"ops":[${batch.map((syncOp) => syncOp.json).join()}]}`,
     responseSchema: pushResponseSchema,
     signal,
   });
@@ -26,7 +26,7 @@ async function pushBatch(context: SyncContext, batch: SyncOp[], signal: AbortSig
   });
 }
 
-function buildOversizeRejection(syncOp: SyncOp): Rejection {
+function buildOversizeRejection(syncOp: SerializedOp): Rejection {
   const message = 'The operation exceeds the request size limit';
   return { syncOpId: syncOp.id, code: 'invalid_payload', message, hasServerRow: false };
 }
@@ -43,9 +43,11 @@ export async function pushPendingOps(context: SyncContext, signal: AbortSignal):
     } catch (error) {
       // A reverse proxy can have a lower body limit than the server, which must not block the queue.
       if (!hasErrorCode(error, 'payload_too_large')) throw error;
-      if (batch.length > 1) maxOpCount = Math.ceil(batch.length / 2);
-      else
+      if (batch.length > 1) {
+        maxOpCount = Math.ceil(batch.length / 2);
+      } else {
         await database.write((transaction) => recordPushResult(transaction, batch, batch.map(buildOversizeRejection)));
+      }
     }
   }
 }

@@ -1,12 +1,17 @@
 import { MAX_PUSH_BYTES } from '@dog-walker/domain/limits.ts';
-import type { Rejection, SyncOp } from '@dog-walker/domain/sync/syncOp.ts';
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
-import { isOneOf } from '../database/conditions.ts';
+import type { Rejection } from '@dog-walker/domain/sync/syncOp.ts';
+import { and, count, eq, isNull, lte, sql } from 'drizzle-orm';
+import { takeWhile } from 'es-toolkit';
 import type { Reader, Transaction } from '../database/Database.ts';
 import { replaceRows } from '../database/replaceRows.ts';
 import { syncOps, type QueuedSyncOp } from '../database/tables/sync.ts';
 
 export type NewSyncOp = Omit<QueuedSyncOp, 'position' | 'id' | 'rejection'>;
+
+export interface SerializedOp extends Pick<QueuedSyncOp, 'position' | 'id'> {
+  /** The SyncOp. SQLite builds this text, so that no payload is parsed only to be serialised again. */
+  json: string;
+}
 
 /** An upper bound for the JSON of one operation without its payload, and for the request's own fields. */
 const ENVELOPE_BYTES = 250;
@@ -25,36 +30,39 @@ export async function enqueueSyncOps(
 }
 
 /** The oldest pending operations that fit in one push, and at least one if any is pending. */
-export async function readPushBatch(reader: Reader, maxOpCount: number): Promise<SyncOp[]> {
-  const { id, entity, recordId, op, payload, createdAt } = syncOps;
+export async function readPushBatch(reader: Reader, maxOpCount: number): Promise<SerializedOp[]> {
+  const { position, id, entity, recordId, op, payload, createdAt } = syncOps;
+  const json = sql<string>`json_object(
+    'id', ${id}, 'entity', ${entity}, 'recordId', ${recordId}, 'op', ${op},
+    'payload', json(${payload}), 'createdAt', ${createdAt})`;
   const rows = await reader
-    .select({ id, entity, recordId, op, payload, createdAt, payloadBytes: sql<number>`octet_length(${payload})` })
+    .select({ position, id, json, payloadBytes: sql<number>`octet_length(${payload})` })
     .from(syncOps)
     .where(isNull(syncOps.rejection))
-    .orderBy(syncOps.position)
+    .orderBy(position)
     .limit(maxOpCount);
 
-  const batch: SyncOp[] = [];
   let requestBytes = ENVELOPE_BYTES;
-  for (const { payloadBytes, ...syncOp } of rows) {
+  return takeWhile(rows, ({ payloadBytes }, index) => {
     requestBytes += payloadBytes + ENVELOPE_BYTES;
-    if (requestBytes > MAX_PUSH_BYTES && batch.length > 0) break;
-    batch.push(syncOp);
-  }
-  return batch;
+    return index === 0 || requestBytes <= MAX_PUSH_BYTES;
+  });
 }
 
 /** Marks the rejected operations of `batch` and deletes the others, which the server has accepted. */
 export async function recordPushResult(
   transaction: Transaction,
-  batch: readonly SyncOp[],
+  batch: readonly SerializedOp[],
   rejections: readonly Rejection[],
 ): Promise<void> {
+  const isInBatch = and(lte(syncOps.position, batch.at(-1)?.position ?? 0), isNull(syncOps.rejection));
   for (const rejection of rejections) {
-    await transaction.update(syncOps).set({ rejection }).where(eq(syncOps.id, rejection.syncOpId));
+    await transaction
+      .update(syncOps)
+      .set({ rejection })
+      .where(and(isInBatch, eq(syncOps.id, rejection.syncOpId)));
   }
-  const batchIds = batch.map((syncOp) => syncOp.id);
-  await transaction.delete(syncOps).where(and(isOneOf(syncOps.id, batchIds), isNull(syncOps.rejection)));
+  await transaction.delete(syncOps).where(isInBatch);
 }
 
 /** Counts pending and rejected operations. */

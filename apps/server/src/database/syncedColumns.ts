@@ -1,7 +1,7 @@
 import {
   bigint,
   index,
-  jsonb,
+  json,
   primaryKey,
   uuid,
   type ExtraConfigColumn,
@@ -17,7 +17,8 @@ export const syncedColumns = {
     .references(() => accounts.id, { onDelete: 'cascade' }),
   id: uuid().notNull(),
   syncVersion: bigint({ mode: 'number' }).notNull(),
-  fieldTimes: jsonb().$type<Record<string, number>>().notNull(),
+  /** Only ever read whole. `jsonb` would convert each of its numbers at every write. */
+  fieldTimes: json().$type<Record<string, number>>().notNull(),
   updatedAt: epochMs().notNull(),
   deletedAt: epochMs(),
 };

@@ -1,5 +1,5 @@
 import { mapValues, omit } from 'es-toolkit';
-import type { ZodError } from 'zod';
+import { z } from 'zod';
 import type { EntityName } from '../model/entities.ts';
 import type { EpochMs } from '../time/londonTime.ts';
 import { listRetractedOps } from './listRetractedOps.ts';
@@ -43,7 +43,13 @@ type Outcome = { row: VersionedRow } | Pick<Rejection, 'code' | 'message'>;
 /** The message about unknown fields lists every one of them. */
 const MAX_MESSAGE_LENGTH = 500;
 
-export function describeIssues(error: ZodError): string {
+/** Only the server merges, so the phone does not pay for this code generation. */
+const compiledSchemas = mapValues(payloadSchemas, ({ create, update }) => ({
+  create: z.compile(create),
+  update: z.compile(update),
+}));
+
+export function describeIssues(error: z.ZodError): string {
   return error.issues
     .slice(0, 3)
     .map((issue) => [...issue.path.map(String), issue.message].join(': '))
@@ -65,14 +71,14 @@ export function mergeFields(row: VersionedRow, changes: FieldValues, time: Epoch
 function createRow(syncOp: SyncOp, time: EpochMs): Outcome {
   const { entity, recordId } = syncOp;
   const changes = getChangedFields(syncOp);
-  const completeFields = payloadSchemas[entity].create.safeParse(changes);
+  const completeFields = compiledSchemas[entity].create.safeParse(changes);
   // The server creates the only Walker row of an account, at the first sign-in.
   if (completeFields.success && entity !== 'walker') {
     const blankFields = pickBlankObservations(entity, changes);
     const fieldTimes = mapValues(changes, (_value, field) => (field in blankFields ? DEFAULT_VALUE_TIME : time));
     return { row: { entity, id: recordId, fields: completeFields.data, fieldTimes } };
   }
-  const { error } = payloadSchemas[entity].update.safeParse(changes);
+  const { error } = compiledSchemas[entity].update.safeParse(changes);
   if (error) return { code: 'invalid_payload', message: describeIssues(error) };
   return { code: 'row_missing', message: `${entity} ${recordId} does not exist` };
 }
@@ -81,7 +87,7 @@ function updateRow(row: VersionedRow, syncOp: SyncOp, time: EpochMs, isRepeated:
   if (isServerOwnedRow(row.entity, row.fields)) {
     return { code: 'row_read_only', message: `${row.entity} ${row.id} is owned by the server` };
   }
-  const changes = payloadSchemas[row.entity].update.safeParse(getChangedFields(syncOp));
+  const changes = compiledSchemas[row.entity].update.safeParse(getChangedFields(syncOp));
   if (!changes.success) return { code: 'invalid_payload', message: describeIssues(changes.error) };
   if (isRepeated) return { row };
 

@@ -192,7 +192,7 @@ CREATE TABLE `device_identity` (
 );
 --> statement-breakpoint
 CREATE TABLE `sync_ops` (
-	`position` integer PRIMARY KEY NOT NULL,
+	`position` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
 	`entity` text NOT NULL,
 	`recordId` text NOT NULL,
@@ -204,7 +204,6 @@ CREATE TABLE `sync_ops` (
 	`payload` text NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `sync_ops_id_unique` ON `sync_ops` (`id`);--> statement-breakpoint
 CREATE TABLE `sync_state` (
 	`walkerId` text PRIMARY KEY NOT NULL,
 	`email` text NOT NULL,

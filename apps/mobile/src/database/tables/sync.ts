@@ -3,8 +3,9 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** The upload queue. An operation is pending until the server accepts it (deleted) or rejects it (`rejection`). */
 export const syncOps = sqliteTable('sync_ops', {
-  position: integer().primaryKey(),
-  id: text().notNull().unique(),
+  /** Never reused, so a range of positions identifies a batch while more operations are queued. */
+  position: integer().primaryKey({ autoIncrement: true }),
+  id: text().notNull(),
   entity: text().$type<SyncOp['entity']>().notNull(),
   recordId: text().notNull(),
   op: text().$type<SyncOp['op']>().notNull(),

@@ -7,8 +7,8 @@ import { ApiError } from './ApiError.ts';
 export interface ApiRequest<Result> {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
-  /** Sent as JSON. */
-  body?: object;
+  /** Sent as JSON. A string is JSON text already. */
+  body?: object | string;
   jpegBody?: Uint8Array<ArrayBuffer>;
   responseSchema: z.ZodType<Result>;
   sessionToken?: string;
@@ -41,10 +41,14 @@ async function parseResponse<Result>(response: Response, responseSchema: z.ZodTy
   );
 }
 
+function encodeBody({ body, jpegBody }: ApiRequest<unknown>): string | Uint8Array<ArrayBuffer> | undefined {
+  return jpegBody ?? (typeof body === 'object' ? JSON.stringify(body) : body);
+}
+
 /** Sends one request. Every failure is an ApiError. */
 export async function sendRequest<Result>(services: CoreServices, request: ApiRequest<Result>): Promise<Result> {
   const { method, path, sessionToken } = request;
-  const body = request.jpegBody ?? (request.body && JSON.stringify(request.body));
+  const body = encodeBody(request);
   const headers = {
     ...(body && { 'content-type': request.jpegBody ? 'image/jpeg' : 'application/json' }),
     ...(sessionToken && { authorization: `Bearer ${sessionToken}` }),

@@ -1,5 +1,5 @@
 import type { Invoice, LedgerEntry, Payment } from '@dog-walker/domain/model/billing.ts';
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { isNotNull, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochMs } from '../columns.ts';
 import { buildSyncedKeys, syncedColumns } from '../syncedColumns.ts';
@@ -30,9 +30,9 @@ export const ledgerEntries = pgTable(
   },
   (table) => [
     ...buildSyncedKeys(table),
-    index().on(table.walkerId, table.invoiceId),
+    index().on(table.walkerId, table.invoiceId).where(isNotNull(table.invoiceId)),
     index().on(table.walkerId, table.visitId),
-    index().on(table.walkerId, table.bookingId),
+    index().on(table.walkerId, table.bookingId).where(isNull(table.visitId)),
   ],
 );
 

@@ -1,13 +1,15 @@
 import { isEntryChargeable } from '@dog-walker/domain/billing/isEntryChargeable.ts';
 import { deriveVisitId } from '@dog-walker/domain/ids.ts';
+import type { LedgerEntry } from '@dog-walker/domain/model/billing.ts';
+import type { EntityName } from '@dog-walker/domain/model/entities.ts';
+import type { Visit } from '@dog-walker/domain/model/visit.ts';
 import type { VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
-import { and, eq, or } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import { compact, difference, uniq } from 'es-toolkit';
 import { isOneOf } from '../../database/isOneOf.ts';
 import { ledgerEntries } from '../../database/tables/billing.ts';
-import { visits } from '../../database/tables/visit.ts';
-import { readVersionedRows, writeVersionedRows } from '../sync/versionedRows.ts';
+import { readVersionedRows } from '../sync/versionedRows.ts';
 import type { WalkerLock } from '../sync/withWalkerLock.ts';
 
 /** For a cancellation charge, the id that a visit of its booking has. */
@@ -21,47 +23,49 @@ function findAffectedVisitId({ entity, id, fields }: VersionedRow): string | nul
   return entity === 'ledgerEntry' ? findEntryVisitId(fields) : null;
 }
 
-/** The entries that exist and must not, and those that are deleted and must exist. */
-async function listInconsistentEntryIds({ transaction, account }: WalkerLock, visitIds: string[]): Promise<string[]> {
-  const storedVisits = await transaction
-    .select({
-      id: visits.id,
-      bookingId: visits.bookingId,
-      type: visits.type,
-      dogIds: visits.dogIds,
-      deletedAt: visits.deletedAt,
-    })
-    .from(visits)
-    .where(and(eq(visits.walkerId, account.id), isOneOf(visits.id, visitIds)));
-  const bookingIds = storedVisits.map((visit) => visit.bookingId);
-
-  const { id, walkerId, visitId, bookingId, kind, dogId, deletedAt } = ledgerEntries;
-  const entries = await transaction
-    .select({ id, visitId, bookingId, kind, dogId, deletedAt })
-    .from(ledgerEntries)
-    .where(and(eq(walkerId, account.id), or(isOneOf(visitId, visitIds), isOneOf(bookingId, bookingIds))));
-
-  const visitsById = new Map(storedVisits.map((visit) => [visit.id, visit]));
-  return entries
-    .filter((entry) => {
-      const visit = visitsById.get(findEntryVisitId(entry) ?? '');
-      return visit && isEntryChargeable(entry, visit) !== (entry.deletedAt === null);
-    })
-    .map((entry) => entry.id);
+/** The rows of `entity` in `mergedRows`, and the stored rows of the `ids` that are not among them. */
+async function readCurrentRows(
+  lock: WalkerLock,
+  mergedRows: readonly VersionedRow[],
+  entity: EntityName,
+  ids: readonly string[],
+): Promise<VersionedRow[]> {
+  const entityRows = mergedRows.filter((row) => row.entity === entity);
+  const mergedIds = entityRows.map((row) => row.id);
+  const targets = difference(ids, mergedIds).map((recordId) => ({ entity, recordId }));
+  return [...entityRows, ...(await readVersionedRows(lock, targets))];
 }
 
-/** Deletes or restores ledger entries so that they match each visit that `writtenRows` affect. */
-export async function reconcileVisitCharges(lock: WalkerLock, writtenRows: readonly VersionedRow[]): Promise<void> {
-  const visitIds = compact(writtenRows.map(findAffectedVisitId));
-  if (visitIds.length === 0) return;
-  const entryIds = await listInconsistentEntryIds(lock, visitIds);
-  if (entryIds.length === 0) return;
+/** The entries of `visits`, and the cancellation charges of their bookings. */
+async function listStoredEntryIds({ transaction, account }: WalkerLock, visits: readonly Visit[]): Promise<string[]> {
+  const { id, walkerId, visitId, bookingId } = ledgerEntries;
+  const visitIds = visits.map((visit) => visit.id);
+  const bookingIds = visits.map((visit) => visit.bookingId);
+  const isCancellationCharge = and(isNull(visitId), isOneOf(bookingId, bookingIds));
+  const entries = await transaction
+    .select({ id })
+    .from(ledgerEntries)
+    .where(and(eq(walkerId, account.id), or(isOneOf(visitId, visitIds), isCancellationCharge)));
+  return entries.map((entry) => entry.id);
+}
 
-  const entries = await readVersionedRows(
-    lock,
-    entryIds.map((recordId) => ({ entity: 'ledgerEntry', recordId })),
-  );
+/** Returns `mergedRows`, with ledger entries deleted or restored to match each visit that those rows affect. */
+export async function reconcileVisitCharges(lock: WalkerLock, mergedRows: VersionedRow[]): Promise<VersionedRow[]> {
+  const visitIds = uniq(compact(mergedRows.map(findAffectedVisitId)));
+  if (visitIds.length === 0) return mergedRows;
+  const visitRows = await readCurrentRows(lock, mergedRows, 'visit', visitIds);
+  const visitsById = new Map(visitRows.map(({ id, fields }) => [id, { ...fields, id } as Visit]));
+  const storedEntryIds = await listStoredEntryIds(lock, [...visitsById.values()]);
+  const entryRows = await readCurrentRows(lock, mergedRows, 'ledgerEntry', storedEntryIds);
+
+  const inconsistentRows = entryRows.filter(({ id, fields }) => {
+    const visit = visitsById.get(findEntryVisitId(fields) ?? '');
+    return visit && isEntryChargeable({ ...fields, id } as LedgerEntry, visit) !== (fields.deletedAt === null);
+  });
   // `fieldTimes` stays as it is, so that the correction does not win against an operation that is still to arrive.
-  for (const { fields } of entries) fields.deletedAt = fields.deletedAt === null ? lock.currentTime : null;
-  await writeVersionedRows(lock, entries);
+  const correctedRows = inconsistentRows.map((row) => ({
+    ...row,
+    fields: { ...row.fields, deletedAt: row.fields.deletedAt === null ? lock.currentTime : null },
+  }));
+  return [...difference(mergedRows, inconsistentRows), ...correctedRows];
 }

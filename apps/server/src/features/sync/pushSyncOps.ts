@@ -1,9 +1,7 @@
 import type { PushRequest, PushResponse } from '@dog-walker/domain/api/sync.ts';
-import { describeIssues, mergeSyncOps } from '@dog-walker/domain/sync/mergeSyncOps.ts';
+import { describeIssues, mergeSyncOps, type VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import { syncOpSchema, type Rejection, type SyncOp } from '@dog-walker/domain/sync/syncOp.ts';
-import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { devices } from '../../database/tables/accounts.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import type { Device } from '../auth/registerPrivateRoutes.ts';
 import { addPayLink } from '../billing/addPayLink.ts';
@@ -11,7 +9,12 @@ import { reconcileVisitCharges } from '../billing/reconcileVisitCharges.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
 import { recordPush } from './recordPush.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
-import { withWalkerLock } from './withWalkerLock.ts';
+import { withWalkerLock, type WalkerLock } from './withWalkerLock.ts';
+
+interface PushResult {
+  writtenRows: VersionedRow[];
+  rejections: Rejection[];
+}
 
 const compiledSyncOpSchema = z.compile(syncOpSchema);
 
@@ -30,40 +33,39 @@ function parseSyncOps(receivedOps: PushRequest['ops']): { syncOps: SyncOp[]; rej
   return { syncOps, rejections };
 }
 
+async function applySyncOps(
+  dependencies: ServerDependencies,
+  lock: WalkerLock,
+  device: Device,
+  receivedOps: PushRequest['ops'],
+): Promise<PushResult> {
+  const { syncOps, rejections: parseRejections } = parseSyncOps(receivedOps);
+  // With the default cost, PostgreSQL scans all of a walker's rows instead of looking up a few hundred keys.
+  await lock.transaction.execute('set local random_page_cost = 1');
+
+  const { rowsToWrite, rejections } = mergeSyncOps({
+    syncOps,
+    storedRows: await readVersionedRows(lock, syncOps),
+    repeatedCount: await recordPush(lock, device, syncOps),
+    serverTime: lock.currentTime,
+  });
+  const reconciledRows = await reconcileVisitCharges(lock, rowsToWrite);
+  const writtenRows = reconciledRows.map((row) => addPayLink(dependencies, device.walkerId, row));
+  await writeVersionedRows(lock, writtenRows);
+  return { writtenRows, rejections: [...parseRejections, ...rejections] };
+}
+
 export async function pushSyncOps(
   dependencies: ServerDependencies,
   device: Device,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const { syncOps, rejections: parseRejections } = parseSyncOps(request.ops);
-
   const { writtenRows, ...response } = await withWalkerLock(dependencies, device.walkerId, async (lock) => {
     const { syncEpoch } = lock.account;
-    const serverTime = lock.currentTime;
     // After a restore the operations may target lost rows. The device uploads those rows first, then pushes again.
-    if ((request.syncEpoch ?? syncEpoch) !== syncEpoch)
-      return { syncEpoch, serverTime, rejections: [], writtenRows: [] };
-
-    // With the default cost, PostgreSQL scans all of a walker's rows instead of looking up a few hundred keys.
-    await lock.transaction.execute('set local random_page_cost = 1');
-
-    // `device` was read before the body arrived, and a retry may have committed since.
-    const isCaller = and(eq(devices.walkerId, device.walkerId), eq(devices.id, device.id));
-    const [caller = device] = await lock.transaction.select().from(devices).where(isCaller);
-    const { repeatedCount, recentPushes } = recordPush(caller.recentPushes, syncOps);
-    const { rowsToWrite, rejections } = mergeSyncOps({
-      syncOps,
-      storedRows: await readVersionedRows(lock, syncOps),
-      repeatedCount,
-      serverTime,
-    });
-    await writeVersionedRows(
-      lock,
-      rowsToWrite.map((row) => addPayLink(dependencies, device.walkerId, row)),
-    );
-    await reconcileVisitCharges(lock, rowsToWrite);
-    await lock.transaction.update(devices).set({ recentPushes }).where(isCaller);
-    return { syncEpoch, serverTime, rejections: [...parseRejections, ...rejections], writtenRows: rowsToWrite };
+    const isEpochCurrent = (request.syncEpoch ?? syncEpoch) === syncEpoch;
+    const result = await applySyncOps(dependencies, lock, device, isEpochCurrent ? request.ops : []);
+    return { syncEpoch, serverTime: lock.currentTime, ...result };
   });
 
   // If this fails, the device repeats the push, and with it the deletion.

@@ -6,7 +6,7 @@ import {
   pushResponseSchema,
 } from '@dog-walker/domain/api/sync.ts';
 import { MAX_PUSH_BYTES } from '@dog-walker/domain/limits.ts';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { queueAnswerEmails } from '../bookingPage/queueAnswerEmails.ts';
@@ -16,7 +16,7 @@ import { pushSyncOps } from './pushSyncOps.ts';
 const routeSchemas = {
   push: {
     summary: 'Apply SyncOps in one transaction. Repeating a push is harmless.',
-    body: pushRequestSchema,
+    body: z.compile(pushRequestSchema),
     response: { 200: pushResponseSchema, default: errorResponseSchema },
   },
   pull: {

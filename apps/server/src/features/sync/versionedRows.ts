@@ -2,6 +2,7 @@ import type { EntityName, EntityRow } from '@dog-walker/domain/model/entities.ts
 import { mergeFields, type VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import { syncedTables } from '../../database/syncedTables.ts';
 import { accounts } from '../../database/tables/accounts.ts';
 import type { WalkerLock } from './withWalkerLock.ts';
@@ -15,7 +16,7 @@ export async function readVersionedRows(
 ): Promise<VersionedRow[]> {
   if (targets.length === 0) return [];
   const selects = [...Map.groupBy(targets, (target) => target.entity)].map(([entity, entityTargets]) => {
-    const ids = entityTargets.map((target) => target.recordId);
+    const ids = uniq(entityTargets.map((target) => target.recordId));
     return sql`
       select ${entity}::text as entity, to_json(stored) as fields from ${syncedTables[entity]} stored
       where "walkerId" = ${account.id} and id = any(${sql.param(ids)})`;
@@ -76,6 +77,6 @@ function buildUpsert(entity: EntityName, records: readonly FieldValues[]): SQL {
   const table = syncedTables[entity];
   const assignments = Object.keys(getTableColumns(table)).map((column) => `"${column}" = excluded."${column}"`);
   return sql`
-    insert into ${table} select * from jsonb_populate_recordset(null::${table}, ${JSON.stringify(records)})
+    insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
     on conflict ("walkerId", id) do update set ${sql.raw(assignments.join(', '))}`;
 }
