@@ -40,11 +40,13 @@ test.each([
 });
 
 test('the bundled SQLite migrations equal the generated files', async () => {
-  const migrationsFolder = join(repositoryDirectory, 'apps/mobile/src/database/migrations');
+  const migrationsDirectory = join(repositoryDirectory, 'apps/mobile/src/database/migrations');
 
-  const bundledMigrations = JSON.parse(await readFile(join(migrationsFolder, 'migrations.json'), 'utf8'));
+  const bundledMigrations = JSON.parse(await readFile(join(migrationsDirectory, 'migrations.json'), 'utf8'));
 
-  expect(bundledMigrations).toEqual(readMigrationFiles({ migrationsFolder }).map((migration) => migration.sql));
+  expect(bundledMigrations).toEqual(
+    readMigrationFiles({ migrationsFolder: migrationsDirectory }).map((migration) => migration.sql),
+  );
 });
 
 test('several server instances can migrate one empty database at once', async () => {
@@ -53,7 +55,7 @@ test('several server instances can migrate one empty database at once', async ()
   onTestFinished(() => dropDatabase(databaseName));
 
   const results = await Promise.allSettled(
-    range(4).map(() => openDatabase(getDatabaseUrl(databaseName), createLogger('silent'))),
+    range(4).map(async () => (await openDatabase(getDatabaseUrl(databaseName), createLogger('silent'))).$client.end()),
   );
 
   expect(results.map((result) => result.status)).toEqual(['fulfilled', 'fulfilled', 'fulfilled', 'fulfilled']);

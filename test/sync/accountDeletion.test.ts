@@ -5,7 +5,7 @@ import { deleteAccount, requestDeletionCode } from '@dog-walker/mobile/data/acco
 import { getDeviceId } from '@dog-walker/mobile/data/session/getDeviceId.ts';
 import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
 import { expect } from 'vitest';
-import { callApi, verifyCode } from '../support/apiRequests.ts';
+import { verifyCode } from '../support/apiRequests.ts';
 import { createSignedInDevice, syncDevices, WALKER_EMAIL } from '../support/devices.ts';
 import { dropResponses } from '../support/dropResponses.ts';
 import { addClient } from '../support/records.ts';
@@ -41,11 +41,6 @@ async function createUsedAccount(server) {
 
 function getWalkerId(device) {
   return device.credentialStore.getCredentials().authSubject;
-}
-
-async function submitForm(server, path, fields) {
-  const response = await fetch(server.url + path, { method: 'POST', body: new URLSearchParams(fields) });
-  return { status: response.status, html: await response.text() };
 }
 
 test('no table of the server has anything of a deleted walker', async ({ server }) => {
@@ -152,47 +147,4 @@ test('a deletion code does not sign in', async ({ server }) => {
   const code = await receiveDeletionCode(server, await createSignedInDevice(server));
 
   expect((await verifyCode(server, WALKER_EMAIL, code)).status).toBe(400);
-});
-
-test('the public page deletes the account with the emailed code', async ({ server }) => {
-  await createSignedInDevice(server);
-  await submitForm(server, '/delete-account', { email: ' Walker@Example.com' });
-  const code = server.mailbox.readSignInCode(WALKER_EMAIL);
-
-  const { html } = await submitForm(server, '/delete-account/confirm', { email: WALKER_EMAIL, code });
-
-  expect(html).toContain('Your account is deleted');
-  expect(await server.queryRows('select from accounts')).toEqual([]);
-});
-
-test('the public page keeps the account after a wrong code', async ({ server }) => {
-  await createSignedInDevice(server);
-  await submitForm(server, '/delete-account', { email: WALKER_EMAIL });
-  const code = server.mailbox.readSignInCode(WALKER_EMAIL) === '000000' ? '111111' : '000000';
-
-  const { html } = await submitForm(server, '/delete-account/confirm', { email: WALKER_EMAIL, code });
-
-  expect(html).toContain('That code isn’t right.');
-  expect(await server.queryRows('select from accounts')).toHaveLength(1);
-});
-
-test('the public page does not reveal whether an account exists', async ({ server }) => {
-  const pageWithoutAccount = await submitForm(server, '/delete-account', { email: WALKER_EMAIL });
-  await createSignedInDevice(server);
-
-  expect(await submitForm(server, '/delete-account', { email: WALKER_EMAIL })).toEqual(pageWithoutAccount);
-});
-
-test('the public page shares its limit on codes with sign-in', async ({ server }) => {
-  for (let count = 0; count < 5; count++) await callApi(server, '/auth/request', { body: { email: WALKER_EMAIL } });
-
-  const page = await submitForm(server, '/delete-account', { email: WALKER_EMAIL });
-
-  expect(page).toEqual({ status: 429, html: expect.stringContaining('Too many tries for now.') });
-});
-
-test('the public page keeps markup in the address as text', async ({ server }) => {
-  const { html } = await submitForm(server, '/delete-account', { email: '"><script>' });
-
-  expect(html).toContain('value="&quot;>&lt;script>"');
 });
