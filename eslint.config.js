@@ -57,6 +57,7 @@ export default defineConfig(
         banOnHermes(null, 'toBase64', 'bytesToHex from @noble/ciphers'),
         banOnHermes('Uint8Array', 'fromBase64', 'hexToBytes from @noble/ciphers'),
         banOnHermes('Array', 'fromAsync', 'a for await loop'),
+        banOnHermes('RegExp', 'escape', 'escapeRegExp from es-toolkit'),
         banOnHermes('Symbol', 'dispose', 'try and finally'),
         banOnHermes('Intl', 'PluralRules', 'formatCount'),
         banOnHermes('Intl', 'RelativeTimeFormat', 'formatPastInstant'),
