@@ -1,7 +1,9 @@
-import { typeScale, type ColorRole, type TextVariant } from '@dog-walker/design/tokens.ts';
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import type { ColorRole, TextVariant } from '@dog-walker/design/tokens.ts';
+import { isString } from 'es-toolkit';
+import { Children, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps } from 'react-native';
 import { textStyles } from '../theme/fonts.ts';
+import { getMaxFontScale } from '../theme/getMaxFontScale.ts';
 import { useColors } from '../theme/useColors.ts';
 
 interface Props extends TextProps {
@@ -11,20 +13,16 @@ interface Props extends TextProps {
   isTabular?: boolean;
 }
 
-/** As in the platforms' own type scales, text that is already large grows less. */
-function getMaxScale(variant: TextVariant): number {
-  // A headline must stay larger than the body text and row titles below it.
-  if (variant === 'headline') return 1.5;
-  return typeScale[variant].fontSize >= 22 ? 1.3 : 2;
-}
-
 export function Text({ variant = 'body', color = 'text', isTabular, style, ...textProps }: Props): ReactNode {
   const colors = useColors();
+  const { width } = useWindowDimensions();
+  const text = Children.toArray(textProps.children).filter(isString).join('');
+  const maxScale = Math.min(getMaxFontScale(variant, text, width), textProps.maxFontSizeMultiplier ?? Infinity);
   return (
     <NativeText
-      maxFontSizeMultiplier={getMaxScale(variant)}
-      style={[textStyles[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
       {...textProps}
+      maxFontSizeMultiplier={maxScale}
+      style={[textStyles[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
     />
   );
 }
