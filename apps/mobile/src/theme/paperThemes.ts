@@ -1,7 +1,7 @@
 import { colorsByScheme, type Colors, type ColorScheme } from '@dog-walker/design/tokens.ts';
 import { mapValues } from 'es-toolkit';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
-import { fontFamilies } from './fonts.ts';
+import { fontFamilies, textStyles } from './fonts.ts';
 
 /** Sets every Material role, so that none of Paper's default colours remains. */
 function buildPaperColors(colors: Colors, inverseColors: Colors): MD3Theme['colors'] {
@@ -49,3 +49,17 @@ export const paperThemes: Record<ColorScheme, MD3Theme> = {
   light: { ...MD3LightTheme, fonts, dark: false, colors: buildPaperColors(light, dark) },
   dark: { ...MD3LightTheme, fonts, dark: true, colors: buildPaperColors(dark, light) },
 };
+
+// react-native-paper-dates has no style props. It sets its month label in `titleSmall` over an opacity of 0.7, and its
+// days in `bodySmall`.
+const calendarFonts = {
+  ...fonts,
+  titleSmall: { ...fonts.titleSmall, ...textStyles.rowTitle, opacity: 1 },
+  bodySmall: { ...fonts.bodySmall, ...textStyles.body },
+};
+
+export const calendarThemes: Record<ColorScheme, MD3Theme> = mapValues(paperThemes, (theme) => ({
+  ...theme,
+  fonts: calendarFonts,
+  colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+}));
