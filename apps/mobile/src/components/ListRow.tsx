@@ -18,13 +18,19 @@ interface Props {
   trailingIcon?: LucideIcon;
   /** A control of its own beside the row, which screen readers reach separately. */
   action?: ReactNode;
+  /** Replaces the row's text for screen readers. */
+  accessibleLabel?: string;
+  /** Less vertical space, for rows that have no dividers. */
+  isCompact?: boolean;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, trailingIcon, action, onPress }: Props): ReactNode {
+export function ListRow(props: Props): ReactNode {
+  const { title, subtitle, leading, trailing, trailingIcon, action, accessibleLabel, isCompact, onPress } = props;
   const hasLargeText = useHasLargeText();
   const maxLineCount = hasLargeText ? 4 : 2;
   const hasChevron = onPress !== undefined && trailing === undefined && !trailingIcon && !action;
+  const contentStyle = [styles.content, isCompact && styles.compactContent];
   const content = (
     <>
       {leading}
@@ -47,11 +53,11 @@ export function ListRow({ title, subtitle, leading, trailing, trailingIcon, acti
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable onPress={onPress} style={styles.content}>
+        <Touchable aria-label={accessibleLabel} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View accessible style={styles.content}>
+        <View accessible aria-label={accessibleLabel} style={contentStyle}>
           {content}
         </View>
       )}
@@ -71,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  compactContent: { minHeight: 48, paddingVertical: spacing.xs },
   text: { flex: 1, gap: 1 },
   stackedTrailing: { alignItems: 'flex-start' },
   action: { paddingRight: spacing.lg, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

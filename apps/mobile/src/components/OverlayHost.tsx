@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { useOverlays } from '../hooks/AppContext.ts';
+import { useAnnouncement } from '../hooks/useAnnouncement.ts';
 import { layout } from '../theme/layout.ts';
 import { Button } from './Button.tsx';
 import { Sheet } from './Sheet.tsx';
@@ -12,6 +13,7 @@ import { Text } from './Text.tsx';
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const { state } = useOverlays();
   const { toast, confirmation, openSheetCount } = useStore(state);
+  useAnnouncement(toast?.message);
 
   // A timer in `ToastBar` would restart on each screen that the toast moves to.
   useEffect(() => {

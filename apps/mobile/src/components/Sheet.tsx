@@ -2,7 +2,7 @@ import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -52,6 +52,10 @@ export function Sheet({ title, onDismiss, footer, children }: Props): ReactNode 
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useModalBehavior(onDismiss);
+  // A portal is not a new window, so no screen reader reports it by itself.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <Portal>

@@ -90,7 +90,7 @@ export function ClientAndDogsField(props: Props): ReactNode {
               onPress={isClientFixed ? undefined : () => setIsPickerOpen(true)}
             />
           )}
-          {(client ?? error) !== undefined && (
+          {(client !== undefined || error !== undefined) && (
             <View style={styles.dogs}>
               {client && <DogChips {...props} client={client} />}
               <FieldError message={error} />

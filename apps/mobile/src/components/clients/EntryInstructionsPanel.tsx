@@ -5,12 +5,12 @@ import type { EntryInstructions } from '../../hooks/useEntryInstructions.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { Text } from '../Text.tsx';
 
-/** Renders nothing while `instructions` are masked. */
+/** Renders nothing while `instructions` are masked. It is not a live region, which would speak the code unprompted. */
 export function EntryInstructionsPanel({ instructions }: { instructions: EntryInstructions }): ReactNode {
   const styles = useStyles();
   if (!instructions.isRevealed) return null;
   return (
-    <View accessible aria-live="polite" style={styles.panel}>
+    <View accessible style={styles.panel}>
       <Text variant="title" color="warning">
         {instructions.plaintext ?? 'These instructions can’t be read. Enter them again on the client’s page.'}
       </Text>

@@ -37,6 +37,7 @@ export function EntryInstructionsRow({ client }: { client: Client }): ReactNode 
       <ListRow
         {...rowProps}
         subtitle={isRevealed ? undefined : MASK}
+        accessibleLabel={isRevealed ? undefined : 'Getting in, hidden'}
         action={
           <TextButton
             label={toggleLabel}

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { use, useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { layout } from '../../theme/layout.ts';
 import { Icon } from '../Icon.tsx';
 import { Text } from '../Text.tsx';
@@ -9,6 +10,7 @@ import { FieldErrorContext } from './FieldErrorContext.ts';
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   const errorViews = use(FieldErrorContext);
   const viewRef = useRef<ComponentRef<typeof View>>(null);
+  useAnnouncement(message);
 
   useEffect(() => {
     const view = viewRef.current;
@@ -19,7 +21,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 
   if (!message) return null;
   return (
-    <View ref={viewRef} accessible role="alert" style={styles.error}>
+    <View ref={viewRef} accessible role="alert" aria-live="polite" style={styles.error}>
       <Icon icon={CircleAlert} color="error" size={15} />
       <Text variant="label" color="error" style={layout.fill}>
         {message}

@@ -3,8 +3,8 @@ import { SIGN_IN_CODE_LIFETIME_MIN } from '@dog-walker/domain/api/auth.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
+import { SubmitButton } from '../../components/form/SubmitButton.tsx';
 import { TextField } from '../../components/form/TextField.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { PageIntro } from '../../components/PageIntro.tsx';
@@ -36,12 +36,7 @@ export function ConfirmAccountDeletionScreen({ route }: StaticScreenProps<{ emai
   return (
     <Screen
       header={<StackHeader />}
-      footer={
-        <>
-          {form.submitError !== null && <Notice tone="error" message={form.submitError} />}
-          <Button label="Delete my account" variant="destructive" onPress={form.submit} isPending={form.isSubmitting} />
-        </>
-      }
+      footer={<SubmitButton form={form} label="Delete my account" variant="destructive" />}
     >
       <PageIntro
         title="Last step"
