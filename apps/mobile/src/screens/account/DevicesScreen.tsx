@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/EmptyState.tsx';
@@ -47,7 +48,9 @@ function DeviceButton({ device, canTakeOver, onSignedOut }: DeviceButtonProps): 
   if (device.status === 'signedIn') {
     return (
       <Button
-        label={`Sign out ${device.name}`}
+        label="Sign out"
+        accessibleLabel={`Sign out ${device.name}`}
+        icon={LogOut}
         variant="neutral"
         onPress={remoteSignOut.run}
         isPending={remoteSignOut.isPending}

@@ -77,6 +77,17 @@ test('says that the device list needs a connection', async () => {
   expect(await screen.findByText('No connection. Check your signal and try again.')).toBeOnTheScreen();
 });
 
+test('a button is not busy while its confirmation is open', async () => {
+  const server = await startServer();
+  await createSignedInDevice(server);
+  await openSettingsRow(await createSignedInDevice(server), /^Signed-in devices/);
+
+  await pressControl(/^Sign out \w+ phone$/);
+
+  await screen.findByText('Sign it out');
+  expect(screen.queryByRole('button', { busy: true, includeHiddenElements: true })).toBeNull();
+});
+
 test('signing out a lost phone offers to take over its numbering', async () => {
   const server = await startServer();
   await createSignedInDevice(server);
