@@ -1,8 +1,8 @@
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
-import { pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { fillField, openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { addBookedClient } from '@dog-walker/test/walks.ts';
 import { expect, jest, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 const SHEET_TITLE = 'Cancel Biscuit, Wed 13 Jan?';
@@ -34,6 +34,20 @@ test('a sheet closes when a notification opens another screen', async () => {
 
   expect(await screen.findByText('That walk has finished')).toBeOnTheScreen();
   expect(screen.queryByText(SHEET_TITLE)).toBeNull();
+});
+
+test('a confirmation closes when a notification opens another screen', async () => {
+  const device = await createOfflineDevice();
+  await renderApp(device);
+  await openTab('Clients');
+  await pressControl('Add client');
+  await fillField('Owner’s name', 'Hannah');
+  await pressControl('Close');
+  await screen.findByText('Discard your changes?');
+
+  await act(() => device.services.notifications.openNotification({ type: 'walk_overrun' }));
+
+  await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
 });
 
 test('the back button closes a sheet and stays on its screen', async () => {

@@ -2,7 +2,7 @@ import { createStaticNavigation, useNavigationContainerRef } from '@react-naviga
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { OnboardingStep } from '../data/session/getOnboardingStep.ts';
-import { useRuntime, useServices } from '../hooks/AppContext.ts';
+import { useOverlays, useRuntime, useServices } from '../hooks/AppContext.ts';
 import { useAppStateListener } from '../hooks/useAppStateListener.ts';
 import type { RouteParameters } from '../hooks/useStackNavigation.ts';
 import { useSubscription } from '../hooks/useSubscription.ts';
@@ -35,10 +35,17 @@ function SubscriptionRefresher(): null {
 
 export function AppNavigator({ onboardingStep }: { onboardingStep: OnboardingStep }): ReactNode {
   const { notifications, reportError } = useServices();
+  const overlays = useOverlays();
   const isSignedIn = useStore(useRuntime().credentialStore.state, (state) => state.credentials !== null);
   const navigation = useNavigationContainerRef<RouteParameters>();
   const [hasTabs, setHasTabs] = useState(false);
   const updateHasTabs = (): void => setHasTabs(navigation.getRootState()?.routeNames.includes('Tabs') ?? false);
+
+  function handleStateChange(): void {
+    updateHasTabs();
+    // A tapped notification or a remote sign-out has replaced the screen that requested the confirmation.
+    overlays.state.getState().confirmation?.resolve(false);
+  }
 
   useSyncScheduler(isSignedIn);
   useEffect(() => {
@@ -51,7 +58,7 @@ export function AppNavigator({ onboardingStep }: { onboardingStep: OnboardingSte
         ref={navigation}
         theme={navigationThemes[useActiveScheme()]}
         onReady={updateHasTabs}
-        onStateChange={updateHasTabs}
+        onStateChange={handleStateChange}
       />
       {hasTabs && <SubscriptionRefresher />}
       {hasTabs && <NotificationHandler navigation={navigation} />}
