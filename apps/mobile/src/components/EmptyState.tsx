@@ -1,7 +1,8 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsShortWindow } from '../hooks/useIsShortWindow.ts';
 import { layout } from '../theme/layout.ts';
 import type { Tone } from '../theme/tones.ts';
 import { IconTile } from './IconTile.tsx';
@@ -21,7 +22,7 @@ interface Props {
 }
 
 export function EmptyState({ title, message, icon, tone, isCompact, children }: Props): ReactNode {
-  const size = useWindowDimensions().height < 700 || isCompact ? 112 : 196;
+  const size = useIsShortWindow() || isCompact ? 112 : 196;
   return (
     <View style={[layout.centered, styles.container]}>
       {icon ? (

@@ -1,8 +1,9 @@
 import { createSubscribedDevice } from '@dog-walker/test/autopilot.ts';
 import { createOfflineDevice, createSignedInDevice } from '@dog-walker/test/devices.ts';
 import { openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
-import { expect, test } from '@jest/globals';
+import { expect, jest, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { StoreSubscriptionService } from '../../services/StoreSubscriptionService.ts';
 
 const BUY_LABEL = 'Buy · £6.99 a month';
 
@@ -53,6 +54,16 @@ test('Restore says when there is nothing to restore', async () => {
   await pressControl('Restore');
 
   expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
+});
+
+test('"Try again" fetches a price that the store did not return', async () => {
+  jest.spyOn(StoreSubscriptionService.prototype, 'getPriceText').mockResolvedValueOnce(null);
+  await openPaywall(await createSignedInDevice(await startServer()));
+  await screen.findByText('We couldn’t get the price from the store.');
+
+  await pressControl('Try again');
+
+  expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeOnTheScreen();
 });
 
 test('offline, it says that buying needs a connection', async () => {

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
+import { useAnnouncement } from '../../hooks/useAnnouncement.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { ApiError } from '../../services/api/ApiError.ts';
 import type { PurchaseResult, SubscriptionService } from '../../services/SubscriptionService.ts';
@@ -25,11 +26,6 @@ interface Message {
   message: string;
 }
 
-const unconfirmedMessage: Message = {
-  tone: 'warning',
-  message: 'We couldn’t confirm your purchase yet. Tap Restore in a moment. You won’t pay twice.',
-};
-
 const messagesByResult: Record<PurchaseResult, Message | null> = {
   subscribed: null,
   cancelled: { tone: 'neutral', message: 'Cancelled. You haven’t been charged.' },
@@ -47,7 +43,10 @@ const messagesByResult: Record<PurchaseResult, Message | null> = {
     tone: 'error',
     message: 'Subscriptions aren’t set up at our end yet. If you’ve paid, tap Restore later.',
   },
-  storeUnavailable: unconfirmedMessage,
+  storeUnavailable: {
+    tone: 'warning',
+    message: 'We couldn’t confirm your purchase yet. Tap Restore in a moment. You won’t pay twice.',
+  },
 };
 
 /** The server is called only after the store has taken the payment, so its failure must not read as a failed payment. */
@@ -65,6 +64,7 @@ export function PurchaseActions({ walkerId, service, onSubscribed }: Props): Rea
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const [message, setMessage] = useState<Message | null>(null);
+  useAnnouncement(message?.message);
   const price = useQuery({
     queryKey: ['subscriptionPrice', isOnline],
     queryFn: () => service.getPriceText(),
