@@ -19,7 +19,7 @@ export interface FormStatus {
   submitError: string | null;
   /** Increases each time that validation stops a submission. */
   invalidSubmitCount: number;
-  /** True while `onSubmit` runs, including the moment before that state has rendered. */
+  /** True while `onSubmit` or `runSave` runs, including the moment before that state has rendered. */
   isSaving: () => boolean;
   submit: () => void;
 }
@@ -40,6 +40,8 @@ export interface Form<Values> extends FormStatus {
   /** The error of a field that has been left or submitted. */
   getError: (path: FieldPath<Values>) => string | undefined;
   bindText: (path: FieldPath<Values>) => TextFieldBinding;
+  /** Runs a write that supersedes the edits, such as a deletion. `save` can close the screen without a confirmation. */
+  runSave: (save: () => unknown) => Promise<void>;
 }
 
 function findErrors<Values>(schema: z.ZodType, values: Values): FormikErrors<Values> {
@@ -62,18 +64,22 @@ export function useForm<Values extends FormikValues, Output extends object>({
   const [openingValues] = useState(initialValues);
   const isSaving = useRef(false);
 
+  async function runSave(save: () => unknown): Promise<void> {
+    isSaving.current = true;
+    try {
+      await save();
+    } finally {
+      isSaving.current = false;
+    }
+  }
+
   const formik = useFormik<Values>({
     initialValues: openingValues,
     validate: (values) => findErrors(schema, values),
     onSubmit: async (values) => {
       const output = schema.parse(values);
       const changes = pickBy(output, (_value, field) => !isEqual(values[String(field)], openingValues[String(field)]));
-      isSaving.current = true;
-      try {
-        await onSubmit(output, changes);
-      } finally {
-        isSaving.current = false;
-      }
+      await runSave(() => onSubmit(output, changes));
     },
   });
 
@@ -100,6 +106,7 @@ export function useForm<Values extends FormikValues, Output extends object>({
     submit: submission.run,
     setFields: (changes) => void formik.setValues((values) => ({ ...values, ...changes })),
     getError,
+    runSave,
     bindText: (path) => ({
       value: String(getIn(formik.values, path)),
       error: getError(path),

@@ -44,8 +44,9 @@ export async function saveDogRows(context: CommandContext, dogs: readonly NewRow
 
 /** Returns the id of the new dog. */
 export async function createDog(context: CommandContext, clientId: string, newDog: NewDog): Promise<string> {
+  const client = await getRow(context.transaction, 'client', clientId);
   context.describeChange(`New dog: ${newDog.name}`);
-  const dog = buildDogRow(context, clientId, newDog);
+  const dog = buildDogRow(context, client.id, newDog);
   await saveDogRows(context, [dog]);
   return dog.id;
 }

@@ -26,8 +26,9 @@ export function DogArchiveButton({ dog }: { dog: Dog }): ReactNode {
     navigation.goBack();
   });
 
-  if (dog.archivedAt !== null)
+  if (dog.archivedAt !== null) {
     return <TextButton label="Move out of the archive" icon={ArchiveRestore} onPress={unarchiving.run} />;
+  }
   return (
     <TextButton label={`No longer walking ${dog.name}?`} icon={Archive} color="textMuted" onPress={archiving.run} />
   );

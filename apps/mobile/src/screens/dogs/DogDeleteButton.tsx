@@ -1,3 +1,4 @@
+import type { DogFormValues } from '@dog-walker/domain/forms/dogForm.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
@@ -6,10 +7,12 @@ import { deleteDog, hasDogVisits } from '../../data/dogs/deleteDog.ts';
 import { useOverlays, useRuntime } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import type { Form } from '../../hooks/useForm.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 
 /** Renders nothing for a dog with visits, which can only be archived. */
-export function DogDeleteButton({ dog: { id, clientId, name } }: { dog: Dog }): ReactNode {
+export function DogDeleteButton({ dog, form }: { dog: Dog; form: Form<DogFormValues> }): ReactNode {
+  const { id, clientId, name } = dog;
   const navigation = useStackNavigation();
   const { runCommand } = useRuntime();
   const { requestConfirmation, showToast } = useOverlays();
@@ -21,8 +24,10 @@ export function DogDeleteButton({ dog: { id, clientId, name } }: { dog: Dog }): 
       confirmLabel: `Delete ${name}`,
     });
     if (!isConfirmed) return;
-    await runCommand(deleteDog, id);
-    navigation.goBack();
+    await form.runSave(async () => {
+      await runCommand(deleteDog, id);
+      navigation.goBack();
+    });
     showToast({ message: `${name} deleted` });
   });
 

@@ -1,18 +1,14 @@
 import { createDogFormSchema, getDogFormValues } from '@dog-walker/domain/forms/dogForm.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
-import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.tsx';
-import { DateButton } from '../../components/form/DateButton.tsx';
 import { FormScreen } from '../../components/form/FormScreen.tsx';
-import { PickerRow } from '../../components/form/PickerRow.tsx';
 import { TextField } from '../../components/form/TextField.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
-import { SegmentedControl } from '../../components/SegmentedControl.tsx';
 import { createDog, updateDog } from '../../data/dogs/dogCommands.ts';
 import { findRow } from '../../database/readRows.ts';
 import { useRuntime } from '../../hooks/AppContext.ts';
@@ -20,14 +16,10 @@ import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useForm } from '../../hooks/useForm.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { DogAgeField } from './DogAgeField.tsx';
 import { DogArchiveButton } from './DogArchiveButton.tsx';
 import { DogDeleteButton } from './DogDeleteButton.tsx';
 import { DogPhotoField } from './DogPhotoField.tsx';
-
-const ageOptions = [
-  { value: 'age', label: 'Age' },
-  { value: 'birthDate', label: 'Date of birth' },
-] as const;
 
 function DogForm({ clientId, dog }: { clientId: string; dog: Dog | null }): ReactNode {
   const navigation = useStackNavigation();
@@ -41,7 +33,7 @@ function DogForm({ clientId, dog }: { clientId: string; dog: Dog | null }): Reac
       navigation.goBack();
     },
   });
-  const { birthDate, photoUri } = form.values;
+  const { photoUri } = form.values;
 
   return (
     <FormScreen form={form} header={<StackHeader title={dog?.name ?? 'New dog'} isEditor />} submitLabel="Save dog">
@@ -49,21 +41,7 @@ function DogForm({ clientId, dog }: { clientId: string; dog: Dog | null }): Reac
       <Card>
         <TextField label="Name" kind="name" {...form.bindText('name')} />
         <TextField label="Breed" kind="name" {...form.bindText('breed')} />
-        <SegmentedControl
-          label="How to record the age"
-          options={ageOptions}
-          value={birthDate ? 'birthDate' : 'age'}
-          onChange={(option) =>
-            form.setFields({ birthDate: option === 'age' ? null : (dog?.birthDate ?? addDays(currentDate, -365)) })
-          }
-        />
-        {birthDate ? (
-          <PickerRow label="Born" error={form.getError('birthDate')}>
-            <DateButton label="Born" date={birthDate} onChange={(date) => form.setFields({ birthDate: date })} />
-          </PickerRow>
-        ) : (
-          <TextField label="Age in years" kind="decimal" {...form.bindText('ageYears')} />
-        )}
+        <DogAgeField form={form} />
       </Card>
       <SectionHeader title="Good to know" />
       <Card>
@@ -84,7 +62,7 @@ function DogForm({ clientId, dog }: { clientId: string; dog: Dog | null }): Reac
       {dog && (
         <View>
           <DogArchiveButton dog={dog} />
-          <DogDeleteButton dog={dog} />
+          <DogDeleteButton dog={dog} form={form} />
         </View>
       )}
     </FormScreen>
