@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MIN } from '@dog-walker/domain/api/auth.ts';
+import { formatCount } from '@dog-walker/domain/text.ts';
 import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
@@ -19,26 +20,19 @@ import { CodeInput } from './CodeInput.tsx';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
+/** Counts down from when it is mounted. */
 function ResendButton({ onResend }: { onResend: () => void }): ReactNode {
   const currentTime = useCurrentTime(SECOND_MS);
-  const [sentAt, setSentAt] = useState(currentTime);
+  const [sentAt] = useState(currentTime);
   const remainingSeconds = Math.ceil((sentAt + RESEND_DELAY_MS - currentTime) / SECOND_MS);
   if (remainingSeconds > 0) {
     return (
       <Text variant="caption" color="textMuted" isTabular style={layout.centeredText}>
-        Nothing yet? Check your junk folder, or ask again in {remainingSeconds} s.
+        Nothing yet? Check your junk folder, or ask again in {formatCount(remainingSeconds, 'second')}.
       </Text>
     );
   }
-  return (
-    <TextButton
-      label="Send a new code"
-      onPress={() => {
-        setSentAt(currentTime);
-        onResend();
-      }}
-    />
-  );
+  return <TextButton label="Send a new code" onPress={onResend} />;
 }
 
 export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactNode {
@@ -47,6 +41,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
   const { showToast } = useOverlays();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
+  const [resendCount, setResendCount] = useState(0);
 
   const verification = useAction(async (enteredCode: string) => {
     if (enteredCode.length < SIGN_IN_CODE_LENGTH) return setError(`Enter all ${SIGN_IN_CODE_LENGTH} digits`);
@@ -67,6 +62,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
 
   const resend = useAction(async () => {
     await requestSignInCode(runtime, email);
+    setResendCount(resendCount + 1);
     handleCodeChange('');
     showToast({ message: 'A new code is on its way.' });
   }, setError);
@@ -82,7 +78,7 @@ export function SignInCodeScreen({ route }: StaticScreenProps<{ email: string }>
       />
       <CodeInput code={code} isInvalid={error !== undefined} onChange={handleCodeChange} />
       <FieldError message={error} />
-      <ResendButton onResend={resend.run} />
+      <ResendButton key={resendCount} onResend={resend.run} />
     </Screen>
   );
 }

@@ -75,6 +75,18 @@ test('a new code can be sent after the delay', async () => {
   expect(server.mailbox.messages).toHaveLength(2);
 });
 
+test('a failed request for a new code can be repeated without the delay', async () => {
+  const { device } = await openCodeStep();
+  device.clock.advanceTime(MINUTE_MS);
+  await changeAppState('active');
+  device.setOnline(false);
+
+  await pressControl('Send a new code');
+
+  await screen.findByText(/^No connection/);
+  expect(screen.getByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
+});
+
 test('the rate limit says how long to wait', async () => {
   const { device } = await openEmailStep();
   await Promise.all(range(5).map(() => requestSignInCode(device, WALKER_EMAIL)));
