@@ -16,6 +16,7 @@ test('demo clients', async ({ phone, page }) => {
   await phone.pressControl(/Hannah Clarke/);
   await phone.captureScreen('clients-detail');
   await phone.pressControl('Show entry instructions');
+  await page.getByRole('button', { name: 'Edit entry instructions' }).scrollIntoViewIfNeeded();
   await phone.captureScreen('clients-detail-revealed');
   await phone.pressControl('Edit entry instructions');
   await phone.captureScreen('clients-entry-editor');
@@ -68,7 +69,10 @@ test('first client', async ({ phone }) => {
   await phone.pressControl(/^Born/);
   await phone.captureScreen('clients-dog-birth-date');
   await phone.pressControl('Close');
+  await phone.fillField('Medical notes', 'Epilepsy: one tablet with lunch. Ring the vet if a fit lasts two minutes.');
+  await phone.fillField('Temperament', 'Nervous of bikes');
   await phone.pressControl('Save dog');
+  await phone.captureScreen('clients-detail-medical-notes');
   await phone.pressControl(/^Juno/);
   await phone.pressControl('Added by mistake? Delete');
   await phone.captureScreen('clients-dog-delete');
@@ -88,8 +92,15 @@ test('long names and the cap', async ({ phone }) => {
   });
   await phone.openTab('Clients');
   await phone.captureScreen('clients-long-names');
+  await phone.pressControl('Add client');
+  await phone.expectText(/^Buy/);
+  await phone.captureScreen('paywall-at-cap');
+  await phone.pressControl('Close');
   await phone.pressControl(new RegExp(name));
   await phone.captureScreen('clients-detail-long-names');
+  await phone.pressControl('Delete client');
+  await phone.captureScreen('clients-delete-long-names');
+  await phone.pressControl('Close');
 
   const client = (await otherDevice.listRows('client')).find((row) => row.name === name);
   await otherDevice.runCommand(deleteClient, client.id);

@@ -24,6 +24,7 @@ test('settings', async ({ phone }) => {
   await phone.pressControl('Add time off');
   await phone.captureScreen('settings-time-off-editor');
   await phone.pressControl('Save time off');
+  await phone.expectText('Time off saved');
   await phone.captureScreen('settings-time-off');
   await phone.pressControl('Back');
   await phone.pressControl(/^Sign out/);

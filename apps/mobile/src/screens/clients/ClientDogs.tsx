@@ -8,6 +8,7 @@ import { Card } from '../../components/Card.tsx';
 import { describeDog } from '../../components/dogs/describeDog.ts';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
+import { Notice } from '../../components/Notice.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -20,10 +21,33 @@ import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
 
 const MAX_HALF_WIDTH_NAME_LENGTH = 9;
+const MAX_BADGE_LENGTH = 16;
+
+/** A badge would truncate these, and a dose or an allergen could be the part that is cut. */
+function hasLongMedicalNotes(dog: Dog): boolean {
+  return dog.medicalNotes.length > MAX_BADGE_LENGTH || dog.medicalNotes.includes('\n');
+}
+
+function DogCareNotes({ dog }: { dog: Dog }): ReactNode {
+  const hasNotice = hasLongMedicalNotes(dog);
+  const hasMedicalBadge = dog.medicalNotes !== '' && !hasNotice;
+  if (dog.medicalNotes === '' && dog.temperament === '') return null;
+  return (
+    <View style={styles.careNotes}>
+      {hasNotice && (
+        <View style={styles.fullWidthCell}>
+          <Notice tone="error" icon={Pill} message={dog.medicalNotes} />
+        </View>
+      )}
+      {hasMedicalBadge && <Badge label={dog.medicalNotes} tone="error" icon={Pill} />}
+      {dog.temperament !== '' && <Badge label={dog.temperament} />}
+    </View>
+  );
+}
 
 function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode {
   const summary = describeDog(dog, useCurrentDate());
-  const isFullWidth = useHasLargeText() || dog.name.length > MAX_HALF_WIDTH_NAME_LENGTH;
+  const isFullWidth = useHasLargeText() || dog.name.length > MAX_HALF_WIDTH_NAME_LENGTH || hasLongMedicalNotes(dog);
   const isArchived = dog.archivedAt !== null;
   return (
     <Touchable onPress={onPress} style={[styles.cell, isFullWidth && styles.fullWidthCell]}>
@@ -39,12 +63,7 @@ function DogCard({ dog, onPress }: { dog: Dog; onPress: () => void }): ReactNode
             </Text>
           </View>
         </View>
-        {!isArchived && dog.medicalNotes + dog.temperament !== '' && (
-          <View style={styles.badges}>
-            {dog.medicalNotes !== '' && <Badge label={dog.medicalNotes} tone="error" icon={Pill} />}
-            {dog.temperament !== '' && <Badge label={dog.temperament} />}
-          </View>
-        )}
+        {!isArchived && <DogCareNotes dog={dog} />}
       </Card>
     </Touchable>
   );
@@ -81,5 +100,5 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 160 },
   fullWidthCell: { flexBasis: '100%' },
   card: { flexGrow: 1, padding: spacing.md, gap: spacing.sm },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  careNotes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });

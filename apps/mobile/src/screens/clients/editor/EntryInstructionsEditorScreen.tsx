@@ -1,6 +1,6 @@
 import { entryInstructionsFormSchema } from '@dog-walker/domain/forms/clientForm.ts';
 import type { Client } from '@dog-walker/domain/model/client.ts';
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useIsFocused, type StaticScreenProps } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/Button.tsx';
@@ -40,7 +40,10 @@ function EntryInstructionsForm({ client }: { client: Client }): ReactNode {
     },
   });
 
-  useAppBlurListener(() => client.entryInstructions && setIsMasked(true));
+  // A client's first instructions need no unlock, so a phone without a screen lock could not unmask them.
+  const needsUnlock = client.entryInstructions !== null;
+  useAppBlurListener(() => needsUnlock && setIsMasked(true));
+  if (!useIsFocused() && needsUnlock && !isMasked) setIsMasked(true);
   const unlock = useAction(async () => setIsMasked(!(await requestUnlock(`Edit how to get in for ${client.name}`))));
 
   return (
