@@ -29,9 +29,11 @@ function describeService(lengthText: string, extraDogRatePence: number | null): 
 export function PriceListScreen(): ReactNode {
   const navigation = useStackNavigation();
   const walkerQuery = useScreenQuery(getWalker);
-  const items = useScreenQuery(listPriceListItems).data ?? [];
+  const itemsQuery = useScreenQuery(listPriceListItems);
   const walker = walkerQuery.data;
+  const items = itemsQuery.data;
   if (!walker) return <QueryFallbackScreen query={walkerQuery} />;
+  if (!items) return <QueryFallbackScreen query={itemsQuery} />;
 
   const editStandardRates = (): void => navigation.navigate('StandardRatesEditor');
   return (

@@ -1,44 +1,38 @@
 import { timeOffFormSchema } from '@dog-walker/domain/forms/timeOffForm.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
-import { addDays, countDaysBetween } from '@dog-walker/domain/time/calendarDate.ts';
+import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { xor } from 'es-toolkit';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { BookingListRow } from '../../components/bookings/BookingListRow.tsx';
-import { Card } from '../../components/Card.tsx';
 import { Chip } from '../../components/Chip.tsx';
-import { ClientPickerSheet } from '../../components/clients/ClientPickerSheet.tsx';
-import { DateButton } from '../../components/form/DateButton.tsx';
-import { FormScreen } from '../../components/form/FormScreen.tsx';
-import { PickerButton } from '../../components/form/PickerButton.tsx';
-import { PickerRow } from '../../components/form/PickerRow.tsx';
+import { SubmitButton } from '../../components/form/SubmitButton.tsx';
 import { Notice } from '../../components/Notice.tsx';
-import { RowGroup } from '../../components/RowGroup.tsx';
+import { RowList } from '../../components/RowList.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
-import { SegmentedControl } from '../../components/SegmentedControl.tsx';
 import { describeBooking } from '../../data/bookings/describeBooking.ts';
-import { listClients } from '../../data/clients/clientQueries.ts';
 import { createTimeOff } from '../../data/timeOff/timeOffCommands.ts';
 import { getTimeOffEffect } from '../../data/timeOff/timeOffQueries.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation.ts';
 import { useForm } from '../../hooks/useForm.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { useUndoableCommand } from '../../hooks/useUndoableCommand.ts';
+import { TimeOffFields } from './TimeOffFields.tsx';
 
-const subjectOptions = [
-  { value: 'walker', label: 'I’m away' },
-  { value: 'client', label: 'A client is away' },
-] as const;
+function describeSkippedOccurrences(occurrenceCount: number): string {
+  if (occurrenceCount === 0) return 'No regular visits fall in these dates';
+  return `${formatCount(occurrenceCount, 'regular visit')} will be skipped, with no charge`;
+}
 
 export function TimeOffEditorScreen({ route }: StaticScreenProps<{ clientId?: string }>): ReactNode {
   const navigation = useStackNavigation();
   const runUndoableCommand = useUndoableCommand();
   const currentDate = useCurrentDate();
-  const clients = useScreenQuery(listClients).data ?? [];
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const form = useForm({
     schema: timeOffFormSchema,
     initialValues: {
@@ -52,79 +46,47 @@ export function TimeOffEditorScreen({ route }: StaticScreenProps<{ clientId?: st
       navigation.goBack();
     },
   });
-  const { clientId, startDate, endDate, skippedBookingIds } = form.values;
-  const effect = useScreenQuery(getTimeOffEffect, timeOffFormSchema.safeParse(form.values).data ?? null).data;
-  const client = clients.find(({ id }) => id === clientId);
+  useDiscardConfirmation(form);
+  const { skippedBookingIds } = form.values;
+  // Without the selection, so that changing it runs no query.
+  const period = timeOffFormSchema.safeParse({ ...form.values, skippedBookingIds: [] }).data ?? null;
+  const effect = useScreenQuery(getTimeOffEffect, period).data;
   const storedBookings = effect?.storedBookings ?? [];
 
+  const listHeader = (
+    <>
+      <TimeOffFields form={form} />
+      {period && effect && (
+        <Notice tone="primary" icon={Repeat} message={describeSkippedOccurrences(effect.occurrenceCount)} />
+      )}
+      {storedBookings.length > 0 && <SectionHeader title="One-off bookings stay unless you skip them" />}
+    </>
+  );
   return (
-    <FormScreen form={form} header={<StackHeader title="New time off" isEditor />} submitLabel="Save time off">
-      <SegmentedControl
-        label="Who is away"
-        options={subjectOptions}
-        value={clientId ? 'client' : 'walker'}
-        onChange={(subject) => (subject === 'client' ? setIsPickerOpen(true) : form.setFields({ clientId: null }))}
-      />
-      <Card>
-        {client && (
-          <PickerRow label="Client">
-            <PickerButton label="Client" valueText={client.name} onPress={() => setIsPickerOpen(true)} />
-          </PickerRow>
-        )}
-        <PickerRow label="First day">
-          <DateButton
-            label="First day"
-            date={startDate}
-            onChange={(date) =>
-              form.setFields({ startDate: date, endDate: addDays(endDate, countDaysBetween(startDate, date)) })
+    <Screen
+      header={<StackHeader title="New time off" isEditor />}
+      footer={<SubmitButton form={form} label="Save time off" />}
+      isScrollable={false}
+    >
+      <RowList
+        header={listHeader}
+        items={storedBookings}
+        getKey={(booking) => booking.id}
+        renderRow={(booking) => (
+          <BookingListRow
+            booking={booking}
+            action={
+              <Chip
+                role="checkbox"
+                label="Skip"
+                accessibleLabel={`Skip ${describeBooking(booking)}`}
+                isSelected={skippedBookingIds.includes(booking.id)}
+                onPress={() => form.setFields({ skippedBookingIds: xor(skippedBookingIds, [booking.id]) })}
+              />
             }
           />
-        </PickerRow>
-        <PickerRow label="Last day" error={form.getError('endDate')}>
-          <DateButton label="Last day" date={endDate} onChange={(date) => form.setFields({ endDate: date })} />
-        </PickerRow>
-      </Card>
-      {effect && (
-        <Notice
-          tone="primary"
-          icon={Repeat}
-          message={
-            effect.occurrenceCount === 0
-              ? 'No regular visits fall in these dates'
-              : `${formatCount(effect.occurrenceCount, 'regular visit')} will be skipped, with no charge`
-          }
-        />
-      )}
-
-      {storedBookings.length > 0 && (
-        <>
-          <SectionHeader title="One-off bookings stay unless you skip them" />
-          <RowGroup>
-            {storedBookings.map((booking) => (
-              <BookingListRow
-                key={booking.id}
-                booking={booking}
-                action={
-                  <Chip
-                    role="checkbox"
-                    label="Skip"
-                    accessibleLabel={`Skip ${describeBooking(booking)}`}
-                    isSelected={skippedBookingIds.includes(booking.id)}
-                    onPress={() => form.setFields({ skippedBookingIds: xor(skippedBookingIds, [booking.id]) })}
-                  />
-                }
-              />
-            ))}
-          </RowGroup>
-        </>
-      )}
-      {isPickerOpen && (
-        <ClientPickerSheet
-          clients={clients}
-          onSelect={({ id }) => form.setFields({ clientId: id })}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
-      )}
-    </FormScreen>
+        )}
+      />
+    </Screen>
   );
 }
