@@ -21,10 +21,11 @@ test('acceptance 3: an alternate-week series from 6 January has none in the next
   await waitFor(() => expect(countCalendarBlocks()).toBe(3));
 
   await pressControl('Next week');
-  await screen.findByText('13–19 Jan');
+  await screen.findByRole('button', { name: /13–19 Jan 2025$/ });
+  await screen.findByText(/^Nothing booked this week/);
   expect(countCalendarBlocks()).toBe(0);
 
   await pressControl('Next week');
-  await screen.findByText('20–26 Jan');
-  expect(countCalendarBlocks()).toBe(3);
+  await screen.findByRole('button', { name: /20–26 Jan 2025$/ });
+  await waitFor(() => expect(countCalendarBlocks()).toBe(3));
 });

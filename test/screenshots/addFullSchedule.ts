@@ -36,7 +36,11 @@ const households = [
   'Zara Ali, Clover',
 ].map((names) => names.split(', '));
 
-const medicalNotesByDogName = { Pepper: 'Chicken allergy', Ziggy: 'Bad back, no stairs' };
+const medicalNotesByDogName = {
+  Pepper: 'Chicken allergy',
+  Ziggy: 'Bad back, no stairs',
+  Pickle: 'Tablet with breakfast',
+};
 const streets = ['Alder Road', 'Elm Grove', 'Mill Court', 'Canal Street', 'Quarry Steps'];
 
 const weeklyWalks = [

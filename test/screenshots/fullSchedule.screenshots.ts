@@ -29,10 +29,21 @@ test('a full schedule', async ({ phone }) => {
   await phone.openTab('Clients');
   await phone.captureScreen('clients-full');
 
+  await phone.openTab('Settings');
+  await phone.pressControl(/^Time off/);
+  await phone.pressControl('Add time off');
+  await phone.pressControl(/^Skip Bento/, 'checkbox');
+  await phone.captureScreen('settings-time-off-bookings');
+  await phone.pressControl('Close');
+  await phone.pressControl('Discard');
+  await phone.pressControl('Back');
+
   await phone.openTab('Calendar');
   await phone.captureScreen('calendar-full-week');
   await phone.pressControl('Next week');
   await phone.captureScreen('calendar-full-time-off');
+  for (let weekCount = 0; weekCount < 4; weekCount++) await phone.pressControl('Previous week');
+  await phone.captureScreen('calendar-other-year');
   await phone.pressControl('Go to today');
   await phone.advanceTime(4 * HOUR_MS);
   await phone.pressControl('Day', 'radio');

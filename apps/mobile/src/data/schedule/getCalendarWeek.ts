@@ -8,6 +8,7 @@ import { listPendingRequests, type BookingRequest } from '../requests/requestQue
 import { listTimeOff, type TimeOffPeriod } from '../timeOff/timeOffQueries.ts';
 
 export interface CalendarWeek {
+  startDate: IsoDate;
   bookings: BookingDetails[];
   /** Skipped or cancelled. */
   inactiveBookings: BookingDetails[];
@@ -20,6 +21,7 @@ export async function getCalendarWeek(reader: Reader, startDate: IsoDate): Promi
   const dateRange = { startDate, endDate: addDays(startDate, 6) };
   const [bookings, inactiveBookings] = partition(await listBookings(reader, dateRange), isActiveBooking);
   return {
+    startDate,
     bookings,
     inactiveBookings,
     timeOff: await listTimeOff(reader, dateRange),

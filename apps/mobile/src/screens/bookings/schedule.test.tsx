@@ -25,7 +25,7 @@ describe('Today', () => {
     expect(await screen.findByText('Next')).toBeOnTheScreen();
   });
 
-  test('ticks off the first step of a new account’s checklist', async () => {
+  test('completes the first step of a new account’s checklist', async () => {
     await renderApp(await createOfflineDevice());
 
     await pressControl('Add a client');
@@ -155,6 +155,16 @@ test('a group in the Calendar opens the Booking editor at its time', async () =>
   expect(await screen.findByRole('button', { name: 'Start time, 14:00' })).toBeOnTheScreen();
 });
 
+test('a Calendar block names a medical alert', async () => {
+  const device = await createOfflineDevice();
+  await addBooking(device, await addClient(device, { dogs: [{ name: 'Pepper', medicalNotes: 'Chicken allergy' }] }));
+  await renderApp(device);
+
+  await openTab('Calendar');
+
+  expect(await screen.findByRole('button', { name: 'Wed 13 Jan, 11:00, Pepper, medical alert' })).toBeOnTheScreen();
+});
+
 test('the time picker sets any minute', async () => {
   await renderWithBooking();
   await pressControl('New booking');
@@ -168,7 +178,7 @@ test('the time picker sets any minute', async () => {
   expect(screen.getByRole('button', { name: 'Start time, 14:46' })).toBeOnTheScreen();
 });
 
-test('time off is one form', async () => {
+test('the time-off editor skips the occurrences of the next seven days by default', async () => {
   const device = await renderWithBooking({ intervalWeeks: 1 });
 
   await openTab('Settings');
@@ -177,4 +187,16 @@ test('time off is one form', async () => {
   await pressControl('Save time off');
 
   expect(await describeSchedule(device, '2027-01-13', '2027-01-27')).toEqual(['01-13 11:00', '01-27 11:00']);
+});
+
+test('the time-off editor skips a selected one-off booking', async () => {
+  const device = await renderWithBooking({ date: '2027-01-15' });
+  await openTab('Settings');
+  await pressControl(/^Time off/);
+  await pressControl('Add time off');
+
+  await pressControl('Skip Biscuit, Fri 15 Jan', 'checkbox');
+  await pressControl('Save time off');
+
+  expect(await describeSchedule(device, '2027-01-15')).toEqual(['01-15 11:00 skipped']);
 });

@@ -3,8 +3,9 @@ import { countNights } from '@dog-walker/domain/schedule/countNights.ts';
 import { assignColumns } from '@dog-walker/domain/schedule/overlaps.ts';
 import { formatCount, getFirstName, joinNames } from '@dog-walker/domain/text.ts';
 import { countDaysBetween, isDateInRange, type DateRange } from '@dog-walker/domain/time/calendarDate.ts';
+import { formatDateRange } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate } from '@dog-walker/domain/time/londonTime.ts';
-import { sortBy } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Luggage from 'lucide-react-native/icons/luggage';
@@ -12,7 +13,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { hasMedicalNotes } from '../../components/bookings/describeBookings.ts';
+import { MedicalMarker } from '../../components/bookings/MedicalMarker.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
@@ -39,6 +42,7 @@ interface Bar extends DateRange {
   icon: LucideIcon;
   tone: Tone;
   isDashed?: boolean;
+  hasMedicalAlert?: boolean;
   onPress: () => void;
 }
 
@@ -54,6 +58,7 @@ function listBars({ week, visibleRange, onOpenBookings, onOpenRequests }: Props,
       label: `${formatDogNames(sit.dogs)} · ${formatCount(countNights(sit), 'night')}`,
       icon: Moon,
       tone: 'sit',
+      hasMedicalAlert: sit.dogs.some(hasMedicalNotes),
       onPress: () => onOpenBookings([sit]),
     }));
   const requestBars = week.pendingRequests
@@ -92,11 +97,38 @@ function listBars({ week, visibleRange, onOpenBookings, onOpenRequests }: Props,
   return bars;
 }
 
+function BarButton({ bar, position }: { bar: Bar; position: Pick<ViewStyle, 'left' | 'width'> }): ReactNode {
+  const { label, icon, tone, isDashed, hasMedicalAlert, onPress } = bar;
+  const { container, content } = tones[tone];
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={compact([label, formatDateRange(bar), hasMedicalAlert && 'medical alert']).join(', ')}
+      onPress={onPress}
+      hitSlop={6}
+      style={[styles.cell, position]}
+    >
+      <View
+        style={[
+          styles.bar,
+          isDashed && styles.dashedBar,
+          { backgroundColor: colors[container], borderColor: colors[content] },
+        ]}
+      >
+        <Icon icon={icon} color={content} size={13} />
+        <Text variant="badge" color={content} numberOfLines={1} maxFontSizeMultiplier={1.3} style={layout.shrink}>
+          {label}
+        </Text>
+        {hasMedicalAlert && <MedicalMarker />}
+      </View>
+    </Touchable>
+  );
+}
+
 /** Sits, requests for sits and time off, as bars across their days. */
 export function AllDayBars(props: Props): ReactNode {
   const { startDate, endDate } = props.visibleRange;
   const navigation = useStackNavigation();
-  const colors = useColors();
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   // `start` and `end` are day indexes in the visible range.
   const visibleBars = listBars(props, () => navigation.navigate('TimeOffList'))
@@ -111,35 +143,15 @@ export function AllDayBars(props: Props): ReactNode {
     <ScrollView alwaysBounceVertical={false} style={styles.container} contentContainerStyle={gridMargins}>
       {assignColumns(sortBy(visibleBars, ['start'])).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {row.map(({ key, label, icon, tone, isDashed, start, end, onPress }) => (
-            <Touchable
-              key={key}
-              onPress={onPress}
-              hitSlop={6}
-              style={[
-                styles.cell,
-                { left: `${(start / dayCount) * 100}%`, width: `${((end - start) / dayCount) * 100}%` },
-              ]}
-            >
-              <View
-                style={[
-                  styles.bar,
-                  isDashed && styles.dashedBar,
-                  { backgroundColor: colors[tones[tone].container], borderColor: colors[tones[tone].content] },
-                ]}
-              >
-                <Icon icon={icon} color={tones[tone].content} size={13} />
-                <Text
-                  variant="badge"
-                  color={tones[tone].content}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                  style={layout.shrink}
-                >
-                  {label}
-                </Text>
-              </View>
-            </Touchable>
+          {row.map((bar) => (
+            <BarButton
+              key={bar.key}
+              bar={bar}
+              position={{
+                left: `${(bar.start / dayCount) * 100}%`,
+                width: `${((bar.end - bar.start) / dayCount) * 100}%`,
+              }}
+            />
           ))}
         </View>
       ))}

@@ -2,37 +2,54 @@ import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
 import { getLondonTime } from '@dog-walker/domain/time/londonTime.ts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { formatBookingTime, getBookingTitle, listGroupDogs } from '../../components/bookings/describeBookings.ts';
+import {
+  formatBookingTime,
+  getBookingTitle,
+  hasMedicalNotes,
+  listGroupDogs,
+} from '../../components/bookings/describeBookings.ts';
 import { DogAvatarStack } from '../../components/dogs/DogAvatarStack.tsx';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { GridBlock, type BlockProps } from './GridBlock.tsx';
-import type { PositionedBookings } from './layOutBlocks.ts';
+import type { PositionedBlock } from './layOutBlocks.ts';
 
-function describeBlock({ bookings, start }: PositionedBookings): { title: string; details: string } {
+const MAX_AVATAR_COUNT = 4;
+
+function describeBlock({ bookings, startsAt }: PositionedBlock): { title: string; details: string } {
   const [booking] = bookings;
   const dogs = listGroupDogs(bookings);
-  if (!booking || bookings.length > 1)
-    return { title: formatCount(dogs.length, 'dog'), details: `${getLondonTime(start)} · ${formatDogNames(dogs)}` };
+  const startTime = getLondonTime(startsAt);
+  if (!booking || bookings.length > 1) {
+    return { title: formatCount(dogs.length, 'dog'), details: `${startTime} · ${formatDogNames(dogs)}` };
+  }
   return {
     title: getBookingTitle(booking),
-    details: compact([getLondonTime(start), booking.client.name, getStreet(booking.client.addressText)]).join(' · '),
+    details: compact([startTime, booking.client.name, getStreet(booking.client.addressText)]).join(' · '),
   };
 }
 
-export function BookingBlock(props: BlockProps<PositionedBookings>): ReactNode {
-  const { bookings, start } = props.block;
+export function BookingBlock(props: BlockProps): ReactNode {
+  const { bookings, startsAt } = props.block;
   const dogs = listGroupDogs(bookings);
+  const hasMedicalAlert = dogs.some(hasMedicalNotes);
   const isCompleted = bookings.every((booking) => booking.status === 'completed');
+  const labelParts = [
+    formatBookingTime(startsAt),
+    formatDogNames(dogs),
+    hasMedicalAlert && 'medical alert',
+    isCompleted && 'done',
+  ];
   return (
     <GridBlock
       {...props}
       {...describeBlock(props.block)}
       variant={isCompleted ? 'completed' : 'scheduled'}
-      accessibleLabel={compact([formatBookingTime(start), formatDogNames(dogs), isCompleted && 'done']).join(', ')}
+      accessibleLabel={compact(labelParts).join(', ')}
+      hasMedicalAlert={hasMedicalAlert}
       dogNames={dogs.map((dog) => dog.name)}
       trailing={
         <DogAvatarStack
-          dogs={dogs.slice(0, 4)}
+          dogs={dogs.slice(0, MAX_AVATAR_COUNT)}
           size={26}
           backgroundColor={isCompleted ? 'primaryContainer' : 'primary'}
         />

@@ -1,18 +1,15 @@
 import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
 import { isDateInRange, type DateRange, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate, formatDateRange } from '@dog-walker/domain/time/formatDate.ts';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DatePickerSheet } from '../../components/form/DatePickerSheet.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
-import { TabHeader } from '../../components/screen/TabHeader.tsx';
 import { SegmentedControl } from '../../components/SegmentedControl.tsx';
-import { TextButton } from '../../components/TextButton.tsx';
+import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
@@ -24,9 +21,7 @@ interface Props {
   mode: CalendarMode;
   visibleRange: DateRange;
   currentDate: IsoDate;
-  /** An undefined `date` follows the current date. */
   onChange: (changes: { date?: IsoDate; mode?: CalendarMode }) => void;
-  onMovePeriod: (direction: number) => void;
 }
 
 const modeOptions = [
@@ -34,55 +29,51 @@ const modeOptions = [
   { value: 'week', label: 'Week' },
 ] as const;
 
-const MIN_WIDTH_FOR_FULL_MONTH = 385;
+/** The width of the header without the month's name, and the average width of a letter in that name. */
+const CONTROLS_WIDTH = 236;
+const TITLE_LETTER_WIDTH = 19.5;
 
-export function CalendarHeader({ date, mode, visibleRange, currentDate, onChange, onMovePeriod }: Props): ReactNode {
+export function CalendarHeader({ date, mode, visibleRange, currentDate, onChange }: Props): ReactNode {
   const navigation = useStackNavigation();
   const { width, fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const showsToday = isDateInRange(currentDate, visibleRange);
-  const year = visibleRange.endDate.slice(0, 4);
-  const rangeText = formatDateRange(visibleRange) + (currentDate.startsWith(year) ? '' : ` ${year}`);
+  const year = date.slice(0, 4);
+  const isCurrentYear = currentDate.startsWith(year);
+  const monthName = formatDate(date, 'month');
+  const hasRoomForMonthName = CONTROLS_WIDTH + monthName.length * TITLE_LETTER_WIDTH <= width / fontScale;
 
   return (
-    <>
-      <TabHeader title={formatDate(date, width / fontScale < MIN_WIDTH_FOR_FULL_MONTH ? 'shortMonth' : 'month')}>
-        <SegmentedControl
-          label="View"
-          options={modeOptions}
-          value={mode}
-          onChange={(newMode) => onChange({ mode: newMode })}
-        />
-        <IconButton
-          icon={Plus}
-          label="New booking"
-          isPrimary
-          onPress={() => navigation.navigate('NewBooking', showsToday ? {} : { date })}
-        />
-      </TabHeader>
-      <View style={styles.periodRow}>
-        <TextButton
-          label={rangeText}
-          accessibleLabel={`Go to a date, showing ${rangeText}`}
-          icon={CalendarDays}
-          color="text"
-          onPress={() => setIsPickerOpen(true)}
-        />
-        <View style={layout.fill} />
-        {!showsToday && (
-          <TextButton label="Today" accessibleLabel="Go to today" onPress={() => onChange({ date: undefined })} />
-        )}
-        <Touchable
-          aria-label={`Previous ${mode}`}
-          onPress={() => onMovePeriod(-1)}
-          style={[layout.centered, styles.arrow]}
-        >
-          <Icon icon={ChevronLeft} />
-        </Touchable>
-        <Touchable aria-label={`Next ${mode}`} onPress={() => onMovePeriod(1)} style={[layout.centered, styles.arrow]}>
-          <Icon icon={ChevronRight} />
-        </Touchable>
-      </View>
+    <View style={[layout.tightRow, styles.header]}>
+      <Touchable
+        aria-label={`Go to a date, showing ${formatDateRange(visibleRange)} ${visibleRange.endDate.slice(0, 4)}`}
+        onPress={() => setIsPickerOpen(true)}
+        style={styles.titleButton}
+      >
+        <Text variant="display" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          {isCurrentYear && hasRoomForMonthName ? monthName : formatDate(date, 'shortMonth')}
+        </Text>
+        <View style={layout.centered}>
+          {!isCurrentYear && (
+            <Text variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+              {year}
+            </Text>
+          )}
+          <Icon icon={ChevronDown} color="textMuted" size={18} />
+        </View>
+      </Touchable>
+      <SegmentedControl
+        label="View"
+        options={modeOptions}
+        value={mode}
+        onChange={(newMode) => onChange({ mode: newMode })}
+      />
+      <IconButton
+        icon={Plus}
+        label="New booking"
+        isPrimary
+        onPress={() => navigation.navigate('NewBooking', showsToday ? {} : { date })}
+      />
       {isPickerOpen && (
         <DatePickerSheet
           title="Go to a date"
@@ -91,11 +82,13 @@ export function CalendarHeader({ date, mode, visibleRange, currentDate, onChange
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  periodRow: { marginTop: -spacing.md, paddingHorizontal: spacing.lg, flexDirection: 'row', alignItems: 'center' },
-  arrow: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  titleButton: { flex: 1, minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The padding keeps descenders inside the clipped line box.
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -1,5 +1,11 @@
-import { spacing } from '@dog-walker/design/tokens.ts';
-import { addDays, getWeekStartDate, listDates, type IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
+import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
+import {
+  addDays,
+  getWeekStartDate,
+  isDateInRange,
+  listDates,
+  type IsoDate,
+} from '@dog-walker/domain/time/calendarDate.ts';
 import { getLondonDate, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
 import Pointer from 'lucide-react-native/icons/pointer';
@@ -11,7 +17,7 @@ import { BookingRequestNotice } from '../../components/bookings/BookingRequestNo
 import { Notice } from '../../components/Notice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import { type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { getCalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
@@ -25,9 +31,11 @@ import { CalendarHeader, type CalendarMode } from './CalendarHeader.tsx';
 import { gridMargins } from './gridMargins.ts';
 import { TimeGrid } from './TimeGrid.tsx';
 import { usePeriodSwipe } from './usePeriodSwipe.ts';
+import { WeekStepper } from './WeekStepper.tsx';
 import { WeekStrip } from './WeekStrip.tsx';
 
 type CalendarView = {
+  /** An undefined `date` follows the current date. */
   date?: IsoDate;
   mode?: CalendarMode;
 };
@@ -61,6 +69,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
 
   const weekRange = { startDate: weekStartDate, endDate: addDays(weekStartDate, 6) };
   const visibleRange = mode === 'week' ? weekRange : { startDate: date, endDate: date };
+  const isWeekEmpty = week.startDate === weekStartDate && week.bookings.length === 0 && week.timeOff.length === 0;
   return (
     <Screen
       isScrollable={false}
@@ -71,7 +80,6 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
           visibleRange={visibleRange}
           currentDate={currentDate}
           onChange={changeView}
-          onMovePeriod={swipe.movePeriod}
         />
       }
     >
@@ -83,6 +91,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             highlightedDate={mode === 'day' ? date : currentDate}
             currentDate={currentDate}
             onSelect={(selectedDate) => changeView({ date: selectedDate, mode: 'day' })}
+            onGoToToday={isDateInRange(currentDate, visibleRange) ? undefined : () => changeView({ date: undefined })}
           />
           <AllDayBars
             week={week}
@@ -98,13 +107,14 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             onOpenRequests={openRequests}
             onBookTime={bookTime}
           />
-          {week.bookings.length === 0 && week.timeOff.length === 0 && (
+          {isWeekEmpty && (
             <View style={styles.hint}>
               <Notice tone="primary" icon={Pointer} message="Nothing booked this week. Tap a time to book it." />
             </View>
           )}
         </Animated.View>
       </GestureDetector>
+      {mode === 'week' && <WeekStepper onMove={swipe.movePeriod} />}
       {listedBookings && (
         <BookingListSheet
           bookings={listedBookings}
@@ -124,7 +134,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: gridMargins.paddingLeft,
     right: gridMargins.paddingRight,
-    bottom: spacing.lg,
+    bottom: MIN_TOUCH_TARGET + spacing.xl,
     pointerEvents: 'none',
   },
 });

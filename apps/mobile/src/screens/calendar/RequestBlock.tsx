@@ -5,19 +5,18 @@ import type { ReactNode } from 'react';
 import { formatBookingTime } from '../../components/bookings/describeBookings.ts';
 import { Icon } from '../../components/Icon.tsx';
 import { GridBlock, type BlockProps } from './GridBlock.tsx';
-import type { PositionedRequests } from './layOutBlocks.ts';
 
-export function RequestBlock(props: BlockProps<PositionedRequests>): ReactNode {
-  const { requests, start } = props.block;
+export function RequestBlock(props: BlockProps): ReactNode {
+  const { requests, startsAt } = props.block;
   const dogNames = requests.flatMap(({ requester }) => requester.dogNames);
   return (
     <GridBlock
       {...props}
       variant="requested"
-      accessibleLabel={`${formatBookingTime(start)}, ${joinNames(dogNames)}, request`}
+      accessibleLabel={`${formatBookingTime(startsAt)}, ${joinNames(dogNames)}, request`}
       dogNames={dogNames}
       title={`${joinNames(dogNames)} · request`}
-      details={`${getLondonTime(start)} · ${joinNames(requests.map(({ requester }) => requester.name))}`}
+      details={`${getLondonTime(startsAt)} · ${joinNames(requests.map(({ requester }) => requester.name))}`}
       trailing={<Icon icon={Inbox} color="warning" />}
     />
   );

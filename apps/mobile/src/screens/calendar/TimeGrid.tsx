@@ -1,4 +1,4 @@
-import { spacing } from '@dog-walker/design/tokens.ts';
+import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
@@ -15,7 +15,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
 import { BookingBlock } from './BookingBlock.tsx';
 import { gridMargins } from './gridMargins.ts';
-import { layOutBlocks, type BlockPosition } from './layOutBlocks.ts';
+import { layOutInColumns, layOutInStack, listBlocks, type PositionedBlock } from './layOutBlocks.ts';
 import { RequestBlock } from './RequestBlock.tsx';
 
 interface Props {
@@ -27,8 +27,11 @@ interface Props {
   onBookTime: (slot: { date: IsoDate; time: TimeOfDay }) => void;
 }
 
-const dayMetrics = { hourHeight: 88, slotDurationMin: 30, maxColumnCount: 3 };
-const weekMetrics = { hourHeight: 58, slotDurationMin: 60, maxColumnCount: 1 };
+const dayLayout = { hourHeight: 88, slotDurationMin: 30, layOutBlocks: layOutInColumns };
+const weekLayout = { hourHeight: 58, slotDurationMin: 60, layOutBlocks: layOutInStack };
+
+/** In more columns than this, a block of the day view has room only for names. */
+const MAX_DETAILED_COLUMN_COUNT = 3;
 
 /** The grid covers these hours, and extends to include every booking. */
 const FIRST_HOUR = 8;
@@ -39,16 +42,12 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const windowHeight = useWindowDimensions().height;
   const isWeek = dates.length > 1;
-  const { hourHeight, slotDurationMin, maxColumnCount } = isWeek ? weekMetrics : dayMetrics;
-  const days = dates.map((date) => ({ date, ...layOutBlocks(week, date, maxColumnCount) }));
-  const allBlocks = days.flatMap((day) => [...day.bookingBlocks, ...day.requestBlocks]);
-  const startHour = Math.min(FIRST_HOUR, ...allBlocks.map((block) => Math.floor(block.startMinute / 60)));
-  const endHour = Math.max(LAST_HOUR, ...allBlocks.map((block) => Math.ceil(block.endMinute / 60)));
+  const { hourHeight, slotDurationMin, layOutBlocks } = isWeek ? weekLayout : dayLayout;
+  const days = dates.map((date) => ({ date, blocks: layOutBlocks(listBlocks(week, date)) }));
+  const allBlocks = days.flatMap((day) => day.blocks);
+  const startHour = Math.min(FIRST_HOUR, ...allBlocks.map((block) => Math.floor(block.start / 60)));
+  const endHour = Math.max(LAST_HOUR, ...allBlocks.map((block) => Math.ceil(block.end / 60)));
   const getTop = (minuteOfDay: number): number => (minuteOfDay / 60 - startHour) * hourHeight;
-  const getBounds = ({ startMinute, endMinute }: BlockPosition): { top: number; height: number } => ({
-    top: getTop(startMinute),
-    height: getTop(endMinute) - getTop(startMinute),
-  });
   const slotTimes = range(startHour * 60, endHour * 60, slotDurationMin).map(formatMinuteOfDay);
   const slotHeight = (hourHeight * slotDurationMin) / 60;
   const currentDate = getLondonDate(currentTime);
@@ -56,17 +55,34 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
 
   /** Scrolls to a whole hour: before the current time while later walks remain, or else that of the first walk. */
   function scrollToRelevantHour(): void {
-    const firstBlock = minBy(allBlocks, (block) => block.startMinute);
-    const firstBlockTop = firstBlock ? getTop(firstBlock.startMinute) : 0;
-    const isAfterLastBlock =
-      firstBlock !== undefined && allBlocks.every((block) => getTop(block.endMinute) < currentTimeTop);
+    const firstBlock = minBy(allBlocks, (block) => block.start);
+    const firstBlockTop = firstBlock ? getTop(firstBlock.start) : 0;
+    const isAfterLastBlock = firstBlock !== undefined && allBlocks.every((block) => getTop(block.end) < currentTimeTop);
     const top = dates.includes(currentDate) && !isAfterLastBlock ? currentTimeTop - windowHeight / 6 : firstBlockTop;
     scrollRef.current?.scrollTo({ y: Math.max(0, Math.floor(top / hourHeight) * hourHeight), animated: false });
   }
 
   const [startDate] = dates;
   const handlePeriodChange = useEffectEvent(scrollToRelevantHour);
-  useEffect(() => handlePeriodChange(), [startDate]);
+  // `week` holds the previous week until the new one has been read, so it changes after `startDate` does.
+  useEffect(() => handlePeriodChange(), [startDate, week.startDate]);
+
+  function renderBlock(block: PositionedBlock): ReactNode {
+    const { bookings, requests } = block;
+    const top = getTop(block.start);
+    const blockProps = {
+      block,
+      top,
+      height: getTop(block.end) - top,
+      visibleHeight: getTop(block.visibleEnd) - top,
+      isCompact: isWeek || block.columnCount > MAX_DETAILED_COLUMN_COUNT,
+    };
+    return bookings.length > 0 ? (
+      <BookingBlock key={bookings[0]?.id} {...blockProps} onPress={() => onOpenBookings(bookings)} />
+    ) : (
+      <RequestBlock key={requests[0]?.id} {...blockProps} onPress={() => onOpenRequests(requests)} />
+    );
+  }
 
   return (
     <ScrollView
@@ -82,7 +98,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
           </Text>
         </View>
       ))}
-      {days.map(({ date, bookingBlocks, requestBlocks }, dayIndex) => (
+      {days.map(({ date, blocks }, dayIndex) => (
         <View key={dayIndex} style={layout.fill}>
           {/* Screen readers reach the free times in the day view, where there are far fewer of them. */}
           <View aria-hidden={isWeek}>
@@ -98,24 +114,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
           </View>
           {/* The line renders below the blocks, so that it does not strike through their text. */}
           {date === currentDate && <View style={[styles.currentTimeLine, { top: currentTimeTop }]} />}
-          {bookingBlocks.map((block) => (
-            <BookingBlock
-              key={block.bookings[0]?.id}
-              block={block}
-              {...getBounds(block)}
-              isCompact={isWeek}
-              onPress={() => onOpenBookings(block.bookings)}
-            />
-          ))}
-          {requestBlocks.map((block) => (
-            <RequestBlock
-              key={block.requests[0]?.id}
-              block={block}
-              {...getBounds(block)}
-              isCompact={isWeek}
-              onPress={() => onOpenRequests(block.requests)}
-            />
-          ))}
+          {blocks.map(renderBlock)}
           {date === currentDate && <View style={[styles.currentTimeDot, { top: currentTimeTop }]} />}
         </View>
       ))}
@@ -125,7 +124,13 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
 
 const useStyles = createThemedStyles((colors) => ({
   scrollView: { flex: 1, borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  content: { ...gridMargins, paddingVertical: spacing.lg, flexDirection: 'row' },
+  content: {
+    ...gridMargins,
+    paddingTop: spacing.lg,
+    // The last hour scrolls clear of `WeekStepper`.
+    paddingBottom: MIN_TOUCH_TARGET + spacing.lg,
+    flexDirection: 'row',
+  },
   hour: {
     position: 'absolute',
     left: gridMargins.paddingLeft,

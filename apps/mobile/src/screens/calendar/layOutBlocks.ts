@@ -1,88 +1,98 @@
 import type { Booking } from '@dog-walker/domain/model/schedule.ts';
-import { groupBookings } from '@dog-walker/domain/schedule/groupBookings.ts';
-import { assignColumns, hasOverlap, listOverlapClusters } from '@dog-walker/domain/schedule/overlaps.ts';
+import { isTrackedWalk } from '@dog-walker/domain/schedule/groupBookings.ts';
+import { assignColumns, listOverlapClusters } from '@dog-walker/domain/schedule/overlaps.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
-import { getDurationMin, getLondonDate, getLondonTime, type Interval } from '@dog-walker/domain/time/londonTime.ts';
+import {
+  getDurationMin,
+  getLondonDate,
+  getLondonTime,
+  type EpochMs,
+  type Interval,
+} from '@dog-walker/domain/time/londonTime.ts';
 import { getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
+import { groupBy, sortBy } from 'es-toolkit';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import type { BookingRequest } from '../../data/requests/requestQueries.ts';
 import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 
-export interface BlockPosition extends Interval {
-  startMinute: number;
-  endMinute: number;
+/** A block has either `bookings` or `requests`. */
+interface Block {
+  bookings: BookingDetails[];
+  requests: BookingRequest[];
+  startsAt: EpochMs;
+  /** The minutes of the day at which the top and bottom edges are drawn. */
+  start: number;
+  end: number;
+}
+
+export interface PositionedBlock extends Block {
   columnIndex: number;
   columnCount: number;
-}
-
-export interface PositionedBookings extends BlockPosition {
-  bookings: BookingDetails[];
-}
-
-export interface PositionedRequests extends BlockPosition {
-  requests: BookingRequest[];
+  /** The minute of the day from which the next block covers this one, or else `end`. */
+  visibleEnd: number;
 }
 
 const MINUTES_PER_DAY = 1440;
+/** A shorter booking is drawn at this length. */
+const MIN_BLOCK_DURATION_MIN = 30;
+/** The height of one line of a label in the week view. */
+const LABEL_DURATION_MIN = 22;
 
-/** A shorter booking is drawn at this length, so that its label fits. */
-const MIN_BLOCK_DURATION_MS = 30 * MINUTE_MS;
-
-function extendToMinimum<Item extends Interval>(item: Item): Item {
-  return { ...item, end: Math.max(item.end, item.start + MIN_BLOCK_DURATION_MS) };
+function getBlockTimes(interval: Interval): Pick<Block, 'startsAt' | 'start' | 'end'> {
+  const start = Math.min(getMinuteOfDay(getLondonTime(interval.start)), MINUTES_PER_DAY - MIN_BLOCK_DURATION_MIN);
+  const durationMin = Math.max(getDurationMin(interval), MIN_BLOCK_DURATION_MIN);
+  return { startsAt: interval.start, start, end: Math.min(start + durationMin, MINUTES_PER_DAY) };
 }
 
-function getPosition({ start, end }: Interval, columnIndex: number, columnCount: number): BlockPosition {
-  const startMinute = getMinuteOfDay(getLondonTime(start));
-  const endMinute = Math.min(MINUTES_PER_DAY, startMinute + getDurationMin({ start, end }));
-  return { start, end, startMinute, endMinute, columnIndex, columnCount };
+/** Equal for the members of a group walk, and for the bookings of one untracked service that start together. */
+function getGroupKey(booking: BookingDetails): string {
+  return `${booking.start}-${isTrackedWalk(booking) ? 'walk' : booking.priceListItemId}`;
 }
 
-/** Moves the ends of `request` so that, drawn over `blocks`, it leaves the label at the top of each one visible. */
-function avoidLabels(request: Interval, blocks: readonly Interval[]): Interval {
-  let { start, end } = request;
-  for (const block of blocks) {
-    if (block.start - start >= MIN_BLOCK_DURATION_MS) end = Math.min(end, block.start);
-    else start = Math.max(start, block.start + MIN_BLOCK_DURATION_MS);
-  }
-  return extendToMinimum({ start, end });
+/** The blocks of `date`, ordered by start: one for each group, and one for each run of overlapping requests. */
+export function listBlocks({ bookings, pendingRequests }: CalendarWeek, date: IsoDate): Block[] {
+  const isWalkOnDate = (booking: Booking): boolean => booking.type === 'walk' && getLondonDate(booking.start) === date;
+  const groups = Object.values(groupBy(bookings.filter(isWalkOnDate), getGroupKey));
+  const bookingBlocks = groups
+    .flatMap(listOverlapClusters)
+    .map((cluster): Block => ({ ...getBlockTimes(cluster), bookings: cluster.items, requests: [] }));
+  const requestBlocks = listOverlapClusters(pendingRequests.filter(isWalkOnDate)).map((cluster): Block => ({
+    ...getBlockTimes(cluster),
+    bookings: [],
+    requests: cluster.items,
+  }));
+  return sortBy([...bookingBlocks, ...requestBlocks], ['start']);
+}
+
+/** For the day view: overlapping blocks divide the width between them. */
+export function layOutInColumns(blocks: readonly Block[]): PositionedBlock[] {
+  const positionedBlocks = listOverlapClusters(blocks).flatMap((cluster) => {
+    const columns = assignColumns(cluster.items);
+    return columns.flatMap((column, columnIndex) =>
+      column.map((block) => ({ ...block, columnIndex, columnCount: columns.length, visibleEnd: block.end })),
+    );
+  });
+  // Screen readers follow the render order.
+  return sortBy(positionedBlocks, ['start']);
 }
 
 /**
- * Positions the walks of `date`. Overlapping ones stand side by side, or merge if they need over `maxColumnCount`
- * columns. Overlapping requests always merge, and take one further column. A single column is too narrow to
- * divide, so there a request is drawn over the walks.
+ * For the week view, where a day is too narrow to divide: each block is drawn over the earlier ones, and starts below
+ * the label of the previous one.
  */
-export function layOutBlocks(
-  { bookings, pendingRequests }: CalendarWeek,
-  date: IsoDate,
-  maxColumnCount: number,
-): { bookingBlocks: PositionedBookings[]; requestBlocks: PositionedRequests[] } {
-  const isWalkOnDate = (booking: Booking): boolean => booking.type === 'walk' && getLondonDate(booking.start) === date;
-  const groups = groupBookings(bookings.filter(isWalkOnDate)).map(extendToMinimum);
-  const requestClusters = listOverlapClusters(pendingRequests.filter(isWalkOnDate).map(extendToMinimum));
-
-  const bookingBlocks = listOverlapClusters(groups).flatMap((cluster) => {
-    const separateColumns = assignColumns(cluster.items);
-    const mergedGroup = { ...cluster, bookings: cluster.items.flatMap((group) => group.bookings) };
-    const columns = separateColumns.length > maxColumnCount ? [[mergedGroup]] : separateColumns;
-    const hasRequestColumn = maxColumnCount > 1 && requestClusters.some((requests) => hasOverlap(requests, cluster));
-    const columnCount = columns.length + (hasRequestColumn ? 1 : 0);
-    return columns.flatMap((column, index) =>
-      column.map((group) => ({ ...getPosition(group, index, columnCount), bookings: group.bookings })),
-    );
-  });
-  const requestBlocks = requestClusters.map((cluster) => {
-    const overlappingBlocks = bookingBlocks.filter((block) => hasOverlap(block, cluster));
-    const columnCount = Math.max(1, ...overlappingBlocks.map((block) => block.columnCount));
-    const interval = maxColumnCount > 1 ? cluster : avoidLabels(cluster, overlappingBlocks);
-    return {
-      ...getPosition(interval, columnCount - 1, columnCount),
-      start: cluster.start,
-      end: cluster.end,
-      requests: cluster.items,
-    };
-  });
-  return { bookingBlocks, requestBlocks };
+export function layOutInStack(blocks: readonly Block[]): PositionedBlock[] {
+  const shiftedBlocks: Block[] = [];
+  let previousLabelEnd = 0;
+  for (const block of blocks) {
+    const start = Math.min(Math.max(block.start, previousLabelEnd), MINUTES_PER_DAY - LABEL_DURATION_MIN);
+    const labelEnd = start + LABEL_DURATION_MIN;
+    shiftedBlocks.push({ ...block, start, end: Math.max(block.end, labelEnd) });
+    previousLabelEnd = labelEnd;
+  }
+  return shiftedBlocks.map((block, index) => ({
+    ...block,
+    columnIndex: 0,
+    columnCount: 1,
+    visibleEnd: Math.min(block.end, shiftedBlocks[index + 1]?.start ?? block.end),
+  }));
 }
