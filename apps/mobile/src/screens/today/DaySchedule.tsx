@@ -15,6 +15,7 @@ import { ScheduleGroup } from './ScheduleGroup.tsx';
 import { UnbookedVisitRow } from './UnbookedVisitRow.tsx';
 
 interface Props {
+  title: string;
   day: DayOverview;
   nextGroupKey: string | undefined;
   currentTime: EpochMs;
@@ -23,7 +24,14 @@ interface Props {
   onSelectionChange: (selectedIds: string[] | null) => void;
 }
 
-export function DaySchedule({ day, nextGroupKey, currentTime, selectedIds, onSelectionChange }: Props): ReactNode {
+export function DaySchedule({
+  title,
+  day,
+  nextGroupKey,
+  currentTime,
+  selectedIds,
+  onSelectionChange,
+}: Props): ReactNode {
   const skipBookings = useSkipBookings();
   const [cancelledKey, setCancelledKey] = useState<BookingKey | null>(null);
   const canSelect = selectedIds !== null || day.bookings.some((booking) => isBookingPending(booking, day.liveWalk));
@@ -39,7 +47,7 @@ export function DaySchedule({ day, nextGroupKey, currentTime, selectedIds, onSel
   return (
     <>
       <SectionHeader
-        title={selectedIds ? `${selectedIds.length} selected` : 'All visits'}
+        title={selectedIds ? `${selectedIds.length} selected` : title}
         trailing={
           canSelect && (
             <TextButton

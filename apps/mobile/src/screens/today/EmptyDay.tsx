@@ -18,42 +18,39 @@ interface Props {
   isCompact: boolean;
 }
 
+/** Renders nothing without `bookings`. */
+function NextDaySummary({ bookings }: { bookings: readonly BookingDetails[] }): ReactNode {
+  const navigation = useStackNavigation();
+  const [firstBooking, ...laterBookings] = bookings;
+  if (!firstBooking) return null;
+
+  const date = getLondonDate(firstBooking.start);
+  const subtitle =
+    laterBookings.length > 0 ? `and ${formatCount(laterBookings.length, 'more visit')}` : firstBooking.client.name;
+  return (
+    <>
+      <SectionHeader title="Tomorrow" />
+      <RowGroup>
+        <ListRow
+          title={getBookingTitle(firstBooking)}
+          subtitle={subtitle}
+          leading={<ScheduleRowLeading time={getTimeLabels(firstBooking, date)} dogs={firstBooking.dogs} />}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Calendar', params: { date, mode: 'day' } })}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
 export function EmptyDay({ nextDayBookings, isCompact }: Props): ReactNode {
   const navigation = useStackNavigation();
-  const [firstBooking, ...laterBookings] = nextDayBookings;
   return (
     <>
       <EmptyState title="No visits today" message="Put your feet up, or book a walk." isCompact={isCompact}>
         <Button label="Add booking" icon={Plus} onPress={() => navigation.navigate('NewBooking', {})} />
         <TextButton label="Log a visit" onPress={() => navigation.navigate('NewVisit')} />
       </EmptyState>
-      {firstBooking && (
-        <>
-          <SectionHeader title="Tomorrow" />
-          <RowGroup>
-            <ListRow
-              title={getBookingTitle(firstBooking)}
-              subtitle={
-                laterBookings.length > 0
-                  ? `and ${formatCount(laterBookings.length, 'more visit')}`
-                  : firstBooking.client.name
-              }
-              leading={
-                <ScheduleRowLeading
-                  time={getTimeLabels(firstBooking, getLondonDate(firstBooking.start))}
-                  dogs={firstBooking.dogs}
-                />
-              }
-              onPress={() =>
-                navigation.navigate('Tabs', {
-                  screen: 'Calendar',
-                  params: { date: getLondonDate(firstBooking.start), mode: 'day' },
-                })
-              }
-            />
-          </RowGroup>
-        </>
-      )}
+      <NextDaySummary bookings={nextDayBookings} />
     </>
   );
 }

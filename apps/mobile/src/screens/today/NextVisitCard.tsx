@@ -65,7 +65,7 @@ function MainButton({ group: { bookings }, currentTime }: Props): ReactNode {
   const bookingKeys = bookings.map(getBookingKey);
   const buttonProps = { variant: 'accent', icon: hasIcon ? NotebookPen : undefined, style: layout.fill } as const;
 
-  if (isTrackedWalk(booking))
+  if (isTrackedWalk(booking)) {
     return (
       <Button
         {...buttonProps}
@@ -74,6 +74,7 @@ function MainButton({ group: { bookings }, currentTime }: Props): ReactNode {
         onPress={() => startWalk({ bookingKeys })}
       />
     );
+  }
   if (booking.type === 'sit' && getLondonDate(booking.end) > getLondonDate(currentTime)) {
     return (
       <Button

@@ -1,3 +1,4 @@
+import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { isActiveBooking, type BookingGroup } from '@dog-walker/domain/schedule/groupBookings.ts';
 import { formatCount } from '@dog-walker/domain/text.ts';
@@ -13,11 +14,12 @@ import {
   getBookingTitle,
   getStatusBadge,
   getTimeLabels,
+  hasMedicalNotes,
   listGroupDogs,
 } from '../../components/bookings/describeBookings.ts';
 import type { SwipeAction } from '../../components/SwipeableRow.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
-import { type BookingDetails } from '../../data/bookings/bookingDetails.ts';
+import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { isBookingOnWalk, isBookingPending } from '../../data/walks/liveWalkQueries.ts';
 import type { LiveWalk } from '../../database/tables/liveWalk.ts';
@@ -35,6 +37,12 @@ interface Props {
   onToggleSelection: (bookingIds: string[]) => void;
   onSkip: (bookings: BookingDetails[]) => void;
   onCancel: (booking: BookingDetails) => void;
+}
+
+/** Names the dog that the row's avatar shows, so that a medical marker never appears to belong to another dog. */
+function describeGroupDogs(dogs: readonly Dog[]): string {
+  const avatarDog = dogs.find(hasMedicalNotes) ?? dogs[0];
+  return avatarDog && dogs.length > 2 ? `${avatarDog.name} and ${dogs.length - 1} more` : formatDogNames(dogs);
 }
 
 function getBadge(booking: BookingDetails, { isNext, liveWalk, currentTime }: Props): BadgeProps {
@@ -124,9 +132,7 @@ export function ScheduleGroup(props: Props): ReactNode {
       <ScheduleRow
         time={{ primary: getLondonTime(group.start), secondary: formatDuration(getDurationMin(group)) }}
         title={formatCount(dogs.length, 'dog')}
-        subtitle={
-          dogs.length > 2 ? `${formatDogNames(dogs.slice(0, 1))} and ${dogs.length - 1} more` : formatDogNames(dogs)
-        }
+        subtitle={describeGroupDogs(dogs)}
         dogs={dogs}
         badge={getBadge(pendingBookings[0] ?? group.bookings.find(isActiveBooking) ?? firstBooking, props)}
         isSelected={isSelectable ? pendingIds.every((id) => selectedIds.includes(id)) : undefined}

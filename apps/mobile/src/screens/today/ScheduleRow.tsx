@@ -6,12 +6,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/Badge.tsx';
-import type { TimeLabels } from '../../components/bookings/describeBookings.ts';
+import { hasMedicalNotes, type TimeLabels } from '../../components/bookings/describeBookings.ts';
+import { MedicalMarker } from '../../components/bookings/MedicalMarker.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { RowTitle } from '../../components/RowTitle.tsx';
 import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 import { layout } from '../../theme/layout.ts';
 import { ScheduleRowLeading } from './ScheduleRowLeading.tsx';
 
@@ -43,7 +45,8 @@ export function ScheduleRow({
 }: Props): ReactNode {
   const hasLargeText = useHasLargeText();
   const isStatusStacked = hasLargeText && isSelected === undefined;
-  const hasMedicalAlert = dogs.some((dog) => dog.medicalNotes !== '');
+  const hasMedicalAlert = dogs.some(hasMedicalNotes);
+  const hasAvatar = !useIsNarrow() || time === null;
   const status =
     isSelected === undefined ? (
       <Badge {...badge} />
@@ -59,9 +62,14 @@ export function ScheduleRow({
       onPress={onPress}
     >
       <View style={[layout.row, styles.row]}>
-        <ScheduleRowLeading time={time} dogs={dogs} />
+        <ScheduleRowLeading time={time} dogs={dogs} hasAvatar={hasAvatar} />
         <View style={styles.text}>
-          <RowTitle title={title} isExpanded={isExpanded} />
+          <View style={styles.titleRow}>
+            <View style={layout.shrink}>
+              <RowTitle title={title} isExpanded={isExpanded} />
+            </View>
+            {hasMedicalAlert && !hasAvatar && <MedicalMarker />}
+          </View>
           <Text variant="caption" color="textMuted" numberOfLines={hasLargeText ? 3 : 2} style={styles.subtitle}>
             {subtitle}
           </Text>
@@ -77,4 +85,5 @@ const styles = StyleSheet.create({
   row: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   text: { flex: 1, alignItems: 'flex-start' },
   subtitle: { maxWidth: '100%' },
+  titleRow: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -8,10 +8,16 @@ import { useIsNarrow } from '../../hooks/useIsNarrow.ts';
 
 const TIME_COLUMN_WIDTH = 48;
 
-/** The time column and the avatar of a row. The member of a group has no `time`. */
-export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; dogs: readonly Dog[] }): ReactNode {
+interface Props {
+  /** Null for the member of an expanded group. */
+  time: TimeLabels | null;
+  dogs: readonly Dog[];
+  hasAvatar?: boolean;
+}
+
+/** The time column and the avatar of a row. */
+export function ScheduleRowLeading({ time, dogs, hasAvatar = true }: Props): ReactNode {
   const isRegularWidth = !useIsNarrow();
-  const hasMedicalAlert = dogs.some((dog) => dog.medicalNotes !== '');
   const { fontScale } = useWindowDimensions();
   return (
     <>
@@ -25,9 +31,7 @@ export function ScheduleRowLeading({ time, dogs }: { time: TimeLabels | null; do
           </Text>
         </View>
       )}
-      {(time === null || isRegularWidth || hasMedicalAlert) && (
-        <HouseholdAvatar dogs={dogs} size={isRegularWidth ? undefined : 30} />
-      )}
+      {hasAvatar && <HouseholdAvatar dogs={dogs} size={isRegularWidth ? undefined : 30} />}
     </>
   );
 }

@@ -59,7 +59,7 @@ function StepRow({ step, stepNumber, isNext }: { step: Step; stepNumber: number;
   );
 }
 
-/** Leads the screen until there is a booking. After that it is one row, which names the next step. */
+/** A card of every step until there is a booking. After that it is one row, which names the next step. */
 export function SetupChecklist({ progress }: { progress: SetupProgress }): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();

@@ -13,6 +13,7 @@ import { Notice } from '../../components/Notice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { TabHeader } from '../../components/screen/TabHeader.tsx';
+import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { SyncBadge } from '../../components/sync/SyncBadge.tsx';
 import { Text } from '../../components/Text.tsx';
 import { getDayOverview } from '../../data/schedule/getDayOverview.ts';
@@ -23,6 +24,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 import { layout } from '../../theme/layout.ts';
+import { countDayVisits } from './countDayVisits.ts';
 import { DayFigures } from './DayFigures.tsx';
 import { DaySchedule } from './DaySchedule.tsx';
 import { EmptyDay } from './EmptyDay.tsx';
@@ -31,6 +33,9 @@ import { NextVisitCard } from './NextVisitCard.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
 import { SetupChecklist } from './SetupChecklist.tsx';
 import { UnloggedNotices } from './UnloggedNotices.tsx';
+
+/** From this many visits, the figures move below the list to leave it more room. */
+const BUSY_DAY_VISIT_COUNT = 10;
 
 function TodayHeader({ dateText, hasLogButton }: { dateText: string; hasLogButton: boolean }): ReactNode {
   const navigation = useStackNavigation();
@@ -70,6 +75,9 @@ export function TodayScreen(): ReactNode {
   const nextGroup = findNextVisit(pendingBookings, currentTime);
   const checklist = setupQuery.data && <SetupChecklist progress={setupQuery.data} />;
   const isChecklistFirst = setupQuery.data?.hasBooking === false;
+  const visitCounts = countDayVisits(day, currentDate);
+  const figures = visitCounts.totalCount > 0 && <DayFigures day={day} visitCounts={visitCounts} />;
+  const isBusyDay = visitCounts.totalCount >= BUSY_DAY_VISIT_COUNT;
   return (
     <Screen
       header={<TodayHeader dateText={formatDate(currentDate, 'longWeekdayDayMonth')} hasLogButton={!isEmpty} />}
@@ -79,7 +87,7 @@ export function TodayScreen(): ReactNode {
         )
       }
     >
-      {!isEmpty && <DayFigures day={day} date={currentDate} />}
+      {!isBusyDay && figures}
       {isChecklistFirst && checklist}
       {day.timeOffEndDate !== null && (
         <Notice
@@ -96,12 +104,19 @@ export function TodayScreen(): ReactNode {
         <EmptyDay nextDayBookings={day.nextDayBookings} isCompact={isChecklistFirst} />
       ) : (
         <DaySchedule
+          title={isBusyDay ? `${visitCounts.totalCount} visits · ${visitCounts.completedCount} done` : 'All visits'}
           day={day}
           nextGroupKey={nextGroup?.key}
           currentTime={currentTime}
           selectedIds={selectedIds}
           onSelectionChange={setSelectedIds}
         />
+      )}
+      {isBusyDay && (
+        <>
+          <SectionHeader title="So far today" />
+          {figures}
+        </>
       )}
       {!isChecklistFirst && !selectedIds && checklist}
     </Screen>

@@ -11,7 +11,7 @@ test.each([
   { arrivalTime: '11:00', currentTime: '10:50', expectedType: 'walk' },
   { arrivalTime: '11:00', currentTime: '11:01', expectedType: 'walk' },
 ])(
-  'with a walk at 11:00 and a sit from $arrivalTime, the $expectedType leads at $currentTime',
+  'with a walk at 11:00 and a sit from $arrivalTime, the $expectedType is next at $currentTime',
   ({ arrivalTime, currentTime, expectedType }) => {
     const sit = {
       id: 'sit',

@@ -5,8 +5,8 @@ import { partition } from 'es-toolkit';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 
 /**
- * The group that leads Today. A sit leads only until the dog arrives or leaves, and never before a walk that is due at
- * the same time, so that it hides no "Start walk" button.
+ * The group that `NextVisitCard` shows. A sit qualifies only until its due time, and a walk with the same due time takes
+ * precedence, so that a sit hides no "Start walk" button.
  */
 export function findNextVisit(
   pendingBookings: readonly BookingDetails[],
