@@ -6,7 +6,7 @@ import { getLondonDate, type EpochMs, type Interval } from '../time/londonTime.t
 /** The longest that a booking stays the next one after it is due, so that day care or a sit hides no later walk. */
 const MAX_CURRENT_DURATION_MS = 2 * HOUR_MS;
 
-/** When `booking` next needs the walker on `date`: its start, or the end of a sit that began on an earlier day. */
+/** The start of `booking`, or its end if it began before `date`. */
 export function getDueTime(booking: Interval, date: IsoDate): EpochMs {
   return getLondonDate(booking.start) < date ? booking.end : booking.start;
 }

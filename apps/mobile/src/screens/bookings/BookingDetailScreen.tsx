@@ -10,9 +10,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import User from 'lucide-react-native/icons/user';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Badge } from '../../components/Badge.tsx';
-import { getBookingTitle, getStatusBadge } from '../../components/bookings/describeBookings.ts';
+import { getBookingTitle } from '../../components/bookings/describeBookings.ts';
 import { Card } from '../../components/Card.tsx';
 import { EntryInstructionsRow } from '../../components/clients/EntryInstructionsRow.tsx';
 import { MedicalAlerts } from '../../components/dogs/MedicalAlerts.tsx';
@@ -28,12 +26,12 @@ import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { Text } from '../../components/Text.tsx';
 import { getChargeInput, type BookingKey } from '../../data/bookings/bookingDetails.ts';
 import { findBookingOverview, type BookingOverview } from '../../data/bookings/findBookingOverview.ts';
-import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
+import { findLiveWalk, isBookingOnWalk } from '../../data/walks/liveWalkQueries.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useOpenDirections } from '../../hooks/useOpenUrl.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
-import { layout } from '../../theme/layout.ts';
 import { BookingActions } from './BookingActions.tsx';
+import { BookingStatusRow } from './BookingStatusRow.tsx';
 import { DogCareCard } from './DogCareCard.tsx';
 
 function describePrice({ booking, walker, chargedPence }: BookingOverview): { title: string; subtitle?: string } {
@@ -55,12 +53,13 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
   const { bookingKey } = route.params;
   const navigation = useStackNavigation();
   const openDirections = useOpenDirections();
-  const currentTime = useCurrentTime();
+  const { data: liveWalk = null } = useScreenQuery(findLiveWalk);
   const query = useScreenQuery(findBookingOverview, bookingKey);
   if (!query.data) return <QueryFallbackScreen query={query} recordName="booking" />;
 
   const { booking, recurrence } = query.data;
   const { client } = booking;
+  const isOnWalk = isBookingOnWalk(booking, liveWalk);
   const editButton = (
     <IconButton icon={Pencil} label="Edit booking" onPress={() => navigation.navigate('EditBooking', { bookingKey })} />
   );
@@ -72,12 +71,14 @@ export function BookingDetailScreen({ route }: StaticScreenProps<{ bookingKey: B
           action={booking.status === 'scheduled' && editButton}
         />
       }
-      footer={(booking.status !== 'completed' || booking.visitId !== null) && <BookingActions booking={booking} />}
+      footer={
+        (booking.status !== 'completed' || booking.visitId !== null) && (
+          <BookingActions booking={booking} isOnWalk={isOnWalk} />
+        )
+      }
     >
       <PageIntro title={getBookingTitle(booking)} subtitle={describeSlot(booking)} />
-      <View style={layout.row}>
-        <Badge {...getStatusBadge(booking, currentTime)} />
-      </View>
+      <BookingStatusRow booking={booking} isOnWalk={isOnWalk} />
       <MedicalAlerts dogs={booking.dogs} />
       <RowGroup>
         <EntryInstructionsRow client={client} />

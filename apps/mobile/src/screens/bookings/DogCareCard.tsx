@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.tsx';
 import { describeDog } from '../../components/dogs/describeDog.ts';
-import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
+import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
@@ -22,7 +22,7 @@ export function DogCareCard({ dog }: { dog: Dog }): ReactNode {
   return (
     <Card>
       <View accessible style={layout.row}>
-        <DogAvatar dog={dog} />
+        <HouseholdAvatar dogs={[dog]} />
         <View style={layout.fill}>
           <Text variant="rowTitle">{dog.name}</Text>
           {summary !== '' && (

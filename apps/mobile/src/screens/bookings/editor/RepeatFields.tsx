@@ -50,7 +50,7 @@ export function RepeatFields({ form, anchorDate }: { form: Form<BookingFormValue
             </PickerRow>
           )}
           <View style={!hasLargeText && [layout.row, styles.preview]}>
-            <Text variant="caption" color="textMuted" style={layout.fill}>
+            <Text variant="caption" color="textMuted" style={styles.previewText}>
               {describeNextDates(
                 listPlannedDates({ date: anchorDate, recurrence: { intervalWeeks, weekdays, endDate: repeatEndDate } }),
               ) || 'No dates'}
@@ -63,4 +63,7 @@ export function RepeatFields({ form, anchorDate }: { form: Form<BookingFormValue
   );
 }
 
-const styles = StyleSheet.create({ preview: { marginVertical: -spacing.sm } });
+const styles = StyleSheet.create({
+  preview: { marginVertical: -spacing.sm },
+  previewText: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+});

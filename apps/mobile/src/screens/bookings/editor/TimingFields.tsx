@@ -2,7 +2,7 @@ import type { BookingFormValues } from '@dog-walker/domain/forms/bookingForm.ts'
 import { moveBookingDate } from '@dog-walker/domain/forms/bookingFormValues.ts';
 import type { PriceListItem } from '@dog-walker/domain/model/walker.ts';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { listWalkServices } from '../../../components/bookings/listWalkServices.ts';
 import { Card } from '../../../components/Card.tsx';
@@ -19,36 +19,45 @@ interface Props {
   priceListItems: readonly PriceListItem[];
 }
 
+/** The window width that a row needs for each of its chips. With less, the chips form two columns. */
+const WINDOW_WIDTH_PER_CHIP = 96;
+
 function ServiceChips({ form, priceListItems }: Props): ReactNode {
   const { priceListItemId, durationMin } = form.values;
   const services = listWalkServices(priceListItems);
   const selectedService = services.find((service) => service.id === priceListItemId);
   const [isCustom, setIsCustom] = useState(selectedService?.durationMin !== Number(durationMin));
+  const { width, fontScale } = useWindowDimensions();
+  const chipCount = services.length + 1;
+  const cellStyle = chipCount * WINDOW_WIDTH_PER_CHIP > width / fontScale ? styles.columnCell : styles.cell;
 
   return (
     <>
       <View role="radiogroup" aria-label="Service" style={layout.wrappingRow}>
         {services.map((service) => (
+          <View key={service.id} style={cellStyle}>
+            <Chip
+              role="radio"
+              label={service.name}
+              isSelected={!isCustom && service === selectedService}
+              onPress={() => {
+                setIsCustom(false);
+                form.setFields({ priceListItemId: service.id, durationMin: String(service.durationMin) });
+              }}
+            />
+          </View>
+        ))}
+        <View style={cellStyle}>
           <Chip
-            key={service.id}
             role="radio"
-            label={service.name}
-            isSelected={!isCustom && service === selectedService}
+            label="Other"
+            isSelected={isCustom}
             onPress={() => {
-              setIsCustom(false);
-              form.setFields({ priceListItemId: service.id, durationMin: String(service.durationMin) });
+              setIsCustom(true);
+              form.setFields({ priceListItemId: null });
             }}
           />
-        ))}
-        <Chip
-          role="radio"
-          label="Other"
-          isSelected={isCustom}
-          onPress={() => {
-            setIsCustom(true);
-            form.setFields({ priceListItemId: null });
-          }}
-        />
+        </View>
       </View>
       {isCustom && <TextField label="Length in minutes" kind="integer" {...form.bindText('durationMin')} />}
     </>
@@ -87,3 +96,8 @@ export function TimingFields({ form, priceListItems }: Props): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  columnCell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+});
