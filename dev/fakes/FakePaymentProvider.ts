@@ -4,6 +4,7 @@ import type { Walker } from '@dog-walker/domain/model/walker.ts';
 import type { EpochMs } from '@dog-walker/domain/time/londonTime.ts';
 import type {
   CardPayment,
+  CardRefund,
   PayLinkRequest,
   PaymentProvider,
   ProviderAccount,
@@ -16,7 +17,7 @@ import { registerFakePaymentPages } from './registerFakePaymentPages.ts';
 
 const SIGNATURE_HEADER = 'fake-signature';
 
-/** Completes an onboarding or a payment on demand, from a page of its own or a method call, and calls the server back. */
+/** Completes an onboarding, a payment or a refund on demand, and calls the server back. */
 export class FakePaymentProvider implements PaymentProvider {
   readonly checkouts = new Map<string, PayLinkRequest>();
   /** The accounts that have not finished onboarding. Any other id accepts payments, so a restart disconnects nobody. */
@@ -26,6 +27,7 @@ export class FakePaymentProvider implements PaymentProvider {
   readonly #signature = randomUUID();
   readonly #accounts: ProviderAccount[] = [];
   readonly #payments = new Map<string, CardPayment>();
+  readonly #refunds = new Map<string, CardRefund>();
   #host: { server: Server; dependencies: ServerDependencies } | null = null;
 
   registerRoutes(server: Server, dependencies: ServerDependencies): void {
@@ -68,7 +70,17 @@ export class FakePaymentProvider implements PaymentProvider {
     this.#throwIfFailing();
     return [...this.#payments.values()].filter(
       ({ providerPaymentId, paidAt }) =>
-        paidAt >= since && this.checkouts.get(providerPaymentId)?.providerAccountId === providerAccountId,
+        paidAt >= since && this.#getCheckout(providerPaymentId).providerAccountId === providerAccountId,
+    );
+  }
+
+  async findRefund(_providerAccountId: string, providerRefundId: string): Promise<CardRefund | null> {
+    return this.#refunds.get(providerRefundId) ?? null;
+  }
+
+  async listRefunds(providerAccountId: string): Promise<CardRefund[]> {
+    return [...this.#refunds.values()].filter(
+      ({ payment }) => this.#getCheckout(payment.providerPaymentId).providerAccountId === providerAccountId,
     );
   }
 
@@ -79,9 +91,7 @@ export class FakePaymentProvider implements PaymentProvider {
 
   /** A second call with the same `checkoutId` repeats the callback, as a provider does. */
   async completePayment(checkoutId: string): Promise<void> {
-    const checkout = this.checkouts.get(checkoutId);
-    if (!checkout) throw new Error(`Checkout ${checkoutId} does not exist`);
-    const { invoice, providerAccountId } = checkout;
+    const { invoice, providerAccountId } = this.#getCheckout(checkoutId);
     const payment = this.#payments.get(checkoutId) ?? {
       providerPaymentId: checkoutId,
       invoiceId: invoice.id,
@@ -91,6 +101,29 @@ export class FakePaymentProvider implements PaymentProvider {
     };
     this.#payments.set(checkoutId, payment);
     await this.#sendCallback({ type: 'paymentCompleted', providerAccountId, payment });
+  }
+
+  async refundPayment(checkoutId: string, amountPence: number): Promise<CardRefund> {
+    const payment = this.#payments.get(checkoutId);
+    if (!payment) throw new Error(`Checkout ${checkoutId} has no payment`);
+    const refundedAt = this.#getHost().dependencies.clock.getTime();
+    const refund = { providerRefundId: randomUUID(), payment, amountPence, refundedAt, hasFailed: false };
+    await this.updateRefund(refund);
+    return refund;
+  }
+
+  /** With an unchanged `refund`, it repeats the callback. */
+  async updateRefund(refund: CardRefund): Promise<void> {
+    const { providerRefundId, payment } = refund;
+    const { providerAccountId } = this.#getCheckout(payment.providerPaymentId);
+    this.#refunds.set(providerRefundId, refund);
+    await this.#sendCallback({ type: 'refundUpdated', providerAccountId, providerRefundId });
+  }
+
+  #getCheckout(checkoutId: string): PayLinkRequest {
+    const checkout = this.checkouts.get(checkoutId);
+    if (!checkout) throw new Error(`Checkout ${checkoutId} does not exist`);
+    return checkout;
   }
 
   async #sendCallback(event: ProviderEvent): Promise<void> {

@@ -62,14 +62,29 @@ export async function enableCardPayments(server, device) {
   await syncDevices(device);
 }
 
+/** Like `createInvoicedDevice`, for a walker who takes card payments. */
+export async function createPayableInvoice(server) {
+  const testContext = await createInvoicedDevice(server);
+  await enableCardPayments(server, testContext.device);
+  return testContext;
+}
+
 /** Presses the card button of the pay page, and returns the id of the fake provider's checkout. */
 export async function startCheckout({ payLinkUrl }) {
   const response = await fetch(payLinkUrl, { method: 'POST', redirect: 'manual' });
   return getLastPathSegment(response.headers.get('location'));
 }
 
+/** Returns the id of the fake provider's checkout. */
 export async function payByCard(server, invoice) {
-  await server.paymentProvider.completePayment(await startCheckout(invoice));
+  const checkoutId = await startCheckout(invoice);
+  await server.paymentProvider.completePayment(checkoutId);
+  return checkoutId;
+}
+
+/** Pays `invoice` by card, then refunds `amountPence` of it. Returns the refund. */
+export async function addCardRefund(server, invoice, amountPence) {
+  return server.paymentProvider.refundPayment(await payByCard(server, invoice), amountPence);
 }
 
 /** Returns a £30.00 draft of `device` whose entry a second device has invoiced again. */

@@ -10,7 +10,7 @@ function buildListPage(objects, { starting_after: startingAfter }) {
 
 /** The part of Stripe's REST API that the adapter uses, on loopback, with the shapes of Stripe's API reference. */
 export async function startStripeMock() {
-  const state = { requests: [], accounts: [], sessions: [], error: null };
+  const state = { requests: [], accounts: [], sessions: [], refunds: [], error: null };
   const server = fastify({ forceCloseConnections: true });
   server.addContentTypeParser('application/x-www-form-urlencoded', { parseAs: 'string' }, (_request, body, done) =>
     done(null, Object.fromEntries(new URLSearchParams(body))),
@@ -46,18 +46,21 @@ export async function startStripeMock() {
       created: Math.floor(Date.now() / 1000),
       status: 'open',
       payment_status: 'unpaid',
+      payment_intent: null,
       currency: body['line_items[0][price_data][currency]'],
       amount_total: Number(body['line_items[0][price_data][unit_amount]']),
       metadata: { invoiceId: body['metadata[invoiceId]'], clientId: body['metadata[clientId]'] },
     });
     return state.sessions.at(-1);
   });
-  server.get('/v1/checkout/sessions', ({ query }) =>
-    buildListPage(
-      state.sessions.filter(({ status }) => status === query.status),
-      query,
-    ),
-  );
+  server.get('/v1/checkout/sessions', ({ query }) => {
+    const filterNames = ['status', 'payment_intent'].filter((name) => name in query);
+    const sessions = state.sessions.filter((session) => filterNames.every((name) => session[name] === query[name]));
+    return buildListPage(sessions, query);
+  });
+
+  server.get('/v1/refunds', ({ query }) => buildListPage(state.refunds, query));
+  server.get('/v1/refunds/:id', ({ params }) => state.refunds.find(({ id }) => id === params.id));
 
   const url = await server.listen({ host: '127.0.0.1', port: 0 });
   return Object.assign(state, { url, port: server.server.address().port, close: () => server.close() });

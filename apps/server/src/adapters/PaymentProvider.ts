@@ -20,8 +20,20 @@ export interface CardPayment {
   paidAt: EpochMs;
 }
 
+/** A full or partial refund that the walker made on the provider's own site. */
+export interface CardRefund {
+  providerRefundId: string;
+  payment: CardPayment;
+  /** Positive. */
+  amountPence: number;
+  refundedAt: EpochMs;
+  /** Final once true. A refund can fail weeks after it has succeeded. */
+  hasFailed: boolean;
+}
+
 export type ProviderEvent =
   | { type: 'paymentCompleted'; providerAccountId: string; payment: CardPayment }
+  | { type: 'refundUpdated'; providerAccountId: string; providerRefundId: string }
   | { type: 'accountUpdated' | 'accountDisconnected'; providerAccountId: string };
 
 export interface ProviderAccount {
@@ -49,4 +61,8 @@ export interface PaymentProvider {
   listAccounts(since: EpochMs): Promise<ProviderAccount[]>;
   /** Includes every payment that was completed since `since`, and can include earlier ones. */
   listCompletedPayments(providerAccountId: string, since: EpochMs): Promise<CardPayment[]>;
+  /** The current state of a refund. Null unless it refunds a payment of `createPayLink`. */
+  findRefund(providerAccountId: string, providerRefundId: string): Promise<CardRefund | null>;
+  /** Every refund of a payment of `createPayLink`, failed ones included. */
+  listRefunds(providerAccountId: string): Promise<CardRefund[]>;
 }

@@ -29,6 +29,7 @@ const invoice = {
   ],
   totalPence: 12_000,
   receivedPence: 0,
+  refundedPence: 0,
   writtenOffPence: 0,
   creditAppliedPence: 0,
   amountDuePence: 12_000,
@@ -82,6 +83,12 @@ test('signs off with the business name when no dog was visited', () => {
 
 test('labels a void invoice', () => {
   expect(renderText({ voidedAt: 1, amountDuePence: 0 })).toContain('Void invoice INV-0045');
+});
+
+test('prints the payment of a void invoice as credit', () => {
+  const text = renderText({ voidedAt: 1, receivedPence: 5000, amountDuePence: 0 });
+
+  expect(text).toContain('Total £120.00 Cancelled -£120.00 Paid -£50.00 Kept as credit £50.00 Total due £0.00');
 });
 
 test('escapes markup in a name', () => {

@@ -1,3 +1,4 @@
+import { sumAmountsPence } from '@dog-walker/domain/billing/calculateCharges.ts';
 import { getInvoiceState, type InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import { isPayableByCard } from '@dog-walker/domain/billing/isPayableByCard.ts';
 import { calculatePaymentTotals, type SettledInvoice } from '@dog-walker/domain/billing/settledInvoice.ts';
@@ -24,6 +25,7 @@ export interface InvoiceDetail {
   payments: Payment[];
   inconsistency: Inconsistency | null;
   isPayableByCard: boolean;
+  /** A payment prevents voiding, unless it has been refunded in full or the invoice is mismatched. */
   isVoidable: boolean;
 }
 
@@ -61,7 +63,7 @@ export async function findInvoiceDetail(
     payments: invoicePayments,
     inconsistency,
     isPayableByCard: isPayableByCard({ amountDuePence, acceptsCardPayments, hasMismatchedInvoice }),
-    isVoidable: state !== 'void' && (invoicePayments.length === 0 || inconsistency === 'totalMismatch'),
+    isVoidable: state !== 'void' && (sumAmountsPence(invoicePayments) === 0 || inconsistency === 'totalMismatch'),
   };
 }
 

@@ -45,7 +45,7 @@ export async function recordPayment(context: CommandContext, newPayment: NewPaym
 
 export async function deletePayment(context: CommandContext, paymentId: string): Promise<void> {
   const payment = await getRow(context.transaction, 'payment', paymentId);
-  if (payment.method === 'card') throw new CommandError('A card payment can’t be undone. Record a refund instead.');
+  if (payment.method === 'card') throw new CommandError('A card payment can’t be undone. Refund it in Stripe instead.');
   context.describeChange(`Payment of ${formatPence(payment.amountPence)} undone`);
   await context.writer.deleteRows('payment', [payment]);
 }

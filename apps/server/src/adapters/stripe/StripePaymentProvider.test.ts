@@ -40,7 +40,26 @@ async function createConnectedWalker(server, stripe) {
 
 async function createPaidSession(stripe, invoice) {
   await startCheckout(invoice);
-  return Object.assign(stripe.sessions.at(-1), { status: 'complete', payment_status: 'paid', url: null });
+  return Object.assign(stripe.sessions.at(-1), {
+    status: 'complete',
+    payment_status: 'paid',
+    payment_intent: `pi_${stripe.sessions.length}`,
+    url: null,
+  });
+}
+
+function addRefund(stripe, session, fields = {}) {
+  stripe.refunds.push({
+    id: `re_${stripe.refunds.length + 1}`,
+    object: 'refund',
+    amount: 1000,
+    currency: 'gbp',
+    created: Date.parse('2027-07-04T23:30:00Z') / 1000,
+    payment_intent: session.payment_intent,
+    status: 'succeeded',
+    ...fields,
+  });
+  return stripe.refunds.at(-1);
 }
 
 function buildEvent(type, object, fields = {}) {
@@ -64,8 +83,20 @@ async function postEvent(server, event, signingOptions = {}) {
   return (await fetch(`${server.url}/webhooks/payments`, { method: 'POST', headers, body: payload })).status;
 }
 
+/** Returns the session of a £50 payment that the server has recorded. */
+async function createRecordedSession(server, stripe) {
+  const { invoice } = await createConnectedWalker(server, stripe);
+  const session = await createPaidSession(stripe, invoice);
+  await postEvent(server, buildEvent('checkout.session.completed', session));
+  return session;
+}
+
 function listPayments(server) {
-  return server.queryRows('select "amountPence", "paymentDate"::text from payments');
+  return server.queryRows('select "amountPence", "paymentDate"::text from payments where "deletedAt" is null');
+}
+
+async function listRefunds(server) {
+  return (await listPayments(server)).filter(({ amountPence }) => amountPence < 0);
 }
 
 test('onboarding creates a UK account that pays its own fees, and links to it', async ({ server, stripe }) => {
@@ -151,6 +182,69 @@ test.for([
   expect(await listPayments(server)).toEqual([]);
 });
 
+test.for(['pending', 'succeeded'])(
+  'refund.created records a %s refund on its London date',
+  async (status, { server, stripe }) => {
+    const refund = addRefund(stripe, await createRecordedSession(server, stripe), { status });
+
+    await postEvent(server, buildEvent('refund.created', refund));
+
+    expect(await listRefunds(server)).toEqual([{ amountPence: -1000, paymentDate: '2027-07-05' }]);
+  },
+);
+
+test('a refund and its session are read from the walker’s own account', async ({ server, stripe }) => {
+  const refund = addRefund(stripe, await createRecordedSession(server, stripe));
+
+  await postEvent(server, buildEvent('refund.created', refund));
+
+  expect(stripe.requests.slice(-2)).toMatchObject([
+    { path: '/v1/refunds/:id', headers: { 'stripe-account': 'acct_1' } },
+    { path: '/v1/checkout/sessions', headers: { 'stripe-account': 'acct_1' }, query: { payment_intent: 'pi_1' } },
+  ]);
+});
+
+test.for([
+  ['refund.failed', 'failed'],
+  ['refund.updated', 'canceled'],
+])('%s removes a refund whose status is %s', async ([eventType, status], { server, stripe }) => {
+  const refund = addRefund(stripe, await createRecordedSession(server, stripe));
+  await postEvent(server, buildEvent('refund.created', refund));
+  refund.status = status;
+
+  await postEvent(server, buildEvent(eventType, refund));
+
+  expect(await listRefunds(server)).toEqual([]);
+});
+
+test('an outdated refund.created does not record a refund that has failed', async ({ server, stripe }) => {
+  const refund = addRefund(stripe, await createRecordedSession(server, stripe), { status: 'failed' });
+
+  await postEvent(server, buildEvent('refund.created', { ...refund, status: 'succeeded' }));
+
+  expect(await listRefunds(server)).toEqual([]);
+});
+
+test.for([null, 'pi_other'])(
+  'a refund of another sale, with payment_intent %s, is acknowledged and not recorded',
+  async (paymentIntentId, { server, stripe }) => {
+    const refund = addRefund(stripe, await createRecordedSession(server, stripe), { payment_intent: paymentIntentId });
+
+    expect(await postEvent(server, buildEvent('refund.created', refund))).toBe(200);
+    expect(await listRefunds(server)).toEqual([]);
+  },
+);
+
+test('a refund that cannot be read is not acknowledged, so that Stripe repeats its event', async ({
+  server,
+  stripe,
+}) => {
+  const refund = addRefund(stripe, await createRecordedSession(server, stripe));
+  stripe.error = { type: 'api_error', message: 'An unknown error occurred.' };
+
+  expect(await postEvent(server, buildEvent('refund.created', refund))).toBeGreaterThanOrEqual(400);
+});
+
 test('an outdated account.updated stores the account’s current state', async ({ server, stripe }) => {
   await createConnectedWalker(server, stripe);
   const outdatedEvent = buildEvent('account.updated', { ...stripe.accounts[0] });
@@ -176,6 +270,15 @@ test('recovery reads every page of completed sessions', async ({ server, stripe 
   await server.queryRows('truncate payment_accounts');
 
   expect(await recoverCardPayments(server.dependencies, TEST_TIME)).toEqual({ recordedCount: 3, failedWalkerIds: [] });
+});
+
+test('recovery reads every page of refunds', async ({ server, stripe }) => {
+  const session = await createRecordedSession(server, stripe);
+  for (let count = 0; count < 3; count++) addRefund(stripe, session);
+
+  await recoverCardPayments(server.dependencies, TEST_TIME);
+
+  expect(await listRefunds(server)).toHaveLength(3);
 });
 
 test('there is no provider without Stripe configuration', () => {

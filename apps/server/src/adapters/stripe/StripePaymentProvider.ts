@@ -7,6 +7,7 @@ import type Stripe from 'stripe';
 import { z } from 'zod';
 import type {
   CardPayment,
+  CardRefund,
   OnboardingUrls,
   PayLinkRequest,
   PaymentProvider,
@@ -83,7 +84,7 @@ export class StripePaymentProvider implements PaymentProvider {
     const session = await this.#stripe.checkout.sessions.create(
       {
         mode: 'payment',
-        // A card payment is final when the session completes, so no later event needs handling.
+        // Unlike a bank debit, a card is charged by the time that the session completes.
         allowed_payment_method_types: ['card'],
         adaptive_pricing: { enabled: false },
         line_items: [
@@ -105,11 +106,22 @@ export class StripePaymentProvider implements PaymentProvider {
     const providerAccountId = event.account;
     // A live Connect endpoint also receives the test-mode events of its connected accounts.
     if (!providerAccountId || event.livemode !== this.#isLiveMode) return null;
-    if (event.type === 'account.updated') return { type: 'accountUpdated', providerAccountId };
-    if (event.type === 'account.application.deauthorized') return { type: 'accountDisconnected', providerAccountId };
-    if (event.type !== 'checkout.session.completed') return null;
-    const payment = parsePayment(event.data.object, event.created);
-    return payment && { type: 'paymentCompleted', providerAccountId, payment };
+    switch (event.type) {
+      case 'checkout.session.completed': {
+        const payment = parsePayment(event.data.object, event.created);
+        return payment && { type: 'paymentCompleted', providerAccountId, payment };
+      }
+      case 'refund.created':
+      case 'refund.updated':
+      case 'refund.failed':
+        return { type: 'refundUpdated', providerAccountId, providerRefundId: event.data.object.id };
+      case 'account.updated':
+        return { type: 'accountUpdated', providerAccountId };
+      case 'account.application.deauthorized':
+        return { type: 'accountDisconnected', providerAccountId };
+      default:
+        return null;
+    }
   }
 
   async listAccounts(since: EpochMs): Promise<ProviderAccount[]> {
@@ -133,5 +145,38 @@ export class StripePaymentProvider implements PaymentProvider {
       if (payment) payments.push(payment);
     }
     return payments;
+  }
+
+  async findRefund(providerAccountId: string, providerRefundId: string): Promise<CardRefund | null> {
+    const refund = await this.#stripe.refunds.retrieve(providerRefundId, {}, { stripeAccount: providerAccountId });
+    return this.#resolveRefund(providerAccountId, refund);
+  }
+
+  async listRefunds(providerAccountId: string): Promise<CardRefund[]> {
+    const cardRefunds: CardRefund[] = [];
+    for await (const refund of this.#stripe.refunds.list({ limit: PAGE_SIZE }, { stripeAccount: providerAccountId })) {
+      const cardRefund = await this.#resolveRefund(providerAccountId, refund);
+      if (cardRefund) cardRefunds.push(cardRefund);
+    }
+    return cardRefunds;
+  }
+
+  /** A refund references a PaymentIntent, whose Checkout Session has the invoice id. */
+  async #resolveRefund(providerAccountId: string, refund: Stripe.Refund): Promise<CardRefund | null> {
+    if (typeof refund.payment_intent !== 'string') return null;
+    const sessions = await this.#stripe.checkout.sessions.list(
+      { payment_intent: refund.payment_intent },
+      { stripeAccount: providerAccountId },
+    );
+    const [session] = sessions.data;
+    const payment = session && parsePayment(session, session.created);
+    if (!payment) return null;
+    return {
+      providerRefundId: refund.id,
+      payment,
+      amountPence: refund.amount,
+      refundedAt: refund.created * SECOND_MS,
+      hasFailed: refund.status === 'failed' || refund.status === 'canceled',
+    };
   }
 }

@@ -8,7 +8,7 @@ import {
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import {
   addInvoice,
-  createInvoicedDevice,
+  createPayableInvoice,
   enableCardPayments,
   readBalancePence,
   readInvoice,
@@ -21,8 +21,7 @@ import { expect } from 'vitest';
 import { recoverCardPayments } from './recoverCardPayments.ts';
 
 async function createOpenCheckout(server) {
-  const testContext = await createInvoicedDevice(server);
-  await enableCardPayments(server, testContext.device);
+  const testContext = await createPayableInvoice(server);
   await server.queryRows(`update devices set "pushToken" = 'token'`);
   const checkoutId = await startCheckout(testContext.invoice);
   return { ...testContext, completePayment: () => server.paymentProvider.completePayment(checkoutId) };

@@ -5,8 +5,9 @@ import { invoices, paymentAccounts } from '../../../database/tables/billing.ts';
 import type { ServerDependencies } from '../../../ServerDependencies.ts';
 import { notifyWalker } from '../../push/notifyWalker.ts';
 import { matchInvoice } from '../findInvoiceContext.ts';
-import { refreshCardPaymentsStatus } from './paymentAccounts.ts';
+import { getPaymentProvider, refreshCardPaymentsStatus } from './paymentAccounts.ts';
 import { recordCardPayment } from './recordCardPayment.ts';
+import { recordCardRefund } from './recordCardRefund.ts';
 
 async function notifyOfPayment(
   dependencies: ServerDependencies,
@@ -32,11 +33,24 @@ export async function handleProviderEvent(dependencies: ServerDependencies, even
   const [account] = await database.select().from(paymentAccounts).where(isEventAccount);
   if (!account) return;
 
-  if (event.type === 'paymentCompleted') {
-    const isNew = await recordCardPayment(dependencies, account.walkerId, event.payment);
-    if (isNew) await notifyOfPayment(dependencies, account.walkerId, event.payment);
-    return;
+  const { walkerId, providerAccountId } = account;
+  switch (event.type) {
+    case 'paymentCompleted': {
+      const isNew = await recordCardPayment(dependencies, walkerId, event.payment);
+      if (isNew) await notifyOfPayment(dependencies, walkerId, event.payment);
+      break;
+    }
+    case 'refundUpdated': {
+      const refund = await getPaymentProvider(dependencies).findRefund(providerAccountId, event.providerRefundId);
+      if (refund) await recordCardRefund(dependencies, walkerId, refund);
+      break;
+    }
+    case 'accountUpdated':
+      await refreshCardPaymentsStatus(dependencies, walkerId);
+      break;
+    case 'accountDisconnected':
+      await database.delete(paymentAccounts).where(isEventAccount);
+      await refreshCardPaymentsStatus(dependencies, walkerId);
+      break;
   }
-  if (event.type === 'accountDisconnected') await database.delete(paymentAccounts).where(isEventAccount);
-  await refreshCardPaymentsStatus(dependencies, account.walkerId);
 }

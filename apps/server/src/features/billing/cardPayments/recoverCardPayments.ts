@@ -7,8 +7,10 @@ import { paymentAccounts } from '../../../database/tables/billing.ts';
 import type { ServerDependencies } from '../../../ServerDependencies.ts';
 import { refreshCardPaymentsStatus } from './paymentAccounts.ts';
 import { recordCardPayment } from './recordCardPayment.ts';
+import { recordCardRefund } from './recordCardRefund.ts';
 
 interface RecoveryResult {
+  /** The payments that the database lacked. Refunds are not counted. */
   recordedCount: number;
   /** The walkers whose payments could not be read. Each failure is logged. */
   failedWalkerIds: string[];
@@ -21,7 +23,8 @@ async function restorePaymentAccount(database: Database, providerAccount: Provid
 
 /**
  * After a restore: stores the provider accounts and card payments since `since` that the database lacks, for every
- * walker. It sends no notification, and repeating it is harmless.
+ * walker. It reads refunds of any age, because an earlier one can have failed since. It sends no notification, and
+ * repeating it is harmless.
  */
 export async function recoverCardPayments(
   dependencies: Pick<ServerDependencies, 'database' | 'clock' | 'logger' | 'paymentProvider'>,
@@ -36,6 +39,9 @@ export async function recoverCardPayments(
     try {
       for (const payment of await paymentProvider.listCompletedPayments(providerAccountId, since)) {
         if (await recordCardPayment(dependencies, walkerId, payment)) result.recordedCount++;
+      }
+      for (const refund of await paymentProvider.listRefunds(providerAccountId)) {
+        await recordCardRefund(dependencies, walkerId, refund);
       }
       await refreshCardPaymentsStatus(dependencies, walkerId);
     } catch (error) {

@@ -6,7 +6,13 @@ import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { buyAutopilot, expireSubscription } from '@dog-walker/test/autopilot.ts';
-import { addMismatchedInvoice, addSentInvoice, CLIENT_EMAIL, createInvoicedDevice } from '@dog-walker/test/billing.ts';
+import {
+  addCardRefund,
+  addMismatchedInvoice,
+  addSentInvoice,
+  CLIENT_EMAIL,
+  createPayableInvoice,
+} from '@dog-walker/test/billing.ts';
 import { syncDevices } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
 import { test } from '@dog-walker/test/serverTest.ts';
@@ -16,7 +22,7 @@ import { sendReminders } from './sendReminders.ts';
 /** A subscriber's £50 invoice that was due on 11 January 2027. The server's clock is then set to `time`. */
 async function createOverdueInvoice(server, time = '2027-01-12T10:00:00Z') {
   server.clock.setTime(Date.parse('2026-12-28T12:00:00Z'));
-  const testContext = await createInvoicedDevice(server);
+  const testContext = await createPayableInvoice(server);
   await buyAutopilot(testContext.device);
   server.clock.setTime(Date.parse(time));
   return testContext;
@@ -98,6 +104,7 @@ test.for([
   ],
   ['the client is deleted', ({ device, invoice }) => device.runCommand(deleteClient, invoice.clientId)],
   ['the invoice is void', ({ device, invoice }) => device.runCommand(voidInvoice, invoice.id)],
+  ['the card payment has been refunded', ({ server, invoice }) => addCardRefund(server, invoice, 1000)],
   [
     'credit has settled the invoice',
     ({ device, invoice }) =>
@@ -124,7 +131,7 @@ test('reminders wait until remindersPausedUntil', async ({ server }) => {
   expect(await runJobUntil(server, '2027-01-14T00:00:00Z')).toEqual(['2027-01-13T10:00:00.000Z']);
 });
 
-test('a refused reminder leaves lastReminderAt unset and does not hold up another invoice', async ({ server }) => {
+test('a refused reminder leaves lastReminderAt unset and does not block another invoice', async ({ server }) => {
   const { device } = await createOverdueInvoice(server);
   await addSentInvoice(device, await addClient(device, { name: 'Tom Okafor', email: 'tom@example.com' }), 3000);
   await syncDevices(device);

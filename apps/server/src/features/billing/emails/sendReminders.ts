@@ -65,6 +65,8 @@ async function sendReminder(dependencies: ServerDependencies, walkerId: string, 
   // Read under the lock: another instance may have sent this reminder since the candidates were listed.
   const context = await findInvoiceContext(database, matchInvoice(walkerId, invoiceId));
   if (!context?.clientEmail || context.hasMismatchedInvoice) return;
+  // Only the walker knows whether a refunded amount is owed again.
+  if (context.invoice.refundedPence > 0) return;
   if (context.invoice.amountDuePence === 0 || !isReminderDue(context.invoice, currentTime)) return;
 
   const email = buildInvoiceEmail(context, 'reminder', getLondonDate(currentTime));

@@ -2,10 +2,11 @@ import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts
 import { setCardPaymentsEnabled } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import {
+  addCardRefund,
   addMismatchedInvoice,
   addSentInvoice,
   createInvoicedDevice,
-  enableCardPayments,
+  createPayableInvoice,
   payByCard,
   readInvoice,
   startCheckout,
@@ -14,12 +15,6 @@ import { createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
 import { addClient } from '@dog-walker/test/records.ts';
 import { test } from '@dog-walker/test/serverTest.ts';
 import { expect } from 'vitest';
-
-async function createPayableInvoice(server) {
-  const testContext = await createInvoicedDevice(server);
-  await enableCardPayments(server, testContext.device);
-  return testContext;
-}
 
 async function fetchPage(url, options?) {
   const response = await fetch(url, options);
@@ -37,7 +32,15 @@ test('shows the amount due, the card button and the bank details', async ({ serv
   );
 });
 
-test('a £50 invoice with £10 of credit shows and charges £40', async ({ server }) => {
+test('a £50 invoice with £10 of credit shows £40', async ({ server }) => {
+  const { device, invoice } = await createInvoicedDevice(server);
+  await device.runCommand(recordPayment, { clientId: invoice.clientId, amountPence: 1000, method: 'cash' });
+  await syncDevices(device);
+
+  expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Credit applied -£10.00 Total due £40.00');
+});
+
+test('a £50 invoice with £10 of credit charges £40', async ({ server }) => {
   const { device, invoice } = await createPayableInvoice(server);
   await device.runCommand(recordPayment, { clientId: invoice.clientId, amountPence: 1000, method: 'cash' });
   await syncDevices(device);
@@ -45,7 +48,6 @@ test('a £50 invoice with £10 of credit shows and charges £40', async ({ serve
   const checkout = server.paymentProvider.checkouts.get(await startCheckout(invoice));
 
   expect(checkout.invoice.amountDuePence).toBe(4000);
-  expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Credit applied -£10.00 Total due £40.00');
 });
 
 test('a part-paid invoice shows what has been paid', async ({ server }) => {
@@ -80,6 +82,21 @@ test('a void invoice offers no way to pay', async ({ server }) => {
 
   expect(text).toContain('Cancelled There’s nothing to pay on this invoice.');
   expect(text).not.toMatch(/by card|by bank transfer/);
+});
+
+test('a void invoice has a row that cancels its total', async ({ server }) => {
+  const { device, invoice } = await createInvoicedDevice(server);
+  await device.runCommand(voidInvoice, invoice.id);
+  await syncDevices(device);
+
+  expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Total £50.00 Cancelled -£50.00 Total due £0.00');
+});
+
+test('a refund has its own row', async ({ server }) => {
+  const { invoice } = await createPayableInvoice(server);
+  await addCardRefund(server, invoice, 1000);
+
+  expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Paid -£50.00 Refunded £10.00 Total due £10.00');
 });
 
 test('a cancelled checkout says so and can be tried again', async ({ server }) => {
@@ -161,12 +178,19 @@ test('the content security policy allows the redirect to a provider’s site', a
   expect(headers.get('content-security-policy').split(';')).toContain("form-action 'self' https:");
 });
 
-test('the token is kept from search engines and logs', async ({ server }) => {
+test('the page is noindex', async ({ server }) => {
   const { invoice } = await createInvoicedDevice(server);
 
   const { headers } = await fetchPage(invoice.payLinkUrl);
 
   expect(headers.get('x-robots-tag')).toBe('noindex');
+});
+
+test('the token is redacted from the log', async ({ server }) => {
+  const { invoice } = await createInvoicedDevice(server);
+
+  await fetchPage(invoice.payLinkUrl);
+
   expect(server.logLines.join('')).not.toContain(invoice.payLinkUrl.slice(-32));
 });
 
