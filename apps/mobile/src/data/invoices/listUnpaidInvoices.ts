@@ -6,7 +6,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, payments } from '../../database/tables/billing.ts';
-import { sumAmountsByClient } from '../ledger/balances.ts';
+import { selectClientTotalPence } from '../ledger/balances.ts';
 import { summaryColumns, type InvoiceSummary } from './invoiceSummaries.ts';
 
 export type UnpaidInvoice = InvoiceSummary & Settlement;
@@ -15,24 +15,18 @@ const isNotVoid = isNull(invoices.voidedAt);
 
 /** The sum of the amounts due by client id, for the clients whose invoices exceed their payments. */
 async function getTotalsDuePence(reader: Reader, clientId: string | undefined): Promise<Map<string, number>> {
-  const invoicedTotals = await reader
-    .select({ payerId: invoices.clientId, invoicedPence: sql<number>`sum(${invoices.totalPence})` })
+  const paidPence = selectClientTotalPence(reader, payments, invoices.clientId);
+  const rows = await reader
+    .select({ clientId: invoices.clientId, duePence: sql<number>`sum(${invoices.totalPence}) - ${paidPence}` })
     .from(invoices)
     .where(and(isNotVoid, matchesIfSet(invoices.clientId, clientId)))
     .groupBy(invoices.clientId);
-  const paidTotalsPence = await sumAmountsByClient(reader, payments, clientId);
-
-  const totalsDuePence = new Map<string, number>();
-  for (const { payerId, invoicedPence } of invoicedTotals) {
-    const duePence = invoicedPence - (paidTotalsPence.get(payerId) ?? 0);
-    if (duePence > 0) totalsDuePence.set(payerId, duePence);
-  }
-  return totalsDuePence;
+  return new Map(rows.filter((row) => row.duePence > 0).map((row) => [row.clientId, row.duePence]));
 }
 
 /**
- * The invoices with an amount due, for all clients or for `clientId`. It does not read the invoices that their own
- * payments settle, which is nearly all of the history.
+ * The invoices with an amount due, for all clients or for `clientId`, each client's in the order in which credit settles
+ * them. It does not read the invoices that their own payments settle, which is nearly all of the history.
  */
 export async function listUnpaidInvoices(
   reader: Reader,

@@ -1,27 +1,29 @@
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { ledgerEntries, payments } from '../../database/tables/billing.ts';
+import { clients } from '../../database/tables/client.ts';
 
-/** The total of `table` by client id, for all clients or for `clientId`. */
-export async function sumAmountsByClient(
+/** A subquery for the total of `table` for the client in `clientIdColumn` of the outer query. */
+export function selectClientTotalPence(
   reader: Reader,
   table: typeof ledgerEntries | typeof payments,
-  clientId?: string,
-): Promise<Map<string, number>> {
-  const rows = await reader
-    .select({ clientId: table.clientId, totalPence: sql<number>`sum(${table.amountPence})` })
+  clientIdColumn: Column,
+): SQL<number> {
+  const subquery = reader
+    .select({ totalPence: sql`coalesce(sum(${table.amountPence}), 0)` })
     .from(table)
-    .where(and(isNull(table.deletedAt), matchesIfSet(table.clientId, clientId)))
-    .groupBy(table.clientId);
-  return new Map(rows.map((row) => [row.clientId, row.totalPence]));
+    .where(and(eq(table.clientId, clientIdColumn), isNull(table.deletedAt)));
+  return sql`${subquery}`;
 }
 
 /** Entries minus payments by client id, for all clients or for `clientId`. A negative balance is credit. */
 export async function getBalancesPence(reader: Reader, clientId?: string): Promise<Map<string, number>> {
-  const balancesPence = await sumAmountsByClient(reader, ledgerEntries, clientId);
-  for (const [payerId, paidPence] of await sumAmountsByClient(reader, payments, clientId)) {
-    balancesPence.set(payerId, (balancesPence.get(payerId) ?? 0) - paidPence);
-  }
-  return balancesPence;
+  const chargedPence = selectClientTotalPence(reader, ledgerEntries, clients.id);
+  const paidPence = selectClientTotalPence(reader, payments, clients.id);
+  const rows = await reader
+    .select({ id: clients.id, balancePence: sql<number>`${chargedPence} - ${paidPence}` })
+    .from(clients)
+    .where(matchesIfSet(clients.id, clientId));
+  return new Map(rows.map((row) => [row.id, row.balancePence]));
 }
