@@ -1,15 +1,11 @@
-import { join } from 'node:path';
-import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
-import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
-import { requestInvoiceEmails } from '@dog-walker/mobile/data/invoices/requestInvoiceEmails.ts';
+import { markInvoiceSent } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
 import { createOnboardingUrl } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { writeOffDebt } from '@dog-walker/mobile/data/payments/writeOffDebt.ts';
 import { updateBusinessDetails } from '@dog-walker/mobile/data/walker/walkerCommands.ts';
-import { sendReminders } from '@dog-walker/server/features/billing/emails/sendReminders.ts';
-import { expect } from '@playwright/test';
-import { buyAutopilot } from '../support/autopilot.ts';
 import {
+  addCardRefund,
   addInvoice,
   addMismatchedInvoice,
   addSentInvoice,
@@ -17,29 +13,10 @@ import {
   payByCard,
   readInvoice,
 } from '../support/billing.ts';
-import { addLongInvoice, loadInvoiceDocument } from '../support/browser/invoiceDocuments.ts';
-import { createSignedInDevice, syncDevices } from '../support/devices.ts';
+import { addLongInvoice, createSampleInvoice } from '../support/browser/invoiceDocuments.ts';
+import { syncDevices } from '../support/devices.ts';
 import { addClient, addLoggedVisit } from '../support/records.ts';
-import { capturePage } from './capturePage.ts';
 import { test } from './screenshotTest.ts';
-import { screenshotDirectory } from './writeIndex.ts';
-
-/** A synced draft of a walk and a sit, from a walker who takes card payments. */
-async function createSampleInvoice(server) {
-  const device = await createSignedInDevice(server);
-  const addressText = '8 Canal Street\nBristol BS7 9JD';
-  const household = await addClient(device, {
-    name: 'Marta Nowak',
-    email: 'marta@example.com',
-    addressText,
-    dogNames: ['Luna'],
-  });
-  await addLoggedVisit(device, household, { date: '2027-01-05' });
-  await addLoggedVisit(device, household, { type: 'sit', date: '2027-01-06', sitEndDate: '2027-01-09' });
-  const { id } = await addInvoice(device, household);
-  await enableCardPayments(server, device);
-  return { device, household, invoice: await readInvoice(device, id) };
-}
 
 test('ledger and statement', async ({ phone }) => {
   await phone.openDemoAccount();
@@ -114,8 +91,11 @@ test('one invoice', async ({ phone, server }) => {
   await phone.captureScreen('invoice-part-payment');
   await phone.fillField('Amount', '117');
   await phone.pressControl('Record payment');
+  await phone.expectText(/^Left to pay$/);
   await phone.captureScreen('invoice-paid');
-  await phone.pressControl('Undo');
+  await phone.pressControl('Undo payment of £117.00');
+  await phone.expectText('Mark paid');
+  await phone.scrollToStart();
   await phone.pressControl('More');
   await phone.pressControl(/^Void invoice/);
   await phone.captureScreen('invoice-void-confirmation');
@@ -133,6 +113,7 @@ test('one invoice', async ({ phone, server }) => {
   await phone.pressControl('Close');
   await phone.pressControl('More');
   await phone.pressControl(/^Write off/);
+  await phone.expectText(/^Left to pay$/);
   await phone.captureScreen('invoice-written-off');
 });
 
@@ -168,13 +149,35 @@ test('invoices that need attention', async ({ phone, server }) => {
 test('an invoice that was written off and then paid by card', async ({ phone, server }) => {
   const { device, invoice } = await createSampleInvoice(server);
   const { id: invoiceId, clientId, totalPence: amountPence } = invoice;
-  await device.runCommand(recordPayment, { clientId, invoiceId, amountPence, method: 'writeOff' });
+  await device.runCommand(writeOffDebt, { clientId, invoiceId, amountPence });
   await payByCard(server, invoice);
   await syncDevices(device);
   await phone.openAccount();
   await phone.openTab('Ledger');
-  await phone.pressControl(/^Check INV-0001/);
+  await phone.pressControl(/^INV-0001/);
   await phone.captureScreen('invoice-paid-after-write-off');
+});
+
+test('a card refund', async ({ phone, server }) => {
+  const { device, invoice } = await createSampleInvoice(server);
+  const { clientId } = await addSentInvoice(device, await addClient(device, { name: 'Tom Okafor' }), 5000);
+  await device.runCommand(writeOffDebt, { clientId, amountPence: 5000 });
+  await device.runCommand(markInvoiceSent, invoice.id, 'email');
+  await syncDevices(device);
+  await addCardRefund(server, invoice, 1200);
+  await phone.openAccount();
+  await phone.openTab('Ledger');
+  await phone.pressControl(/^Marta Nowak/);
+  await phone.captureScreen('invoice-refunded');
+  await phone.pressControl('Write off £12.00');
+  await phone.expectText('Part written off');
+  await phone.scrollToEnd();
+  await phone.captureScreen('invoice-refunded-history');
+  await phone.pressControl('Back');
+  await phone.pressControl('Paid', 'radio');
+  await phone.expectText('Tom Okafor');
+  await phone.scrollToEnd();
+  await phone.captureScreen('ledger-written-off');
 });
 
 test('an invoice whose rows have not all been pulled', async ({ phone, server }) => {
@@ -225,71 +228,4 @@ test('first use and card payments', async ({ phone, server }) => {
   await phone.pressControl(/Hannah Clarke/);
   await phone.pressControl('See all charges and payments');
   await phone.captureScreen('statement-empty');
-});
-
-test('pay page', async ({ page, server }) => {
-  const { device, household, invoice } = await createSampleInvoice(server);
-  async function captureUrl(url, state) {
-    await syncDevices(device);
-    await page.goto(url);
-    await capturePage(page, state);
-  }
-
-  await captureUrl(`${server.url}/pay/unknown`, 'pay-page-unknown');
-  await captureUrl(`${invoice.payLinkUrl}?checkout=cancelled`, 'pay-page-cancelled');
-  await captureUrl(`${invoice.payLinkUrl}?checkout=completed`, 'pay-page-confirming');
-  await captureUrl(invoice.payLinkUrl, 'pay-page');
-  server.paymentProvider.isFailing = true;
-  await page.getByRole('button').click();
-  await page.getByRole('alert').waitFor();
-  await capturePage(page, 'pay-page-provider-failure');
-  server.paymentProvider.isFailing = false;
-
-  await device.runCommand(recordPayment, {
-    clientId: invoice.clientId,
-    invoiceId: invoice.id,
-    amountPence: 5000,
-    method: 'cash',
-  });
-  server.clock.advanceTime(20 * DAY_MS);
-  await captureUrl(invoice.payLinkUrl, 'pay-page-part-paid');
-  await payByCard(server, invoice);
-  await captureUrl(invoice.payLinkUrl, 'pay-page-paid');
-
-  const { id } = await addSentInvoice(device, household, 3000);
-  await syncDevices(device);
-  await device.runCommand(voidInvoice, id);
-  await captureUrl((await readInvoice(device, id)).payLinkUrl, 'pay-page-void');
-  await page.setViewportSize({ width: 1100, height: 800 });
-  await captureUrl(invoice.payLinkUrl, 'pay-page-desktop');
-});
-
-test('emails', async ({ page, server }) => {
-  const { device, invoice } = await createSampleInvoice(server);
-  await buyAutopilot(device);
-  await requestInvoiceEmails(device, [invoice.id]);
-  await expect.poll(() => server.queryRows('select id from invoices where "sentAt" is null')).toEqual([]);
-  server.clock.advanceTime(15 * DAY_MS);
-  await sendReminders(server.dependencies);
-
-  for (const [index, state] of ['email-invoice', 'email-reminder'].entries()) {
-    await page.setContent(server.mailbox.listMessagesTo('marta@example.com')[index].html);
-    await capturePage(page, state);
-  }
-});
-
-test('PDF', async ({ page, server }) => {
-  const { device, invoice } = await createSampleInvoice(server);
-  const longInvoice = await addLongInvoice(device);
-  await page.setViewportSize({ width: 794, height: 1123 });
-
-  for (const [{ id }, state] of [
-    [invoice, 'invoice-pdf'],
-    [longInvoice, 'invoice-pdf-long'],
-  ]) {
-    await loadInvoiceDocument({ page, server }, device, id);
-    await page.pdf({ path: join(screenshotDirectory, `${state}.pdf`), preferCSSPageSize: true });
-    await page.addStyleTag({ content: 'body { padding: 48pt }' });
-    await capturePage(page, state);
-  }
 });

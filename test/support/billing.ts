@@ -87,14 +87,26 @@ export async function addCardRefund(server, invoice, amountPence) {
   return server.paymentProvider.refundPayment(await payByCard(server, invoice), amountPence);
 }
 
+/** `device` and then a second device invoice the synced entries, each with its own charge of `extraPence` if it is given. */
+async function invoiceOnTwoDevices(server, device, household, extraPence?) {
+  await syncDevices(device);
+  const otherDevice = await createSignedInDevice(server);
+  const invoice = await addInvoice(device, household, extraPence);
+  otherDevice.clock.advanceTime(SECOND_MS);
+  await addInvoice(otherDevice, household, extraPence);
+  await syncDevices(device, otherDevice, device);
+  return invoice;
+}
+
 /** Returns a £30.00 draft of `device` whose entry a second device has invoiced again. */
 export async function addMismatchedInvoice(server, device, household) {
   await addCharge(device, household, 3000);
-  await syncDevices(device);
-  const otherDevice = await createSignedInDevice(server);
-  const invoice = await addInvoice(device, household);
-  otherDevice.clock.advanceTime(SECOND_MS);
-  await addInvoice(otherDevice, household);
-  await syncDevices(device, otherDevice, device);
-  return invoice;
+  return invoiceOnTwoDevices(server, device, household);
+}
+
+/** Returns a £30.00 draft of `device` with a charge and an equal discount that a second device has invoiced again. */
+export async function addInvoiceWithZeroSumOverlap(server, device, household) {
+  await addCharge(device, household, 500);
+  await addCharge(device, household, 500, { kind: 'discount' });
+  return invoiceOnTwoDevices(server, device, household, 3000);
 }

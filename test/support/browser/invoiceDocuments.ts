@@ -2,10 +2,28 @@ import { embedFonts } from '@dog-walker/design/invoice/embedFonts.ts';
 import { renderInvoiceDocument } from '@dog-walker/design/invoice/renderInvoiceDocument.ts';
 import { addDays } from '@dog-walker/domain/time/calendarDate.ts';
 import { findInvoiceDetail } from '@dog-walker/mobile/data/invoices/invoiceDetail.ts';
-import { addCharge, addSentInvoice, getCurrentDate } from '../billing.ts';
-import { addClient } from '../records.ts';
+import { addCharge, addInvoice, addSentInvoice, enableCardPayments, getCurrentDate, readInvoice } from '../billing.ts';
+import { createSignedInDevice } from '../devices.ts';
+import { addClient, addLoggedVisit } from '../records.ts';
 
 const LONG_CLIENT_NAME = 'Żaneta Ní Dhúbhghaill-Featherstonehaugh & Siân Müller-Llŷr';
+
+/** A synced draft of a walk and a sit, from a walker who takes card payments. */
+export async function createSampleInvoice(server) {
+  const device = await createSignedInDevice(server);
+  const addressText = '8 Canal Street\nBristol BS7 9JD';
+  const household = await addClient(device, {
+    name: 'Marta Nowak',
+    email: 'marta@example.com',
+    addressText,
+    dogNames: ['Luna'],
+  });
+  await addLoggedVisit(device, household, { date: '2027-01-05' });
+  await addLoggedVisit(device, household, { type: 'sit', date: '2027-01-06', sitEndDate: '2027-01-09' });
+  const { id } = await addInvoice(device, household);
+  await enableCardPayments(server, device);
+  return { device, household, invoice: await readInvoice(device, id) };
+}
 
 /** An invoice of 120 lines with accents, long names and a word that cannot wrap at a space. */
 export async function addLongInvoice(device) {

@@ -4,7 +4,7 @@ const MIN_CARD_AMOUNT_PENCE = 30;
 interface CardConditions {
   amountDuePence: number;
   acceptsCardPayments: boolean;
-  /** Whether the total of any of the client's invoices differs from the sum of its entries. */
+  /** Whether any of the client's invoices differs from the entries that reference it. */
   hasMismatchedInvoice: boolean;
 }
 

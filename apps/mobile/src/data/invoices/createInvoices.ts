@@ -9,6 +9,7 @@ import type { NewRow } from '../../sync/SyncedWriter.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { listUninvoicedEntries } from '../ledger/uninvoicedEntries.ts';
 import { getWalker } from '../walker/walkerQueries.ts';
+import { attachWriteOffs } from './attachWriteOffs.ts';
 import { getInvoiceNumbering } from './getInvoiceNumbering.ts';
 import { readVisitSnapshots, type VisitSnapshot } from './readVisitSnapshots.ts';
 
@@ -57,5 +58,6 @@ export async function createInvoices(context: CommandContext, clientId?: string)
     'ledgerEntry',
     newInvoices.flatMap((invoice) => invoice.lines.map((line) => ({ id: line.ledgerEntryId, invoiceId: invoice.id }))),
   );
+  await attachWriteOffs(context, newInvoices);
   return newInvoices;
 }

@@ -22,8 +22,15 @@ export async function markInvoiceUnsent(context: CommandContext, invoiceId: stri
 
 /** The entries keep their `invoiceId`: an entry that references a void invoice is uninvoiced. */
 export async function voidInvoice(context: CommandContext, invoiceId: string): Promise<void> {
-  const { invoice, isVoidable } = await getActiveInvoiceDetail(context.transaction, invoiceId, context.currentDate);
+  const { invoice, payments, isVoidable } = await getActiveInvoiceDetail(
+    context.transaction,
+    invoiceId,
+    context.currentDate,
+  );
   if (!isVoidable) throw new CommandError(`${invoice.number} has a payment, so it can’t be voided.`);
   context.describeChange(`${invoice.number} voided`);
   await context.writer.updateRows('invoice', [{ id: invoiceId, voidedAt: context.currentTime }]);
+  // The payments of a void invoice are credit. A write-off is not money, so it must not become credit.
+  const writeOffs = payments.filter((payment) => payment.method === 'writeOff');
+  await context.writer.deleteRows('payment', writeOffs);
 }

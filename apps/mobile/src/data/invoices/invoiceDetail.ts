@@ -53,7 +53,7 @@ export async function findInvoiceDetail(
 
   const inconsistentInvoices = await listInconsistentInvoices(reader, client.id);
   const inconsistency = inconsistentInvoices.find(({ id }) => id === invoiceId)?.inconsistency ?? null;
-  const hasMismatchedInvoice = inconsistentInvoices.some((other) => other.inconsistency === 'totalMismatch');
+  const hasMismatchedInvoice = inconsistentInvoices.some((other) => other.inconsistency === 'entryMismatch');
   const { acceptsCardPayments } = await getWalker(reader);
 
   return {
@@ -63,7 +63,7 @@ export async function findInvoiceDetail(
     payments: invoicePayments,
     inconsistency,
     isPayableByCard: isPayableByCard({ amountDuePence, acceptsCardPayments, hasMismatchedInvoice }),
-    isVoidable: state !== 'void' && (sumAmountsPence(invoicePayments) === 0 || inconsistency === 'totalMismatch'),
+    isVoidable: state !== 'void' && (sumAmountsPence(invoicePayments) === 0 || inconsistency === 'entryMismatch'),
   };
 }
 

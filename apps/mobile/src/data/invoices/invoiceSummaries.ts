@@ -1,10 +1,10 @@
 import { getInvoiceState, type InvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
-import { invoices } from '../../database/tables/billing.ts';
+import { invoices, payments } from '../../database/tables/billing.ts';
 import { clients } from '../../database/tables/client.ts';
 
 const { id, clientId, number, sequenceNumber, issueDate, dueDate, totalPence, sentAt, voidedAt, emailStatus } =
@@ -31,6 +31,7 @@ export interface InvoiceSummary extends Pick<Invoice, keyof typeof summaryColumn
 
 export interface InvoiceListItem extends InvoiceSummary {
   clientName: string;
+  writtenOffPence: number;
 }
 
 interface ListOptions {
@@ -46,9 +47,14 @@ export async function readInvoiceListItems(
   { condition, unpaidInvoices, currentDate }: ListOptions,
 ): Promise<InvoiceListItem[]> {
   const amountsDuePence = new Map(unpaidInvoices.map((invoice) => [invoice.id, invoice.amountDuePence]));
+  // An invoice can be downloaded before its client.
+  const clientName = sql<string>`coalesce(${clients.name}, ${invoices.recipient} ->> 'name')`;
+  const writeOffTotal = reader
+    .select({ totalPence: sql`coalesce(sum(${payments.amountPence}), 0)` })
+    .from(payments)
+    .where(and(eq(payments.invoiceId, id), eq(payments.method, 'writeOff'), isNull(payments.deletedAt)));
   const rows = await reader
-    // An invoice can be downloaded before its client.
-    .select({ ...summaryColumns, clientName: sql<string>`coalesce(${clients.name}, ${invoices.recipient} ->> 'name')` })
+    .select({ ...summaryColumns, clientName, writtenOffPence: sql<number>`${writeOffTotal}` })
     .from(invoices)
     .leftJoin(clients, eq(clients.id, clientId))
     .where(condition);

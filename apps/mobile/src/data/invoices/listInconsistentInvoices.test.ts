@@ -1,9 +1,9 @@
 import {
   addCharge,
   addInvoice,
+  addInvoiceWithZeroSumOverlap,
   addMismatchedInvoice,
-  createInvoicedDevice,
-  enableCardPayments,
+  createPayableInvoice,
   payByCard,
   readBalancePence,
   readInvoice,
@@ -15,12 +15,12 @@ import { expect } from 'vitest';
 import { deleteManualEntry } from '../ledger/manualEntryCommands.ts';
 import { markInvoicePaid } from '../payments/markInvoicePaid.ts';
 import { detachExcessPayments, recordPayment } from '../payments/paymentCommands.ts';
+import { writeOffDebt } from '../payments/writeOffDebt.ts';
 import { voidInvoice } from './invoiceCommands.ts';
 import { listInconsistentInvoices } from './listInconsistentInvoices.ts';
 
 async function createDoublyPaidInvoice(server) {
-  const { device, household, invoice } = await createInvoicedDevice(server);
-  await enableCardPayments(server, device);
+  const { device, household, invoice } = await createPayableInvoice(server);
   await device.runCommand(markInvoicePaid, invoice.id);
   await payByCard(server, invoice);
   await syncDevices(device);
@@ -33,7 +33,7 @@ test('lists one of two invoices that two devices issued for the same entries', a
   await addMismatchedInvoice(server, device, await addClient(device));
 
   expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([
-    { number: 'INV-0001', inconsistency: 'totalMismatch' },
+    { number: 'INV-0001', inconsistency: 'entryMismatch' },
   ]);
 });
 
@@ -48,7 +48,36 @@ test('lists an invoice whose entry another device has deleted', async ({ server 
 
   await syncDevices(otherDevice, device);
 
-  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'totalMismatch' }]);
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'entryMismatch' }]);
+});
+
+test('lists an invoice whose doubly invoiced entries sum to zero', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+
+  await addInvoiceWithZeroSumOverlap(server, device, await addClient(device));
+
+  expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([
+    { number: 'INV-0001', inconsistency: 'entryMismatch' },
+  ]);
+});
+
+test('does not list a mismatched invoice once it is void', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+  const invoice = await addMismatchedInvoice(server, device, await addClient(device));
+
+  await device.runCommand(voidInvoice, invoice.id);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+});
+
+test('voiding a mismatched invoice does not turn its write-off into credit', async ({ server }) => {
+  const device = await createSignedInDevice(server);
+  const { id: invoiceId, clientId } = await addMismatchedInvoice(server, device, await addClient(device));
+  await device.runCommand(writeOffDebt, { clientId, invoiceId, amountPence: 3000 });
+
+  await device.runCommand(voidInvoice, invoiceId);
+
+  expect(await readBalancePence(device, { clientId })).toBe(3000);
 });
 
 test('a mismatched invoice can be voided although it has a payment', async ({ server }) => {
@@ -59,7 +88,6 @@ test('a mismatched invoice can be voided although it has a payment', async ({ se
   await device.runCommand(voidInvoice, invoice.id);
 
   expect((await readInvoice(device, invoice.id)).state).toBe('void');
-  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
 });
 
 test('lists an invoice that was paid both by hand and by card', async ({ server }) => {
@@ -68,20 +96,26 @@ test('lists an invoice that was paid both by hand and by card', async ({ server 
   expect(await device.runQuery(listInconsistentInvoices)).toMatchObject([{ inconsistency: 'duplicatePayment' }]);
 });
 
-test('keeping the credit resolves a duplicate payment and leaves the balance unchanged', async ({ server }) => {
-  const { device, household, invoice } = await createDoublyPaidInvoice(server);
+test('keeping the credit resolves a duplicate payment', async ({ server }) => {
+  const { device, invoice } = await createDoublyPaidInvoice(server);
 
   await device.runCommand(detachExcessPayments, invoice.id);
 
   expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+});
+
+test('keeping the credit leaves the balance unchanged', async ({ server }) => {
+  const { device, household, invoice } = await createDoublyPaidInvoice(server);
+
+  await device.runCommand(detachExcessPayments, invoice.id);
+
   expect(await readBalancePence(device, household)).toBe(-5000);
 });
 
 test('a write-off on an invoice that was paid by card cannot be kept as credit', async ({ server }) => {
-  const { device, invoice } = await createInvoicedDevice(server);
+  const { device, invoice } = await createPayableInvoice(server);
   const { id: invoiceId, clientId } = invoice;
-  await enableCardPayments(server, device);
-  await device.runCommand(recordPayment, { clientId, invoiceId, amountPence: 5000, method: 'writeOff' });
+  await device.runCommand(writeOffDebt, { clientId, invoiceId, amountPence: 5000 });
   await payByCard(server, invoice);
   await syncDevices(device);
 
@@ -91,7 +125,7 @@ test('a write-off on an invoice that was paid by card cannot be kept as credit',
 });
 
 test('does not list an invoice that was paid partly in cash and the rest by card', async ({ server }) => {
-  const { device, invoice } = await createInvoicedDevice(server);
+  const { device, invoice } = await createPayableInvoice(server);
   await device.runCommand(recordPayment, {
     clientId: invoice.clientId,
     invoiceId: invoice.id,
@@ -99,7 +133,6 @@ test('does not list an invoice that was paid partly in cash and the rest by card
     method: 'cash',
   });
   await syncDevices(device);
-  await enableCardPayments(server, device);
 
   await payByCard(server, invoice);
   await syncDevices(device);

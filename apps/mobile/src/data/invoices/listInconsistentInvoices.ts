@@ -1,58 +1,60 @@
 import type { Invoice } from '@dog-walker/domain/model/billing.ts';
-import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { sortBy, uniqBy } from 'es-toolkit';
-import { isOneOf, matchesIfSet } from '../../database/conditions.ts';
+import { matchesIfSet } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, ledgerEntries, payments } from '../../database/tables/billing.ts';
 
 /**
- * `totalMismatch`: the total differs from the sum of the entries that reference the invoice.
+ * `entryMismatch`: the entries that reference the invoice differ from its lines in count or in total.
  * `duplicatePayment`: a manual payment and a card payment together exceed the total.
  */
-export type Inconsistency = 'totalMismatch' | 'duplicatePayment';
+export type Inconsistency = 'entryMismatch' | 'duplicatePayment';
 
 export interface InconsistentInvoice extends Pick<Invoice, 'id' | 'number'> {
   inconsistency: Inconsistency;
 }
 
-const { id, number } = invoices;
+const { id, number, totalPence } = invoices;
 
 export async function listMismatchedInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
-  const entryTotalPence = reader
-    .select({ totalPence: sql`coalesce(sum(${ledgerEntries.amountPence}), 0)` })
+  // An index stores this expression, so SQLite does not read `lines`.
+  const lineCount = sql`json_array_length(${invoices.lines})`;
+  const isMismatched = reader
+    .select({ isMismatched: sql`count(*) <> ${lineCount} or sum(${ledgerEntries.amountPence}) <> ${totalPence}` })
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.invoiceId, id), isNull(ledgerEntries.deletedAt)));
   const rows = await reader
     .select({ id, number })
     .from(invoices)
-    .where(
-      and(
-        isNull(invoices.voidedAt),
-        matchesIfSet(invoices.clientId, clientId),
-        ne(invoices.totalPence, entryTotalPence),
-      ),
-    );
-  return rows.map((row) => ({ ...row, inconsistency: 'totalMismatch' }));
+    .where(and(isNull(invoices.voidedAt), matchesIfSet(invoices.clientId, clientId), isMismatched));
+  return rows.map((row) => ({ ...row, inconsistency: 'entryMismatch' }));
 }
 
 async function listDoublyPaidInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
-  const mixedTotals = await reader
-    .select({ invoiceId: sql<string>`${payments.invoiceId}`, paidPence: sql<number>`sum(${payments.amountPence})` })
+  const { invoiceId, method, amountPence } = payments;
+  const isNotDeleted = isNull(payments.deletedAt);
+  // Nearly every invoice has one payment, and counting is the cheapest way to exclude those.
+  const candidateIds = reader
+    .select({ invoiceId })
     .from(payments)
-    .where(and(isNotNull(payments.invoiceId), isNull(payments.deletedAt), matchesIfSet(payments.clientId, clientId)))
-    .groupBy(payments.invoiceId)
-    .having(sql`max(${eq(payments.method, 'card')}) and max(${ne(payments.method, 'card')})`);
-  const paidPenceById = new Map(mixedTotals.map((total) => [total.invoiceId, total.paidPence]));
+    .where(and(isNotDeleted, matchesIfSet(payments.clientId, clientId)))
+    .groupBy(invoiceId)
+    .having(gt(count(), 1));
   const rows = await reader
-    .select({ id, number, totalPence: invoices.totalPence, voidedAt: invoices.voidedAt })
+    .select({ id, number, voidedAt: invoices.voidedAt })
     .from(invoices)
-    .where(isOneOf(id, [...paidPenceById.keys()]));
+    .innerJoin(payments, and(eq(invoiceId, id), isNotDeleted))
+    .where(inArray(id, candidateIds))
+    .groupBy(id)
+    .having(sql`sum(${amountPence}) > ${totalPence} and max(${method} = 'card') and max(${method} <> 'card')`);
+  // As a condition in SQL, this would make SQLite scan every invoice by its `voidedAt` index.
   return rows
-    .filter((row) => row.voidedAt === null && (paidPenceById.get(row.id) ?? 0) > row.totalPence)
+    .filter((row) => row.voidedAt === null)
     .map((row) => ({ id: row.id, number: row.number, inconsistency: 'duplicatePayment' }));
 }
 
-/** The invoices under "Needs attention", for all clients or for `clientId`. `totalMismatch` takes precedence. */
+/** The invoices under "Needs attention", for all clients or for `clientId`. `entryMismatch` takes precedence. */
 export async function listInconsistentInvoices(reader: Reader, clientId?: string): Promise<InconsistentInvoice[]> {
   const rows = [
     ...(await listMismatchedInvoices(reader, clientId)),

@@ -15,6 +15,7 @@ import { listInconsistentInvoices } from '../invoices/listInconsistentInvoices.t
 import { listUnpaidInvoices } from '../invoices/listUnpaidInvoices.ts';
 import { markInvoicePaid } from '../payments/markInvoicePaid.ts';
 import { deletePayment, recordPayment } from '../payments/paymentCommands.ts';
+import { writeOffDebt } from '../payments/writeOffDebt.ts';
 import { deleteVisit, updateVisits } from '../visits/visitCommands.ts';
 import { findLoggedHousehold } from '../visits/visitLogQueries.ts';
 import { listUninvoicedEntries } from './uninvoicedEntries.ts';
@@ -60,7 +61,7 @@ const operations = {
   addRefund: (device, { household: { clientId }, amountPence }) =>
     device.runCommand(recordPayment, { clientId, amountPence: -amountPence, method: 'cash' }),
   addWriteOff: (device, { household: { clientId }, amountPence }) =>
-    device.runCommand(recordPayment, { clientId, amountPence, method: 'writeOff' }),
+    device.runCommand(writeOffDebt, { clientId, amountPence }),
   undoPayment: createRowOperation('payment', (device, { id }) => device.runCommand(deletePayment, id)),
 };
 

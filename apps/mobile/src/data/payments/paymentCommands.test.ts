@@ -1,8 +1,7 @@
 import {
   addCharge,
   addSentInvoice,
-  createInvoicedDevice,
-  enableCardPayments,
+  createPayableInvoice,
   payByCard,
   readBalancePence,
   readInvoice,
@@ -93,26 +92,6 @@ test('a paid invoice cannot be marked paid again', async () => {
   await expect(device.runCommand(markInvoicePaid, invoiceId)).rejects.toThrow('INV-0001 is already paid.');
 });
 
-test('a write-off settles an invoice without counting as received', async () => {
-  const { device, clientId, invoiceId } = await createSentInvoice(5000);
-
-  await device.runCommand(recordPayment, { clientId, invoiceId, amountPence: 5000, method: 'writeOff' });
-
-  expect(await readInvoice(device, invoiceId)).toMatchObject({
-    amountDuePence: 0,
-    receivedPence: 0,
-    writtenOffPence: 5000,
-  });
-});
-
-test('a write-off cannot exceed the debt', async () => {
-  const { device, clientId } = await createSentInvoice(5000);
-
-  const writeOff = device.runCommand(recordPayment, { clientId, amountPence: 5001, method: 'writeOff' });
-
-  await expect(writeOff).rejects.toThrow('You can’t write off more than the £50.00 that’s owed.');
-});
-
 test('a refund uses up the credit', async () => {
   const { device, household, clientId, invoiceId } = await createSentInvoice(5000);
   await device.runCommand(recordPayment, { clientId, invoiceId, amountPence: 6000, method: 'cash' });
@@ -134,7 +113,7 @@ test('a discount that has been refunded does not also reduce the next amount due
 });
 
 test('two offline devices that mark one invoice paid record one payment', async ({ server }) => {
-  const { device, invoice } = await createInvoicedDevice(server);
+  const { device, invoice } = await createPayableInvoice(server);
   const otherDevice = await createSignedInDevice(server);
   await device.runCommand(markInvoicePaid, invoice.id);
   await otherDevice.runCommand(markInvoicePaid, invoice.id);
@@ -145,8 +124,7 @@ test('two offline devices that mark one invoice paid record one payment', async 
 });
 
 test('a card payment cannot be undone', async ({ server }) => {
-  const { device, invoice } = await createInvoicedDevice(server);
-  await enableCardPayments(server, device);
+  const { device, invoice } = await createPayableInvoice(server);
   await payByCard(server, invoice);
   await syncDevices(device);
   const [payment] = await device.listRows('payment');

@@ -8,32 +8,19 @@ import { CommandError } from '../CommandError.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { getRow } from '../getRow.ts';
 import { getActiveInvoiceDetail } from '../invoices/invoiceDetail.ts';
-import { getBalancesPence } from '../ledger/balances.ts';
 
-interface NewPayment extends Pick<NewRow<'payment'>, 'clientId' | 'amountPence' | 'method'> {
+export interface NewPayment extends Pick<NewRow<'payment'>, 'clientId' | 'amountPence' | 'method'> {
   /** Without it, the payment is credit, which settles the client's oldest invoices. */
   invoiceId?: Payment['invoiceId'];
   /** By default the current date. */
   paymentDate?: IsoDate;
 }
 
-/** The amount due on `invoiceId`, or without one the client's debt. Throws a CommandError for a void invoice. */
-async function getOwedPence(
-  { transaction, currentDate }: CommandContext,
-  clientId: string,
-  invoiceId: string | null,
-): Promise<number> {
-  if (invoiceId === null) return Math.max(0, (await getBalancesPence(transaction, clientId)).get(clientId) ?? 0);
-  return (await getActiveInvoiceDetail(transaction, invoiceId, currentDate)).invoice.amountDuePence;
-}
-
-/** Records a part payment, a prepayment, a refund (negative `amountPence`) or a write-off. Returns its id. */
+/** Records a part payment, a prepayment or a refund (negative `amountPence`). Returns its id. */
 export async function recordPayment(context: CommandContext, newPayment: NewPayment): Promise<string> {
   const { clientId, amountPence, method, invoiceId = null, paymentDate = context.currentDate } = newPayment;
-  const owedPence = await getOwedPence(context, clientId, invoiceId);
-  if (method === 'writeOff' && amountPence > owedPence) {
-    throw new CommandError(`You can’t write off more than the ${formatPence(owedPence)} that’s owed.`);
-  }
+  // Another device can have voided the invoice, in which case this throws.
+  if (invoiceId !== null) await getActiveInvoiceDetail(context.transaction, invoiceId, context.currentDate);
 
   context.describeChange(`${describePayment(newPayment)}: ${formatPence(Math.abs(amountPence))}`);
   const id = context.createId();

@@ -22,7 +22,8 @@ CREATE TABLE `invoices` (
 --> statement-breakpoint
 CREATE INDEX `invoices_by_client_id` ON `invoices` (`clientId`);--> statement-breakpoint
 CREATE INDEX `invoices_by_sequence_number` ON `invoices` (`sequenceNumber`);--> statement-breakpoint
-CREATE INDEX `invoices_by_voided_at` ON `invoices` (`voidedAt`,`clientId`,`totalPence`,`id`,`number`);--> statement-breakpoint
+CREATE INDEX `invoices_by_voided_at` ON `invoices` (`voidedAt`,`clientId`,`totalPence`,`id`);--> statement-breakpoint
+CREATE INDEX `invoices_with_line_count` ON `invoices` (`voidedAt`,`id`,`totalPence`,json_array_length("lines"));--> statement-breakpoint
 CREATE INDEX `invoices_by_sent_at` ON `invoices` (`sentAt`,`voidedAt`);--> statement-breakpoint
 CREATE TABLE `ledger_entries` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -1,4 +1,5 @@
 import type { Invoice, LedgerEntry, Payment } from '@dog-walker/domain/model/billing.ts';
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { syncedColumns } from '../syncedColumns.ts';
 
@@ -49,7 +50,13 @@ export const invoices = sqliteTable(
   (table) => [
     index('invoices_by_client_id').on(table.clientId),
     index('invoices_by_sequence_number').on(table.sequenceNumber),
-    index('invoices_by_voided_at').on(table.voidedAt, table.clientId, table.totalPence, table.id, table.number),
+    index('invoices_by_voided_at').on(table.voidedAt, table.clientId, table.totalPence, table.id),
+    index('invoices_with_line_count').on(
+      table.voidedAt,
+      table.id,
+      table.totalPence,
+      sql`json_array_length(${table.lines})`,
+    ),
     index('invoices_by_sent_at').on(table.sentAt, table.voidedAt),
   ],
 );

@@ -13,6 +13,15 @@ interface Props {
   currentDate: IsoDate;
 }
 
+/** `currentQuarter` is undefined once the tax year has ended. */
+function describeProgress(
+  quarter: PeriodIncome,
+  currentQuarter: PeriodIncome | undefined,
+): 'ended' | 'so far' | 'not started' {
+  if (!currentQuarter || quarter.endDate < currentQuarter.endDate) return 'ended';
+  return quarter === currentQuarter ? 'so far' : 'not started';
+}
+
 export function CumulativeQuarters({ quarters, currentDate }: Props): ReactNode {
   const currentQuarter = quarters.find((quarter) => currentDate <= quarter.endDate);
   return (
@@ -20,15 +29,14 @@ export function CumulativeQuarters({ quarters, currentDate }: Props): ReactNode 
       <SectionHeader title="Running totals for Making Tax Digital" />
       <RowGroup>
         {quarters.map((quarter, index) => {
-          const isFuture = currentDate <= quarter.endDate && quarter !== currentQuarter;
-          const progressText = quarter === currentQuarter ? 'so far' : 'ended';
+          const progressText = describeProgress(quarter, currentQuarter);
           return (
             <ListRow
               key={quarter.endDate}
               title={`${formatDate(quarter.startDate, 'dayMonth')} to ${formatDate(quarter.endDate, 'dayMonthYear')}`}
-              subtitle={`Quarter ${index + 1} · ${isFuture ? 'not started' : progressText}`}
+              subtitle={`Quarter ${index + 1} · ${progressText}`}
               trailing={
-                !isFuture && (
+                progressText !== 'not started' && (
                   <Text variant="rowTitle" isTabular>
                     {formatPence(quarter.amountPence)}
                   </Text>

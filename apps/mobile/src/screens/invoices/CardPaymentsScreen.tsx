@@ -6,6 +6,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Link from 'lucide-react-native/icons/link';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -35,6 +36,7 @@ const benefits = [
   { icon: Link, title: 'A card button on every invoice', subtitle: 'Your bank details stay on there too' },
   { icon: BellRing, title: 'Marked paid for you', subtitle: 'With a notification as soon as they pay' },
   { icon: Landmark, title: 'Paid out to your bank', subtitle: 'By Stripe, less its fee for each payment' },
+  { icon: Undo2, title: 'Refunds recorded too', subtitle: 'Make one in Stripe and your Ledger follows' },
 ];
 
 const onboardingLabels: Partial<Record<CardPaymentsStatus, string>> = {
@@ -62,16 +64,16 @@ export function CardPaymentsScreen(): ReactNode {
   });
 
   const status = query.data;
-  const onboardingLabel = status && onboardingLabels[status];
-  const footer = query.isError ? (
-    <Button label="Try again" onPress={refetchStatus} isPending={query.isFetching} />
-  ) : (
-    onboardingLabel && (
-      <Button label={onboardingLabel} icon={CreditCard} onPress={onboarding.run} isPending={onboarding.isPending} />
-    )
-  );
+
+  function renderFooter(): ReactNode {
+    if (query.isError) return <Button label="Try again" onPress={refetchStatus} isPending={query.isFetching} />;
+    const label = status && onboardingLabels[status];
+    if (!label) return null;
+    return <Button label={label} icon={CreditCard} onPress={onboarding.run} isPending={onboarding.isPending} />;
+  }
+
   return (
-    <Screen header={<StackHeader />} footer={footer}>
+    <Screen header={<StackHeader />} footer={renderFooter()}>
       <PageIntro title="Take card payments" subtitle="Clients pay in a few taps, with no account or app." />
       {query.isError && <Notice tone="warning" icon={CloudOff} message={describeError(query.error)} />}
       {status === 'unavailable' && (

@@ -14,7 +14,7 @@ export function InconsistencyCard({ detail, actions }: { detail: InvoiceDetail; 
   const { inconsistency, client, invoice, payments } = detail;
   const firstName = getFirstName(client.name);
 
-  if (inconsistency === 'totalMismatch') {
+  if (inconsistency === 'entryMismatch') {
     return (
       <Card>
         <Notice tone="error" message="This no longer matches your visits" />

@@ -33,6 +33,7 @@ import { InvoiceMenu } from './InvoiceMenu.tsx';
 import { InvoiceTotals } from './InvoiceTotals.tsx';
 import { MarkPaidSheet } from './MarkPaidSheet.tsx';
 import { MissingInvoiceScreen } from './MissingInvoiceScreen.tsx';
+import { RefundCard } from './RefundCard.tsx';
 import { ReissueButtons } from './ReissueButtons.tsx';
 import { SendSheet } from './SendSheet.tsx';
 import { useInvoiceActions } from './useInvoiceActions.ts';
@@ -56,7 +57,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
   function renderFooter(): ReactNode {
     if (canReissue) return <ReissueButtons clientId={clientId} onOpenStatement={openStatement} />;
     // Sending a mismatched invoice could bill a visit twice, so the only step offered is to void it.
-    if (detail.inconsistency === 'totalMismatch')
+    if (detail.inconsistency === 'entryMismatch')
       return <Button label="Void this invoice" onPress={actions.confirmVoid} />;
     if (!isUnsent && invoice.amountDuePence === 0) return null;
     return (
@@ -81,6 +82,7 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
         />
       )}
       <InconsistencyCard detail={detail} actions={actions} />
+      <RefundCard detail={detail} onWriteOff={actions.writeOffAmountDue} />
       <InvoiceTotals invoice={invoice} />
       <SectionHeader
         title={formatCount(invoice.lines.length, 'item')}

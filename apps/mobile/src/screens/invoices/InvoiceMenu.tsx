@@ -32,12 +32,13 @@ export function InvoiceMenu({
   const { invoice, client, isVoidable } = detail;
   const { number, state, sentAt, payLinkUrl, amountDuePence } = invoice;
   const isSent = sentAt !== null && state !== 'void';
+  const canSendAgain = isSent && detail.inconsistency !== 'entryMismatch';
   return (
     <ActionSheet
       title={number}
       onDismiss={onDismiss}
       actions={[
-        isSent && { title: 'Send again', icon: Send, onPress: onSendAgain },
+        canSendAgain && { title: 'Send again', icon: Send, onPress: onSendAgain },
         payLinkUrl !== null && { title: 'Copy link', icon: Link, onPress: () => actions.copyPayLink(payLinkUrl) },
         { title: `${getFirstName(client.name)}’s statement`, icon: ScrollText, onPress: onOpenStatement },
         isSent && { title: 'Mark as not sent', icon: Undo2, tone: 'neutral', onPress: actions.markUnsent },

@@ -1,8 +1,8 @@
 import {
+  addCardRefund,
   addInvoice,
   addSentInvoice,
-  createInvoicedDevice,
-  enableCardPayments,
+  createPayableInvoice,
   payByCard,
   readInvoice,
 } from '@dog-walker/test/billing.ts';
@@ -19,7 +19,7 @@ import {
 import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import { markInvoicePaid } from '../../data/payments/markInvoicePaid.ts';
-import { recordPayment } from '../../data/payments/paymentCommands.ts';
+import { writeOffDebt } from '../../data/payments/writeOffDebt.ts';
 
 async function openInvoice(addRecord = addInvoice) {
   const device = await createOfflineDevice();
@@ -116,19 +116,13 @@ test('a notification for an invoice that has not been pulled says so', async () 
 
 test('a write-off that a card payment followed cannot be kept as credit', async () => {
   const server = await startServer();
-  const { device, invoice } = await createInvoicedDevice(server);
-  await enableCardPayments(server, device);
-  await device.runCommand(recordPayment, {
-    clientId: invoice.clientId,
-    invoiceId: invoice.id,
-    amountPence: 5000,
-    method: 'writeOff',
-  });
+  const { device, invoice } = await createPayableInvoice(server);
+  await device.runCommand(writeOffDebt, { clientId: invoice.clientId, invoiceId: invoice.id, amountPence: 5000 });
   await payByCard(server, invoice);
   await renderApp(device);
   await openTab('Ledger');
 
-  await pressControl(/^Check INV-0001/);
+  await pressControl(/^INV-0001/);
 
   await screen.findByRole('button', { name: 'Undo the write-off' });
   expect(screen.queryByRole('button', { name: 'Keep the credit' })).toBeNull();
@@ -136,8 +130,7 @@ test('a write-off that a card payment followed cannot be kept as credit', async 
 
 test('"Needs attention" leads to undoing a duplicate payment', async () => {
   const server = await startServer();
-  const { device, invoice } = await createInvoicedDevice(server);
-  await enableCardPayments(server, device);
+  const { device, invoice } = await createPayableInvoice(server);
   await device.runCommand(markInvoicePaid, invoice.id);
   await payByCard(server, invoice);
   await renderApp(device);
@@ -148,6 +141,19 @@ test('"Needs attention" leads to undoing a duplicate payment', async () => {
 
   await screen.findByText('Payment removed');
   expect(await device.listRows('payment')).toMatchObject([{ method: 'card' }]);
+});
+
+test('a refunded invoice offers to write off the refund', async () => {
+  const server = await startServer();
+  const { device, invoice } = await createPayableInvoice(server);
+  await addCardRefund(server, invoice, 1000);
+  await renderApp(device);
+  await openTab('Ledger');
+  await pressControl(/^Hannah Clarke.*£10.00/);
+
+  await pressControl('Write off £10.00');
+
+  expect(await screen.findByText('Part written off')).toBeOnTheScreen();
 });
 
 test('offline, "Send all" resumes with the next client after a restart', async () => {

@@ -1,9 +1,11 @@
 import { renderInvoiceDocument } from '@dog-walker/design/invoice/renderInvoiceDocument.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import { getFirstName } from '@dog-walker/domain/text.ts';
+import { preventLineBreaks } from '../../components/billing/preventLineBreaks.ts';
 import { markInvoiceUnsent, voidInvoice } from '../../data/invoices/invoiceCommands.ts';
 import type { InvoiceDetail } from '../../data/invoices/invoiceDetail.ts';
-import { deletePayment, detachExcessPayments, recordPayment } from '../../data/payments/paymentCommands.ts';
+import { deletePayment, detachExcessPayments } from '../../data/payments/paymentCommands.ts';
+import { writeOffDebt } from '../../data/payments/writeOffDebt.ts';
 import { useOverlays, useRuntime, useServices } from '../../hooks/AppContext.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useCopyLink } from '../../hooks/useCopyLink.ts';
@@ -27,13 +29,13 @@ export function useInvoiceActions({ invoice, client, isPayableByCard }: InvoiceD
   const runUndoableCommand = useUndoableCommand();
 
   function writeOffAmountDue(): Promise<void> {
-    const writeOff = { clientId, invoiceId: id, amountPence: amountDuePence, method: 'writeOff' } as const;
-    return runUndoableCommand(`${formatPence(amountDuePence)} written off`, recordPayment, writeOff);
+    const writeOff = { clientId, invoiceId: id, amountPence: amountDuePence };
+    return runUndoableCommand(`${formatPence(amountDuePence)} written off`, writeOffDebt, writeOff);
   }
 
   async function confirmVoid(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Void ${number}?`,
+      title: `Void ${preventLineBreaks(number)}?`,
       message: `Everything on it goes back to Ready to invoice, and ${getFirstName(client.name)}’s link will say it’s cancelled. This can’t be undone.`,
       confirmLabel: 'Void invoice',
       cancelLabel: 'Keep it',

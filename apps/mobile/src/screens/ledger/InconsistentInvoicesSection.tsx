@@ -8,7 +8,7 @@ import type { Inconsistency, InconsistentInvoice } from '../../data/invoices/lis
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 
 const descriptions: Record<Inconsistency, string> = {
-  totalMismatch: 'No longer matches your visits',
+  entryMismatch: 'No longer matches your visits',
   duplicatePayment: 'May have been paid twice',
 };
 
@@ -22,7 +22,7 @@ export function InconsistentInvoicesSection({ invoices }: { invoices: readonly I
         {invoices.map(({ id, number, inconsistency }) => (
           <ListRow
             key={id}
-            title={`Check ${number}`}
+            title={number}
             subtitle={descriptions[inconsistency]}
             leading={<IconTile icon={TriangleAlert} tone="error" />}
             onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: id })}

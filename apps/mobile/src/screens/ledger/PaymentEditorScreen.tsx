@@ -2,14 +2,17 @@ import { createPaymentFormSchema, type PaymentKind } from '@dog-walker/domain/fo
 import { paymentMethodLabels } from '@dog-walker/domain/income/paymentMethodLabels.ts';
 import { formatPence, formatPoundsInput, parsePence } from '@dog-walker/domain/money.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import type { ReactNode } from 'react';
 import { Amount } from '../../components/Amount.tsx';
+import { preventLineBreaks } from '../../components/billing/preventLineBreaks.ts';
 import { Card } from '../../components/Card.tsx';
 import { DateButton } from '../../components/form/DateButton.tsx';
 import { FormScreen } from '../../components/form/FormScreen.tsx';
 import { PickerRow } from '../../components/form/PickerRow.tsx';
 import { TextField } from '../../components/form/TextField.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
+import { Notice } from '../../components/Notice.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
 import { StackHeader } from '../../components/screen/StackHeader.tsx';
@@ -17,6 +20,7 @@ import { SegmentedControl } from '../../components/SegmentedControl.tsx';
 import type { InvoiceListItem } from '../../data/invoices/invoiceSummaries.ts';
 import { findStatement, type Statement } from '../../data/ledger/findStatement.ts';
 import { recordPayment } from '../../data/payments/paymentCommands.ts';
+import { writeOffDebt } from '../../data/payments/writeOffDebt.ts';
 import { useServices } from '../../hooks/AppContext.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
@@ -74,26 +78,25 @@ function PaymentForm({
       paymentDate: currentDate,
     },
     onSubmit: async ({ kind, amountPence, method, paymentDate }) => {
-      await runUndoableCommand(`${formatPence(amountPence)} ${textsByKind[kind].noun} recorded`, recordPayment, {
-        clientId: client.id,
-        invoiceId: invoice?.id,
-        amountPence: kind === 'refund' ? -amountPence : amountPence,
-        method: kind === 'writeOff' ? kind : method,
-        paymentDate,
-      });
+      const message = `${formatPence(amountPence)} ${textsByKind[kind].noun} recorded`;
+      const signedPence = kind === 'refund' ? -amountPence : amountPence;
+      const details = { clientId: client.id, invoiceId: invoice?.id, amountPence: signedPence, paymentDate };
+      if (kind === 'writeOff') await runUndoableCommand(message, writeOffDebt, details);
+      else await runUndoableCommand(message, recordPayment, { ...details, method });
       if (kind === 'payment') haptics.playSuccess();
       navigation.goBack();
     },
   });
   const { values } = form;
   const { noun, hint } = textsByKind[values.kind];
+  const hasCardPayment = statement.lines.some((line) => line.kind === 'card');
 
   return (
     <FormScreen form={form} header={<StackHeader title={`Record a ${noun}`} isEditor />} submitLabel={`Record ${noun}`}>
       <RowGroup>
         <ListRow
           title={client.name}
-          subtitle={invoice ? `Left to pay on ${invoice.number}` : 'Balance now'}
+          subtitle={invoice ? `Left to pay on ${preventLineBreaks(invoice.number)}` : 'Balance now'}
           trailing={<Amount amountPence={invoice?.amountDuePence ?? balancePence} />}
         />
       </RowGroup>
@@ -104,6 +107,9 @@ function PaymentForm({
           value={values.kind}
           onChange={(kind) => form.setFields({ kind })}
         />
+      )}
+      {values.kind === 'refund' && hasCardPayment && (
+        <Notice tone="neutral" icon={CreditCard} message="Refund a card payment in Stripe. It’s recorded for you." />
       )}
       <Card>
         <TextField

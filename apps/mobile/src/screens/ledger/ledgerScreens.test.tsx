@@ -5,6 +5,7 @@ import { addClient } from '@dog-walker/test/records.ts';
 import { fillField, openTab, pressControl, renderApp, startServer } from '@dog-walker/test/renderApp.tsx';
 import { expect, test } from '@jest/globals';
 import { screen } from '@testing-library/react-native';
+import { writeOffDebt } from '../../data/payments/writeOffDebt.ts';
 
 async function openStatement(device) {
   await addCharge(device, await addClient(device), 3000);
@@ -25,6 +26,18 @@ test('marking an invoice paid from its row can be undone', async () => {
   await pressControl('Undo');
 
   expect(await screen.findByRole('button', { name: /INV-0001.*£50.00.*Sent/ })).toBeOnTheScreen();
+});
+
+test('the row of a written-off invoice says "Written off"', async () => {
+  const device = await createOfflineDevice();
+  const { clientId } = await addSentInvoice(device, await addClient(device), 5000);
+  await device.runCommand(writeOffDebt, { clientId, amountPence: 5000 });
+  await renderApp(device);
+  await openTab('Ledger');
+
+  await pressControl('Paid', 'radio');
+
+  expect(await screen.findByRole('button', { name: /INV-0001.*£50.00 Written off$/ })).toBeOnTheScreen();
 });
 
 test('a discount reduces the amount to invoice', async () => {

@@ -106,22 +106,14 @@ export class StripePaymentProvider implements PaymentProvider {
     const providerAccountId = event.account;
     // A live Connect endpoint also receives the test-mode events of its connected accounts.
     if (!providerAccountId || event.livemode !== this.#isLiveMode) return null;
-    switch (event.type) {
-      case 'checkout.session.completed': {
-        const payment = parsePayment(event.data.object, event.created);
-        return payment && { type: 'paymentCompleted', providerAccountId, payment };
-      }
-      case 'refund.created':
-      case 'refund.updated':
-      case 'refund.failed':
-        return { type: 'refundUpdated', providerAccountId, providerRefundId: event.data.object.id };
-      case 'account.updated':
-        return { type: 'accountUpdated', providerAccountId };
-      case 'account.application.deauthorized':
-        return { type: 'accountDisconnected', providerAccountId };
-      default:
-        return null;
+    if (event.type === 'account.updated') return { type: 'accountUpdated', providerAccountId };
+    if (event.type === 'account.application.deauthorized') return { type: 'accountDisconnected', providerAccountId };
+    if (event.type === 'refund.created' || event.type === 'refund.updated' || event.type === 'refund.failed') {
+      return { type: 'refundUpdated', providerAccountId, providerRefundId: event.data.object.id };
     }
+    if (event.type !== 'checkout.session.completed') return null;
+    const payment = parsePayment(event.data.object, event.created);
+    return payment && { type: 'paymentCompleted', providerAccountId, payment };
   }
 
   async listAccounts(since: EpochMs): Promise<ProviderAccount[]> {

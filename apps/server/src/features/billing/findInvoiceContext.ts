@@ -15,7 +15,7 @@ type Reader = Database | Transaction;
 
 interface InvoiceSettlement {
   invoice: SettledInvoice;
-  /** Whether the total of `invoice` differs from the sum of the entries that reference it. */
+  /** Whether the entries that reference `invoice` differ from its lines in count or in total. */
   isMismatched: boolean;
   /** The same for any invoice of the client. It suspends the client's reminders and card buttons. */
   hasMismatchedInvoice: boolean;
@@ -34,11 +34,12 @@ export function matchInvoice(walkerId: string, invoiceId: string): SQL | undefin
 
 async function readSettlement(reader: Reader, walkerId: string, invoice: Invoice): Promise<InvoiceSettlement> {
   const { id, number, sequenceNumber, issueDate, totalPence, sentAt, voidedAt } = invoices;
-  const entryTotalPence = reader
-    .select({ totalPence: sql`coalesce(sum(${ledgerEntries.amountPence}), 0)` })
+  const lineCount = sql`jsonb_array_length(${invoices.lines})`;
+  const entryComparison = reader
+    .select({ isMismatched: sql`count(*) <> ${lineCount} or sum(${ledgerEntries.amountPence}) <> ${totalPence}` })
     .from(ledgerEntries)
     .where(and(eq(ledgerEntries.walkerId, walkerId), eq(ledgerEntries.invoiceId, id), isNull(ledgerEntries.deletedAt)));
-  const isMismatched = sql<boolean>`${totalPence} <> ${entryTotalPence}`;
+  const isMismatched = sql<boolean>`${entryComparison}`;
   const clientInvoices = await reader
     .select({ id, number, sequenceNumber, issueDate, totalPence, sentAt, voidedAt, isMismatched })
     .from(invoices)

@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LedgerIcon } from '../../../components/billing/LedgerIcon.tsx';
+import { preventLineBreaks } from '../../../components/billing/preventLineBreaks.ts';
 import { SignedAmount } from '../../../components/billing/SignedAmount.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -26,7 +27,9 @@ export function StatementLineRow({ line, currentDate, onPress }: Props): ReactNo
   return (
     <ListRow
       title={line.description}
-      subtitle={compact([formatShortDate(line.date, currentDate), invoiceText]).join(' · ')}
+      subtitle={compact([formatShortDate(line.date, currentDate), invoiceText])
+        .map(preventLineBreaks)
+        .join(' · ')}
       leading={!isNarrow && <LedgerIcon kind={line.kind} />}
       trailing={
         <View style={!hasLargeText && layout.trailingStack}>

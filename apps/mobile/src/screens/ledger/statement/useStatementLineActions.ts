@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { SheetAction } from '../../../components/ActionSheet.tsx';
+import { preventLineBreaks } from '../../../components/billing/preventLineBreaks.ts';
 import type { StatementLine } from '../../../data/ledger/findStatement.ts';
 import { deleteManualEntry } from '../../../data/ledger/manualEntryCommands.ts';
 import { deletePayment } from '../../../data/payments/paymentCommands.ts';
@@ -28,7 +29,7 @@ export function useStatementLineActions(): (line: StatementLine) => SheetAction[
     const { invoice, visitId } = line;
     return compact<SheetAction | false | undefined>([
       invoice && {
-        title: `Open ${invoice.number}`,
+        title: `Open ${preventLineBreaks(invoice.number)}`,
         icon: FileText,
         onPress: () => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id }),
       },

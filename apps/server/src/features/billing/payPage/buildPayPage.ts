@@ -22,17 +22,18 @@ function renderFigure(figure: string, caption: Html): Html {
   return html`<div><b class="summary-amount">${figure}</b>${caption}</div>`;
 }
 
-function renderStatus(invoice: SettledInvoice, currentDate: IsoDate): Html {
-  const { voidedAt, amountDuePence, receivedPence, totalPence, dueDate } = invoice;
+function renderStatus({ invoice, checkoutResult, currentDate }: PayPageContent): Html {
+  const { voidedAt, amountDuePence, receivedPence, writtenOffPence, totalPence, dueDate } = invoice;
   if (voidedAt !== null) {
     return renderFigure('Cancelled', html`<p>There’s nothing to pay on this invoice. You may be sent a new one.</p>`);
   }
-  if (amountDuePence === 0) {
-    return renderFigure(
-      invoice.writtenOffPence > 0 ? 'Settled' : 'Paid',
-      html`<p>Thank you. There’s nothing left to pay.</p>`,
-    );
+  if (writtenOffPence >= totalPence && receivedPence === 0) {
+    return renderFigure('Written off', html`<p>There’s nothing to pay on this invoice.</p>`);
   }
+  if (amountDuePence === 0) {
+    return renderFigure(writtenOffPence > 0 ? 'Settled' : 'Paid', html`<p>Thank you. There’s nothing left to pay.</p>`);
+  }
+  if (checkoutResult === 'completed') return renderFigure(formatPence(amountDuePence), html`<p>Being confirmed</p>`);
 
   const dueDateText = formatDate(dueDate, 'longDayMonthYear');
   const deadline =
@@ -76,7 +77,7 @@ function renderAlternativeMethod({ invoice, hasCardButton }: PayPageContent): Ht
 }
 
 export function buildPayPage(content: PayPageContent): Page {
-  const { invoice, hasCardButton, checkoutResult, currentDate } = content;
+  const { invoice, hasCardButton, checkoutResult } = content;
   const isUnpaid = invoice.amountDuePence > 0;
   // A completed checkout can return before the provider's callback has arrived.
   const isAwaitingPayment = isUnpaid && checkoutResult !== 'completed';
@@ -90,7 +91,7 @@ export function buildPayPage(content: PayPageContent): Page {
           <h1>${invoice.issuer.businessName}</h1>
           <p>Invoice ${invoice.number} for ${invoice.recipient.name}</p>
         </div>
-        ${renderStatus(invoice, currentDate)}${isAwaitingPayment && hasCardButton && renderCardButton(invoice)}
+        ${renderStatus(content)}${isAwaitingPayment && hasCardButton && renderCardButton(invoice)}
       </section>
       ${isAwaitingPayment && renderAlternativeMethod(content)}${renderInvoice(invoice)}
     </main>`,

@@ -1,8 +1,10 @@
 import { voidInvoice } from '@dog-walker/mobile/data/invoices/invoiceCommands.ts';
 import { setCardPaymentsEnabled } from '@dog-walker/mobile/data/payments/cardPaymentRequests.ts';
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
+import { writeOffDebt } from '@dog-walker/mobile/data/payments/writeOffDebt.ts';
 import {
   addCardRefund,
+  addInvoiceWithZeroSumOverlap,
   addMismatchedInvoice,
   addSentInvoice,
   createInvoicedDevice,
@@ -92,6 +94,14 @@ test('a void invoice has a row that cancels its total', async ({ server }) => {
   expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Total £50.00 Cancelled -£50.00 Total due £0.00');
 });
 
+test('a written-off invoice says so', async ({ server }) => {
+  const { device, invoice } = await createInvoicedDevice(server);
+  await device.runCommand(writeOffDebt, { clientId: invoice.clientId, amountPence: 5000 });
+  await syncDevices(device);
+
+  expect((await fetchPage(invoice.payLinkUrl)).text).toContain('Written off There’s nothing to pay on this invoice.');
+});
+
 test('a refund has its own row', async ({ server }) => {
   const { invoice } = await createPayableInvoice(server);
   await addCardRefund(server, invoice, 1000);
@@ -141,6 +151,10 @@ test.for([
   [
     'another invoice of the client is mismatched',
     ({ server, device, household }) => addMismatchedInvoice(server, device, household),
+  ],
+  [
+    'doubly invoiced entries of the client sum to zero',
+    ({ server, device, household }) => addInvoiceWithZeroSumOverlap(server, device, household),
   ],
 ])('shows bank details only when %s', async ([, applyCondition], { server }) => {
   const testContext = await createPayableInvoice(server);
