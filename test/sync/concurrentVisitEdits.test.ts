@@ -99,9 +99,7 @@ describe('saving a draft that was opened before a pull', () => {
     await addSitPhotos(firstDevice, hannah, 1);
     await syncDevices(firstDevice, secondDevice);
     const staleDrafts = await readBookedDrafts(secondDevice, [hannah]);
-    await editSitNotes(firstDevice, hannah, [
-      { type: 'assignPhotos', photoIds: staleDrafts[0].photoIds, visitIds: [] },
-    ]);
+    await editSitNotes(firstDevice, hannah, [{ type: 'removePhotos', photoIds: staleDrafts[0].photoIds }]);
     await syncDevices(firstDevice, secondDevice);
 
     await secondDevice.runCommand(saveSitNotes, staleDrafts);

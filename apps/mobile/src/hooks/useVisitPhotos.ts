@@ -7,28 +7,18 @@ import { useOverlays } from './AppContext.ts';
 import { useAction } from './useAction.ts';
 import { usePhotoPicker } from './usePhotoPicker.ts';
 
-interface PhotoAssignment {
-  photoIds: string[];
-  visitIds: string[];
-}
-
-export interface VisitPhotos {
-  /** With several households the photos have no recipient until the walker chooses one in `PhotoSheet`. */
+interface VisitPhotos {
+  /** With several households, the photos are stored without a recipient and opened, so that the walker can choose. */
   addPhotos: (source: PhotoSource) => void;
-  /** What `PhotoSheet` shows, or null while it is closed. */
-  openAssignment: PhotoAssignment | null;
-  openSheet: (photoId: string) => void;
-  /** Asks first if the photos have no recipient, because no visit would keep them. */
-  closeSheet: () => void;
-  removePhotos: (photoIds: string[]) => void;
-  changeAssignment: (assignment: PhotoAssignment) => void;
+  /** The photos that `PhotoSheet` shows, or null while it is closed. */
+  openPhotoIds: string[] | null;
+  setOpenPhotoIds: (photoIds: string[] | null) => void;
 }
 
 export function useVisitPhotos(drafts: readonly VisitDraft[], onEdit: (edit: DraftEdit) => void): VisitPhotos {
-  const { showToast, requestConfirmation } = useOverlays();
+  const { showToast } = useOverlays();
   const pickPhotos = usePhotoPicker();
-  // State of its own, because on Live walk `drafts` follows an edit only after a commit and a query.
-  const [openAssignment, setOpenAssignment] = useState<PhotoAssignment | null>(null);
+  const [openPhotoIds, setOpenPhotoIds] = useState<string[] | null>(null);
 
   const addition = useAction(async (source: PhotoSource) => {
     const presentDrafts = drafts.filter(hasPresentDogs);
@@ -38,38 +28,10 @@ export function useVisitPhotos(drafts: readonly VisitDraft[], onEdit: (edit: Dra
 
     const photoIds = await pickPhotos(source, maxCount);
     if (photoIds.length === 0) return;
-    if (presentDrafts.length > 1) setOpenAssignment({ photoIds, visitIds: [] });
-    else onEdit({ type: 'assignPhotos', photoIds, visitIds: presentDrafts.map((draft) => draft.visitId) });
+    const isGroup = presentDrafts.length > 1;
+    onEdit({ type: 'assignPhotos', photoIds, visitIds: isGroup ? [] : presentDrafts.map((draft) => draft.visitId) });
+    if (isGroup) setOpenPhotoIds(photoIds);
   });
 
-  async function closeSheet(): Promise<void> {
-    if (openAssignment?.visitIds.length === 0) {
-      const isConfirmed = await requestConfirmation({
-        title: `Discard ${openAssignment.photoIds.length === 1 ? 'this photo' : 'these photos'}?`,
-        message: 'A photo is only kept when you choose who gets it.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Choose who gets it',
-      });
-      if (!isConfirmed) return;
-    }
-    setOpenAssignment(null);
-  }
-
-  return {
-    addPhotos: addition.run,
-    openAssignment,
-    openSheet: (photoId) => {
-      const visitIds = drafts.filter((draft) => draft.photoIds.includes(photoId)).map((draft) => draft.visitId);
-      setOpenAssignment({ photoIds: [photoId], visitIds });
-    },
-    closeSheet: () => void closeSheet(),
-    removePhotos: (photoIds) => {
-      setOpenAssignment(null);
-      onEdit({ type: 'assignPhotos', photoIds, visitIds: [] });
-    },
-    changeAssignment: (assignment) => {
-      setOpenAssignment(assignment);
-      onEdit({ type: 'assignPhotos', ...assignment });
-    },
-  };
+  return { addPhotos: addition.run, openPhotoIds, setOpenPhotoIds };
 }

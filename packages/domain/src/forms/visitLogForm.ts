@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_DURATION_MIN, MAX_SIT_NIGHT_COUNT, MAX_VISIT_PHOTO_COUNT } from '../limits.ts';
 import { countNights } from '../schedule/countNights.ts';
 import { getDurationMin } from '../time/londonTime.ts';
-import { listAddedPhotoIds } from '../visits/draftPhotos.ts';
+import { listAddedPhotoIds, listDraftPhotoIds, listRecipientIds } from '../visits/draftPhotos.ts';
 import { getDraftInterval, hasPresentDogs, visitDraftSchema, type VisitDraft } from '../visits/VisitDraft.ts';
 
 function findIntervalError(draft: VisitDraft): string | null {
@@ -17,6 +17,11 @@ function findIntervalError(draft: VisitDraft): string | null {
 /** The photos of two devices can exceed the limit together. Such a visit keeps them all, and takes no more. */
 function isWithinPhotoLimit(draft: VisitDraft): boolean {
   return draft.photoIds.length <= MAX_VISIT_PHOTO_COUNT || listAddedPhotoIds(draft).length === 0;
+}
+
+/** Saving would lose a photo without a recipient. */
+function hasRecipientForEachPhoto(drafts: readonly VisitDraft[]): boolean {
+  return listDraftPhotoIds(drafts).every((photoId) => listRecipientIds(drafts, photoId).length > 0);
 }
 
 const validDraftSchema = visitDraftSchema
@@ -34,6 +39,10 @@ export const visitLogFormSchema = z
   .refine(({ drafts }) => drafts.some(hasPresentDogs), {
     path: ['drafts', 0, 'absentDogIds'],
     message: 'Include at least one dog',
+  })
+  .refine(({ drafts }) => hasRecipientForEachPhoto(drafts), {
+    path: ['drafts', 0, 'photoIds'],
+    message: 'Choose who gets each photo, or remove it',
   });
 
 export type VisitLogFormValues = z.input<typeof visitLogFormSchema>;

@@ -38,6 +38,8 @@ export const visitDraftSchema = z.object({
   photoIds: z.array(idSchema),
   /** The visit's photos when the draft was opened. Saving writes only their difference from `photoIds`. */
   savedPhotoIds: z.array(idSchema),
+  /** The photos of the group that have no recipient yet. Every draft of the group lists them. */
+  unassignedPhotoIds: z.array(idSchema),
 });
 
 export type VisitDraft = z.infer<typeof visitDraftSchema>;
@@ -63,6 +65,7 @@ export function buildVisitDraft(fields: Pick<VisitDraft, RequiredField> & Partia
     notesByDogId: {},
     photoIds: [],
     savedPhotoIds: [],
+    unassignedPhotoIds: [],
     ...fields,
   });
 }

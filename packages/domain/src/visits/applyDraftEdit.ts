@@ -1,13 +1,15 @@
 import { difference, union } from 'es-toolkit';
 import type { Interval } from '../time/londonTime.ts';
+import { assignDraftPhotos, removeDraftPhotos } from './draftPhotos.ts';
 import { getDogNote, type DogNoteFields, type VisitDraft } from './VisitDraft.ts';
 
 /** An input on Live walk or in the Visit log. */
 export type DraftEdit =
   | { type: 'setNote'; visitId: string; dogId: string; changes: Partial<DogNoteFields> }
   | { type: 'setPresence'; visitId: string; dogIds: readonly string[]; isPresent: boolean }
-  /** Gives the photos to the visits of `visitIds`, and removes them from all others. */
+  /** Gives the photos to the visits of `visitIds`, and removes them from all others. `visitIds` can be empty. */
   | { type: 'assignPhotos'; photoIds: readonly string[]; visitIds: readonly string[] }
+  | { type: 'removePhotos'; photoIds: readonly string[] }
   | { type: 'setInterval'; interval: Interval };
 
 /** Returns `draft` itself if `edit` is for another visit. */
@@ -22,10 +24,10 @@ export function applyDraftEdit(draft: VisitDraft, edit: DraftEdit): VisitDraft {
       const combineIds = edit.isPresent ? difference : union;
       return { ...draft, absentDogIds: combineIds(draft.absentDogIds, edit.dogIds) };
     }
-    case 'assignPhotos': {
-      const combineIds = edit.visitIds.includes(draft.visitId) ? union : difference;
-      return { ...draft, photoIds: combineIds(draft.photoIds, edit.photoIds) };
-    }
+    case 'assignPhotos':
+      return assignDraftPhotos(draft, edit.photoIds, edit.visitIds);
+    case 'removePhotos':
+      return removeDraftPhotos(draft, edit.photoIds);
     case 'setInterval':
       return { ...draft, actualInterval: edit.interval };
   }

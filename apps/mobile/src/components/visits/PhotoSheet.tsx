@@ -1,18 +1,20 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import { MAX_VISIT_PHOTO_COUNT } from '@dog-walker/domain/limits.ts';
+import type { DraftEdit } from '@dog-walker/domain/visits/applyDraftEdit.ts';
+import { listRecipientIds } from '@dog-walker/domain/visits/draftPhotos.ts';
 import { hasPresentDogs } from '@dog-walker/domain/visits/VisitDraft.ts';
-import { union, xor } from 'es-toolkit';
+import { union, uniq, xor } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { listPresentDogs, type Household } from '../../data/visits/households.ts';
-import type { VisitPhotos } from '../../hooks/useVisitPhotos.ts';
 import { layout } from '../../theme/layout.ts';
 import { Button } from '../Button.tsx';
-import { DogAvatar } from '../dogs/DogAvatar.tsx';
+import { ButtonRow } from '../ButtonRow.tsx';
+import { HouseholdAvatar } from '../dogs/HouseholdAvatar.tsx';
 import { Icon } from '../Icon.tsx';
 import { SectionHeader } from '../SectionHeader.tsx';
 import { Sheet } from '../Sheet.tsx';
@@ -22,8 +24,11 @@ import { Touchable } from '../Touchable.tsx';
 import { PhotoTile } from './PhotoTile.tsx';
 
 interface Props {
-  photos: VisitPhotos;
+  /** They have the same recipients. */
+  photoIds: readonly string[];
   households: readonly Household[];
+  onEdit: (edit: DraftEdit) => void;
+  onDismiss: () => void;
 }
 
 interface RecipientRowProps {
@@ -43,7 +48,7 @@ function RecipientRow({ household, isChecked, hasCapacity, onPress }: RecipientR
       onPress={onPress}
       style={[layout.row, styles.recipient]}
     >
-      <DogAvatar dog={dogs[0]} />
+      <HouseholdAvatar dogs={dogs} />
       <View style={layout.fill}>
         <Text variant="rowTitle" numberOfLines={2}>
           {formatDogNames(dogs)}
@@ -58,39 +63,47 @@ function RecipientRow({ household, isChecked, hasCapacity, onPress }: RecipientR
 }
 
 /** Shows photos of a draft and can remove them. On a group walk it also chooses the clients who get them. */
-export function PhotoSheet({ photos, households }: Props): ReactNode {
-  const { openAssignment, changeAssignment, removePhotos, closeSheet } = photos;
-  if (!openAssignment) return null;
-  const { photoIds, visitIds: recipientIds } = openAssignment;
+export function PhotoSheet({ photoIds, households, onEdit, onDismiss }: Props): ReactNode {
   const presentHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));
   const drafts = presentHouseholds.map(({ draft }) => draft);
+  // State of its own, because on Live walk `households` follows an edit only after a commit and a query.
+  const [recipientIds, setRecipientIds] = useState(
+    uniq(photoIds.flatMap((photoId) => listRecipientIds(drafts, photoId))),
+  );
+  const [hasRecipientList] = useState(drafts.length > 1 || recipientIds.length === 0);
   const idsWithCapacity = drafts
     .filter((draft) => union(draft.photoIds, photoIds).length <= MAX_VISIT_PHOTO_COUNT)
     .map((draft) => draft.visitId);
-  const isGroup = drafts.length > 1;
-  const assignPhotos = (visitIds: string[]): void => changeAssignment({ photoIds, visitIds });
+
+  function assignPhotos(visitIds: string[]): void {
+    setRecipientIds(visitIds);
+    onEdit({ type: 'assignPhotos', photoIds, visitIds });
+  }
+
+  function removePhotos(): void {
+    onEdit({ type: 'removePhotos', photoIds });
+    onDismiss();
+  }
 
   const question = `Who gets ${photoIds.length === 1 ? 'this photo' : 'these photos'}?`;
   const footer = (
-    <View style={layout.tightRow}>
-      <Button
-        label="Remove"
-        variant="neutral"
-        icon={Trash2}
-        onPress={() => removePhotos(photoIds)}
-        style={layout.fill}
-      />
-      <Button label="Done" onPress={closeSheet} style={layout.fill} />
-    </View>
+    <ButtonRow>
+      <Button label="Remove" variant="neutral" icon={Trash2} onPress={removePhotos} />
+      {recipientIds.length > 0 ? (
+        <Button label="Done" onPress={onDismiss} />
+      ) : (
+        <Button label="Choose later" variant="tonal" onPress={onDismiss} />
+      )}
+    </ButtonRow>
   );
   return (
-    <Sheet title={isGroup ? question : 'Photo'} onDismiss={closeSheet} footer={footer}>
+    <Sheet title={hasRecipientList ? question : 'Photo'} onDismiss={onDismiss} footer={footer}>
       <View style={layout.tightRow}>
         {photoIds.map((photoId) => (
-          <PhotoTile key={photoId} photoId={photoId} size={{ flex: 1, height: isGroup ? 150 : 300 }} />
+          <PhotoTile key={photoId} photoId={photoId} size={{ flex: 1, height: hasRecipientList ? 150 : 300 }} />
         ))}
       </View>
-      {isGroup && (
+      {hasRecipientList && (
         <>
           <SectionHeader
             title="Shown in the report for"

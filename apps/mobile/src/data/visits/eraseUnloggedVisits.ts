@@ -1,3 +1,4 @@
+import { listDraftPhotoIds } from '@dog-walker/domain/visits/draftPhotos.ts';
 import { and, eq, isNull } from 'drizzle-orm';
 import { difference, partition } from 'es-toolkit';
 import { dogs } from '../../database/tables/client.ts';
@@ -26,9 +27,7 @@ export async function eraseUnloggedVisits(context: CommandContext, clientId: str
   );
 
   const [drafts, otherDrafts] = partition(await listStoredDrafts(transaction), (draft) => draft.clientId === clientId);
-  const draftPhotoIds = drafts.flatMap((draft) => draft.photoIds);
-  const sharedPhotoIds = otherDrafts.flatMap((draft) => draft.photoIds);
-  await expireDraftPhotos(context, difference(draftPhotoIds, sharedPhotoIds));
+  await expireDraftPhotos(context, difference(listDraftPhotoIds(drafts), listDraftPhotoIds(otherDrafts)));
   await deleteDrafts(
     context,
     drafts.map((draft) => draft.visitId),

@@ -11,6 +11,7 @@ import {
   buildAbsenceEdit,
   buildFixes,
   buildNoteEdit,
+  createPhotoEdit,
   finishWalk,
   listAmountsPence,
   readBookedDrafts,
@@ -76,8 +77,36 @@ describe('a group walk for three clients', () => {
   });
 });
 
+describe('a photo on a group walk', () => {
+  test('blocks saving while it has no recipient', async () => {
+    const device = await createOfflineDevice();
+    const group = await addBookedGroup(device);
+    const edits = [await createPhotoEdit(device, [])];
+
+    await expect(addTrackedWalk(device, group, edits)).rejects.toThrow('Choose who gets each photo, or remove it');
+  });
+
+  test('blocks saving when its only recipient is absent', async () => {
+    const device = await createOfflineDevice();
+    const [hannah, priya] = await addBookedGroup(device);
+    const edits = [await createPhotoEdit(device, [priya]), buildAbsenceEdit(priya, priya.dogIds)];
+
+    await expect(addTrackedWalk(device, [hannah, priya], edits)).rejects.toThrow('Choose who gets each photo');
+  });
+
+  test('is not saved once it has been removed', async () => {
+    const device = await createOfflineDevice();
+    const group = await addBookedGroup(device);
+    const photoEdit = await createPhotoEdit(device, []);
+
+    await addTrackedWalk(device, group, [photoEdit, { type: 'removePhotos', photoIds: photoEdit.photoIds }]);
+
+    expect(await device.listRows('photo')).toEqual([]);
+  });
+});
+
 describe('timing', () => {
-  test('runs from Start to the last Stop when a Stop was taken back', async () => {
+  test('runs from Start to the last Stop when the walk was resumed', async () => {
     const { device } = await createWalkingDevice();
     device.clock.advanceTime(20 * MINUTE_MS);
     await device.runCommand(stopWalk);

@@ -1,13 +1,18 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text.tsx';
+import { Badge, type BadgeProps } from '../../components/Badge.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { PhotoTile } from '../../components/visits/PhotoTile.tsx';
 import { layout } from '../../theme/layout.ts';
 
+export interface GridPhoto {
+  photoId: string;
+  caption?: BadgeProps;
+}
+
 interface Props {
-  photos: readonly { photoId: string; caption?: string }[];
+  photos: readonly GridPhoto[];
   onOpen: (photoId: string) => void;
 }
 
@@ -20,16 +25,16 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
       {photos.map(({ photoId, caption }, index) => (
         <Touchable
           key={photoId}
-          aria-label={caption ? `Photo ${index + 1}, ${caption}` : `Photo ${index + 1}`}
+          aria-label={caption ? `Photo ${index + 1}, ${caption.label}` : `Photo ${index + 1}`}
           onPress={() => onOpen(photoId)}
           style={styles.photo}
         >
           <PhotoTile photoId={photoId} size={{ height: TILE_HEIGHT }} />
-          {caption ? (
-            <Text variant="caption" color="textMuted" numberOfLines={2} style={styles.caption}>
-              {caption}
-            </Text>
-          ) : null}
+          {caption && (
+            <View style={styles.caption}>
+              <Badge {...caption} />
+            </View>
+          )}
         </Touchable>
       ))}
     </View>
@@ -38,6 +43,6 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   // Two to a row. An odd last photo fills its row.
-  photo: { flexBasis: '40%', flexGrow: 1, gap: spacing.xs },
-  caption: { paddingHorizontal: spacing.xs },
+  photo: { flexBasis: '40%', flexGrow: 1 },
+  caption: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm, alignItems: 'flex-start' },
 });

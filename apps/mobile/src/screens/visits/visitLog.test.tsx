@@ -4,8 +4,10 @@ import { addClient, addLoggedVisit } from '@dog-walker/test/records.ts';
 import { fillField, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { addBookedClient, addBookedGroup } from '@dog-walker/test/walks.ts';
 import { expect, jest, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { updateDog } from '../../data/dogs/dogCommands.ts';
 import { createInvoices } from '../../data/invoices/createInvoices.ts';
+import { listStoredDrafts } from '../../data/visits/storedDrafts.ts';
 
 async function openDueVisitLog(device) {
   device.clock.advanceTime(HOUR_MS);
@@ -23,6 +25,19 @@ test('a typed note survives a killed app', async () => {
 
   await pressControl('Log without tracking');
   expect(await screen.findByLabelText('How did Biscuit get on?')).toHaveDisplayValue('Great recall');
+});
+
+test('a text change that arrives after saving leaves no draft', async () => {
+  const device = await createOfflineDevice();
+  await addBookedClient(device);
+  await openDueVisitLog(device);
+  const { onChangeText } = (await screen.findByLabelText('How did Biscuit get on?')).props;
+  await pressControl('Save visit');
+  await screen.findByText('Walk saved');
+
+  await act(() => onChangeText('Great recall'));
+
+  expect(await device.runQuery(listStoredDrafts)).toEqual([]);
 });
 
 test('leaving a dog out lowers the charge that is shown before saving', async () => {
@@ -69,7 +84,7 @@ async function saveGroupWalk() {
   return device;
 }
 
-test('a report that is sent by WhatsApp without a connection is ticked off', async () => {
+test('a report that is sent by WhatsApp without a connection counts as shared', async () => {
   const device = await saveGroupWalk();
 
   await pressControl('Send report to Hannah Clarke');
@@ -78,6 +93,19 @@ test('a report that is sent by WhatsApp without a connection is ticked off', asy
   expect(decodeURIComponent(device.services.linking.history.getState().openedUrls[0])).toMatch(
     /^https:\/\/wa\.me\/447700900101\?text=Hi Hannah, here’s how Biscuit’s walk went: \/r\/[0-9a-f]{32}$/,
   );
+});
+
+test('the list of reports marks a dog with medical notes', async () => {
+  const device = await createOfflineDevice();
+  const [, priya] = await addBookedGroup(device);
+  await device.runCommand(updateDog, priya.dogIds[0], { medicalNotes: 'Chicken allergy' });
+  await openDueVisitLog(device);
+
+  await pressControl('Save visits');
+
+  await screen.findByText('Group walk saved');
+  const row = screen.getByRole('button', { name: /Priya Shah.*Mabel/ });
+  expect(within(row).getByLabelText('Medical alert')).toBeOnTheScreen();
 });
 
 test('a dismissed share sheet leaves the report unshared', async () => {

@@ -1,6 +1,6 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
+import { listDraftPhotoIds } from '@dog-walker/domain/visits/draftPhotos.ts';
 import { useIsFocused } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import Footprints from 'lucide-react-native/icons/footprints';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -43,12 +43,12 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
   const isNarrow = useIsNarrow();
   const editDrafts = useEditWalkDrafts();
   const drafts = households.map(({ draft }) => draft);
-  const photos = useVisitPhotos(drafts, editDrafts);
+  const { addPhotos, openPhotoIds, setOpenPhotoIds } = useVisitPhotos(drafts, editDrafts);
   const stop = useAction(() => runCommand(stopWalk));
   useKeepScreenAwake();
 
   const visitDogs = households.flatMap(listVisitDogs).filter((visitDog) => visitDog.isPresent);
-  const photoCount = uniq(drafts.flatMap((draft) => draft.photoIds)).length;
+  const photoCount = listDraftPhotoIds(drafts).length;
   return (
     <View style={styles.screen}>
       <WalkMap points={points} onStop={stop.run} />
@@ -71,11 +71,18 @@ function RunningWalk({ walk, households, points }: WalkProgress): ReactNode {
             variant="tonal"
             icon={Camera}
             isIconOnly={isNarrow}
-            onPress={() => photos.addPhotos('camera')}
+            onPress={() => addPhotos('camera')}
           />
         </View>
       </View>
-      <PhotoSheet photos={photos} households={households} />
+      {openPhotoIds && (
+        <PhotoSheet
+          photoIds={openPhotoIds}
+          households={households}
+          onEdit={editDrafts}
+          onDismiss={() => setOpenPhotoIds(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { formatCount } from '@dog-walker/domain/text.ts';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
+import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { RowGroup } from '../../components/RowGroup.tsx';
 import { SectionHeader } from '../../components/SectionHeader.tsx';
@@ -44,7 +44,7 @@ export function PickUpList({
                 key={key}
                 title={formatDogNames(dogs)}
                 subtitle={client.name}
-                leading={<DogAvatar dog={dogs[0]} />}
+                leading={<HouseholdAvatar dogs={dogs} />}
                 action={
                   onToggleAbsence && (
                     <TextButton

@@ -1,6 +1,5 @@
 import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
-import { hasPresentDogs, type VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
-import { uniq } from 'es-toolkit';
+import type { VisitDraft } from '@dog-walker/domain/visits/VisitDraft.ts';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState, type ReactNode } from 'react';
 import { FieldError } from '../../../components/form/FieldError.tsx';
@@ -10,19 +9,14 @@ import { PhotoSourceSheet } from '../../../components/PhotoSourceSheet.tsx';
 import { StackHeader } from '../../../components/screen/StackHeader.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { PhotoSheet } from '../../../components/visits/PhotoSheet.tsx';
-import { formatDogNames } from '../../../data/bookings/describeBooking.ts';
-import {
-  calculateHouseholdCharges,
-  listPresentDogs,
-  type Household,
-  type PricedHousehold,
-} from '../../../data/visits/households.ts';
+import { calculateHouseholdCharges, type PricedHousehold } from '../../../data/visits/households.ts';
 import { listVisitDogs } from '../../../data/visits/listVisitDogs.ts';
 import { useVisitPhotos } from '../../../hooks/useVisitPhotos.ts';
 import { layout } from '../../../theme/layout.ts';
 import { PhotoGrid } from '../PhotoGrid.tsx';
 import { describeVisitLog, type VisitLogMode } from './describeVisitLog.ts';
 import { DogNoteEditors } from './DogNoteEditors.tsx';
+import { listGridPhotos } from './listGridPhotos.ts';
 import { useVisitLogForm } from './useVisitLogForm.ts';
 import { VisitTimesCard } from './VisitTimesCard.tsx';
 
@@ -40,22 +34,10 @@ interface Props {
 
 const noPoints: readonly RoutePoint[] = [];
 
-/** In a group, the caption of a photo says who gets it. */
-function listPhotos(households: readonly Household[]): { photoId: string; caption?: string }[] {
-  const presentHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));
-  return uniq(presentHouseholds.flatMap(({ draft }) => draft.photoIds)).map((photoId) => {
-    if (households.length === 1) return { photoId };
-    const recipients = presentHouseholds.filter(({ draft }) => draft.photoIds.includes(photoId));
-    const recipientText =
-      recipients.length > 1 ? `${recipients.length} clients` : formatDogNames(recipients.flatMap(listPresentDogs));
-    return { photoId, caption: `For ${recipientText}` };
-  });
-}
-
 export function VisitLogForm({ mode, points = noPoints, walkActions, children, ...options }: Props): ReactNode {
   const { form, households, editDrafts } = useVisitLogForm({ ...options, isAutosaved: mode !== 'edit' });
   const { drafts } = form.values;
-  const photos = useVisitPhotos(drafts, editDrafts);
+  const { addPhotos, openPhotoIds, setOpenPhotoIds } = useVisitPhotos(drafts, editDrafts);
   const [isPhotoMenuOpen, setIsPhotoMenuOpen] = useState(false);
   const [selectedKey, setSelectedKey] = useState<string>();
 
@@ -113,13 +95,20 @@ export function VisitLogForm({ mode, points = noPoints, walkActions, children, .
         onExpand={setSelectedKey}
         onEdit={editDrafts}
       />
-      <PhotoGrid photos={listPhotos(households)} onOpen={photos.openSheet} />
+      <PhotoGrid photos={listGridPhotos(households)} onOpen={(photoId) => setOpenPhotoIds([photoId])} />
       <FieldError message={findDraftError('photoIds')} />
       {children}
       {isPhotoMenuOpen && (
-        <PhotoSourceSheet title="Add photo" onSelect={photos.addPhotos} onDismiss={() => setIsPhotoMenuOpen(false)} />
+        <PhotoSourceSheet title="Add photo" onSelect={addPhotos} onDismiss={() => setIsPhotoMenuOpen(false)} />
       )}
-      <PhotoSheet photos={photos} households={households} />
+      {openPhotoIds && (
+        <PhotoSheet
+          photoIds={openPhotoIds}
+          households={households}
+          onEdit={editDrafts}
+          onDismiss={() => setOpenPhotoIds(null)}
+        />
+      )}
     </FormScreen>
   );
 }

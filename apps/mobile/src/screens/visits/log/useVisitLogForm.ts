@@ -26,10 +26,14 @@ interface VisitLogFormState {
 export function useVisitLogForm({ households, isAutosaved, onSubmit }: Options): VisitLogFormState {
   const { runCommand } = useRuntime();
   const showError = useShowError();
+  const isSaved = useRef(false);
   const form = useForm({
     schema: visitLogFormSchema,
     initialValues: { drafts: households.map(({ draft }) => draft) },
-    onSubmit: ({ drafts }) => onSubmit(drafts),
+    onSubmit: async ({ drafts }) => {
+      await onSubmit(drafts);
+      isSaved.current = true;
+    },
   });
   // A photo arrives asynchronously, and must not overwrite what was typed in the meantime.
   const latestDrafts = useRef(form.values.drafts);
@@ -39,8 +43,10 @@ export function useVisitLogForm({ households, isAutosaved, onSubmit }: Options):
     const drafts = previousDrafts.map((draft) => applyDraftEdit(draft, edit));
     latestDrafts.current = drafts;
     form.setFields({ drafts });
+    // The keyboard can report a correction as it closes. Storing it would recreate the draft that saving deleted.
+    if (!isAutosaved || form.isSaving() || isSaved.current) return;
     const changedDrafts = drafts.filter((draft, index) => !isEqual(draft, previousDrafts[index]));
-    if (isAutosaved) runCommand(storeDrafts, changedDrafts).catch(showError);
+    runCommand(storeDrafts, changedDrafts).catch(showError);
   }
 
   return {

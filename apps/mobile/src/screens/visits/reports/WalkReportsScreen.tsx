@@ -10,8 +10,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.tsx';
 import { Button } from '../../../components/Button.tsx';
-import { DogAvatar } from '../../../components/dogs/DogAvatar.tsx';
 import { DogAvatarStack } from '../../../components/dogs/DogAvatarStack.tsx';
+import { HouseholdAvatar } from '../../../components/dogs/HouseholdAvatar.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { RowGroup } from '../../../components/RowGroup.tsx';
@@ -39,7 +39,7 @@ function ReportRow({ visit }: { visit: VisitDetails }): ReactNode {
     <ListRow
       title={client.name}
       subtitle={formatDogNames(visit.dogs)}
-      leading={<DogAvatar dog={visit.dogs[0]} />}
+      leading={<HouseholdAvatar dogs={visit.dogs} />}
       trailing={isShared && <Badge label="Shared" tone="primary" icon={Check} />}
       action={
         !isShared && (
