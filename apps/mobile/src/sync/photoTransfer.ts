@@ -4,13 +4,15 @@ import { and, eq, isNotNull, lt, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Reader } from '../database/Database.ts';
 import { findRow } from '../database/readRows.ts';
-import { photoFiles } from '../database/tables/photoFiles.ts';
+import { photoFiles, type PhotoRejectionCode } from '../database/tables/photoFiles.ts';
+import { syncOps } from '../database/tables/sync.ts';
 import { photos } from '../database/tables/visit.ts';
 import { hasErrorCode } from '../services/api/ApiError.ts';
 import type { SyncContext } from './SyncContext.ts';
 
 const DRAFT_LIFETIME_MS = 90 * DAY_MS;
-const REFUSAL_CODES = ['not_found', 'invalid_request', 'payload_too_large'] as const;
+/** The responses to an upload that a repeat would receive again. */
+const PERMANENT_ERROR_CODES = ['not_found', 'invalid_request', 'payload_too_large'] as const;
 
 export function getPhotoFileName(photoId: string): string {
   return `${photoId}.jpg`;
@@ -25,24 +27,45 @@ export async function listQueuedPhotoIds(reader: Reader): Promise<string[]> {
   return rows.map((row) => row.photoId);
 }
 
-/** A photo that the server refuses stays queued, and does not hold up the others. */
-export async function uploadPhoto(context: SyncContext, photoId: string, signal: AbortSignal): Promise<void> {
-  const { services, apiClient, database } = context;
-  const jpegBody = await services.fileStore.readFile(getPhotoFileName(photoId));
+/** Returns null on success and the code of a permanent failure. Throws on a temporary one. */
+async function sendPhotoFile(
+  { services: { fileStore }, apiClient }: SyncContext,
+  photoId: string,
+  signal: AbortSignal,
+): Promise<PhotoRejectionCode | null> {
+  const fileName = getPhotoFileName(photoId);
+  if (!(await fileStore.findFileUri(fileName))) return 'file_missing';
   try {
     await apiClient.sendRequest({
       method: 'PUT',
       path: `/photos/${photoId}`,
-      jpegBody,
+      jpegBody: await fileStore.readFile(fileName),
       responseSchema: emptyResponseSchema,
       signal,
     });
+    return null;
   } catch (error) {
-    if (REFUSAL_CODES.some((code) => hasErrorCode(error, code))) return;
-    throw error;
+    const rejectionCode = PERMANENT_ERROR_CODES.find((code) => hasErrorCode(error, code));
+    if (!rejectionCode) throw error;
+    return rejectionCode;
   }
+}
+
+/** A rejected photo leaves the queue and keeps its file, until the walker retries or discards it. */
+export async function uploadPhoto(context: SyncContext, photoId: string, signal: AbortSignal): Promise<void> {
+  const { database } = context;
+  // The server accepts a file only after its Photo row.
+  const unsyncedOps = await database.read((reader) =>
+    reader.select({ id: syncOps.id }).from(syncOps).where(eq(syncOps.recordId, photoId)),
+  );
+  if (unsyncedOps.length > 0) return;
+
+  const rejectionCode = await sendPhotoFile(context, photoId, signal);
   await database.write((transaction) =>
-    transaction.update(photoFiles).set({ status: 'uploaded' }).where(eq(photoFiles.photoId, photoId)),
+    transaction
+      .update(photoFiles)
+      .set({ status: rejectionCode ? 'rejected' : 'uploaded', rejectionCode })
+      .where(eq(photoFiles.photoId, photoId)),
   );
 }
 

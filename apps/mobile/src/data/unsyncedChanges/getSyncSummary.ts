@@ -4,11 +4,12 @@ import type { Reader } from '../../database/Database.ts';
 import { listQueuedPhotoIds } from '../../sync/photoTransfer.ts';
 import { findSyncState } from '../../sync/syncState.ts';
 import { listUnsyncedChanges, type UnsyncedChange } from './listUnsyncedChanges.ts';
+import { listRejectedPhotos, type RejectedPhoto } from './rejectedPhotos.ts';
 
 export interface SyncSummary {
   lastSyncAt: EpochMs | null;
   pendingChanges: UnsyncedChange[];
-  rejectedChanges: UnsyncedChange[];
+  rejectedChanges: (UnsyncedChange | RejectedPhoto)[];
   queuedPhotoCount: number;
 }
 
@@ -16,6 +17,10 @@ export async function getSyncSummary(reader: Reader): Promise<SyncSummary> {
   const state = await findSyncState(reader);
   const changes = await listUnsyncedChanges(reader);
   const [pendingChanges, rejectedChanges] = partition(changes, (change) => change.rejectionCode === null);
-  const queuedPhotoCount = (await listQueuedPhotoIds(reader)).length;
-  return { lastSyncAt: state?.lastSyncAt ?? null, pendingChanges, rejectedChanges, queuedPhotoCount };
+  return {
+    lastSyncAt: state?.lastSyncAt ?? null,
+    pendingChanges,
+    rejectedChanges: [...rejectedChanges, ...(await listRejectedPhotos(reader))],
+    queuedPhotoCount: (await listQueuedPhotoIds(reader)).length,
+  };
 }

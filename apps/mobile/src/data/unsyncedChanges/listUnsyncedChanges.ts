@@ -6,6 +6,7 @@ import { syncOps } from '../../database/tables/sync.ts';
 
 /** The queued operations of one command. */
 export interface UnsyncedChange {
+  kind: 'change';
   id: string;
   description: string;
   changedAt: EpochMs;
@@ -17,6 +18,7 @@ export interface UnsyncedChange {
 export function listUnsyncedChanges(reader: Reader): Promise<UnsyncedChange[]> {
   return reader
     .select({
+      kind: sql<'change'>`'change'`,
       id: syncOps.changeId,
       description: syncOps.changeDescription,
       changedAt: sql<EpochMs>`max(${syncOps.createdAt})`,

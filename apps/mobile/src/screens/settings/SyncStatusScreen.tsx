@@ -19,12 +19,15 @@ import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { describeSyncStatus, syncFailureMessages } from '../../components/sync/describeSyncStatus.ts';
 import { Text } from '../../components/Text.tsx';
 import { getSyncSummary, type SyncSummary } from '../../data/unsyncedChanges/getSyncSummary.ts';
+import type { UnsyncedChange } from '../../data/unsyncedChanges/listUnsyncedChanges.ts';
+import type { RejectedPhoto } from '../../data/unsyncedChanges/rejectedPhotos.ts';
 import { useRuntime } from '../../hooks/AppContext.ts';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useIsOnline } from '../../hooks/useIsOnline.ts';
 import { layout } from '../../theme/layout.ts';
-import { RejectedChangeCard } from './RejectedChangeCard.tsx';
+import { RejectedChangeRow } from './RejectedChangeRow.tsx';
+import { RejectedPhotoRow } from './RejectedPhotoRow.tsx';
 
 function StatusCard({ summary }: { summary: SyncSummary }): ReactNode {
   const currentDate = useCurrentDate();
@@ -62,14 +65,27 @@ function StatusCard({ summary }: { summary: SyncSummary }): ReactNode {
   );
 }
 
+/** The keys reset the state of a rejection's buttons when the list recycles the row. */
+function UnsyncedRow({ item }: { item: UnsyncedChange | RejectedPhoto }): ReactNode {
+  const currentDate = useCurrentDate();
+  if (item.kind === 'photo') return <RejectedPhotoRow key={item.id} photo={item} />;
+  if (item.rejectionCode !== null) return <RejectedChangeRow key={item.id} change={item} />;
+  return (
+    <ListRow
+      title={item.description}
+      subtitle={`Waiting · saved ${formatPastInstant(item.changedAt, currentDate)}`}
+      leading={<IconTile icon={Clock} tone="neutral" />}
+    />
+  );
+}
+
 export function SyncStatusScreen(): ReactNode {
   const { syncEngine, syncScheduler } = useRuntime();
   const isSyncing = useStore(syncEngine.progress, (progress) => progress.isSyncing);
-  const currentDate = useCurrentDate();
   const query = useScreenQuery(getSyncSummary);
   if (!query.data) return <QueryFallbackScreen query={query} />;
 
-  const { pendingChanges, rejectedChanges } = query.data;
+  const items = [...query.data.rejectedChanges, ...query.data.pendingChanges];
   return (
     <Screen
       isScrollable={false}
@@ -80,22 +96,12 @@ export function SyncStatusScreen(): ReactNode {
         header={
           <>
             <StatusCard summary={query.data} />
-            {rejectedChanges.length > 0 && <SectionHeader title="Couldn’t be backed up" />}
-            {rejectedChanges.map((change) => (
-              <RejectedChangeCard key={change.id} change={change} />
-            ))}
-            {pendingChanges.length > 0 && <SectionHeader title="Waiting to be backed up" />}
+            {items.length > 0 && <SectionHeader title="Only on this phone" />}
           </>
         }
-        items={pendingChanges}
-        getKey={(change) => change.id}
-        renderRow={(change) => (
-          <ListRow
-            title={change.description}
-            subtitle={`Saved ${formatPastInstant(change.changedAt, currentDate)}`}
-            leading={<IconTile icon={Clock} tone="neutral" />}
-          />
-        )}
+        items={items}
+        getKey={(item) => item.id}
+        renderRow={(item) => <UnsyncedRow item={item} />}
       />
     </Screen>
   );
