@@ -4,7 +4,7 @@ import type { EpochMs, Interval } from '@dog-walker/domain/time/londonTime.ts';
 import { range, sumBy } from 'es-toolkit';
 
 /** The Downs, Bristol. */
-const PARK_CENTER = { lat: 51.4718, lng: -2.6225 };
+export const PARK_CENTER = { lat: 51.4718, lng: -2.6225 };
 const MEAN_RADIUS_DEGREES = { lat: 0.0048, lng: 0.0077 };
 const LAP_DURATION_MS = 68 * MINUTE_MS;
 

@@ -8,6 +8,7 @@ import { signIn } from '@dog-walker/mobile/data/session/signIn.ts';
 import { signOut } from '@dog-walker/mobile/data/session/signOut.ts';
 import { openExpoSqliteConnection } from '@dog-walker/mobile/native/openExpoSqliteConnection.ts';
 import { connectFakes } from './connectFakes.ts';
+import { FakeRouteMap } from './FakeRouteMap.tsx';
 import { injectStorageFaults } from './injectStorageFaults.ts';
 import { apiUrl, controls, createSharedStore, urlParameters } from './previewState.ts';
 import { simulateFontScale } from './simulateFontScale.ts';
@@ -34,7 +35,7 @@ export function startPhone(): void {
     createStringStore: (name) => createSharedStore(name, {}),
     openSqliteConnection: () => openExpoSqliteConnection().then(injectStorageFaults),
   });
-  const runtime = registerApp({ ...services, ...fakeViews });
+  const runtime = registerApp({ ...services, ...fakeViews, RouteMap: FakeRouteMap });
 
   connectFakes(services);
   addEventListener('openDemoAccount', () => void openDemoAccount(runtime));

@@ -47,6 +47,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.pressControl('Pepper: Wee', 'checkbox');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
   await expect(page.getByText('0.00', { exact: true })).toHaveCount(0);
+  await expect(page.getByTestId('fake-route-map')).toBeVisible();
   await phone.captureScreen('walk');
   await phone.pressControl('Photo');
   await phone.setConditions({ location: 'blocked' });
@@ -54,6 +55,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.captureScreen('walk-location-revoked');
   await phone.setConditions({ location: 'allowed', isOnline: false });
   await phone.expectText('No signal');
+  await expect(page.getByTestId('fake-route-map')).toHaveCount(0);
   await phone.captureScreen('walk-offline');
   await phone.setConditions({ isOnline: true });
   await phone.pressControl('Hide walk');
@@ -71,7 +73,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.expectText('Walk saved');
   await phone.captureScreen('visit-saved');
   await phone.pressControl(/Hannah’s report$/);
-  await phone.pressControl(/^Hannah Clarke/);
+  await phone.pressControl(/^Medical alert Hannah Clarke/);
   await phone.captureScreen('visit-detail');
   await phone.scrollToEnd();
   await phone.captureScreen('visit-detail-end');
@@ -102,9 +104,10 @@ test('group walk', async ({ phone, page, server }) => {
   await phone.pressControl(/^Pepper/, 'radio');
   await phone.pressControl('Pepper: Wee', 'checkbox');
   await phone.pressControl('Photo');
-  await phone.pressControl('Done');
+  await phone.expectText('Who gets this photo?');
   await phone.captureScreen('walk-photo-no-recipient');
-  await phone.pressControl('Choose who gets it');
+  await phone.pressControl('Choose later');
+  await phone.pressControl('Photo · 1');
   await phone.pressControl(/^Mabel/, 'checkbox');
   await phone.captureScreen('walk-photo-recipients');
   await phone.pressControl('Done');
@@ -119,7 +122,13 @@ test('group walk', async ({ phone, page, server }) => {
   await phone.pressControl('Biscuit: Poo', 'checkbox');
   await phone.captureScreen('visit-log-group');
   await phone.pressControl('Save visits');
+  await phone.expectText('Choose who gets each photo');
+  await phone.captureScreen('visit-log-photo-without-recipient');
+  await phone.pressControl(/Who gets it/);
+  await phone.pressControl('Remove');
+  await phone.pressControl('Save visits');
   await phone.pressControl('Send report to Dev Patel');
+  await phone.expectText('1 of 4 shared');
   await phone.captureScreen('visit-saved-group');
   await phone.pressControl(/^Drop-offs/);
   await phone.captureScreen('pick-ups-after-walk');
@@ -187,6 +196,47 @@ test('long names', async ({ phone }) => {
   await phone.pressControl('Save visit');
   await phone.expectText('Walk saved');
   await phone.captureScreen('visit-saved-long-names');
+});
+
+test('a Visit log shows two dogs without scrolling', async ({ phone, page, fontScale }) => {
+  test.skip(page.viewportSize().height < 844 || fontScale > 1, 'Applies to 390 × 844 at the default text size');
+  await phone.openAccount((device) => addBookedClient(device, { dogNames: ['Biscuit', 'Pepper'] }));
+  await phone.pressControl('Start walk');
+  await phone.expectText('Recording route');
+  await advanceWalk(phone, 48);
+  await expect(page.getByText('0.00', { exact: true })).toHaveCount(0);
+
+  await phone.pressControl('Stop');
+
+  await expect(page.getByRole('checkbox', { name: 'Pepper: Fed' })).toBeInViewport({ ratio: 1 });
+});
+
+for (const dogCount of [6, 8]) {
+  test(`walk with ${dogCount} dogs shows the sixth whole`, async ({ phone, page }) => {
+    const dogNames = ['Alfie', 'Biscuit', 'Fig', 'Luna', 'Mabel', 'Otis', 'Pepper', 'Rolo'].slice(0, dogCount);
+    await phone.openAccount((device) => addBookedClient(device, { dogNames }));
+
+    await phone.pressControl('Start walk');
+
+    await expect(page.getByRole('radio').nth(5)).toBeInViewport({ ratio: 0.99 });
+    await phone.captureScreen(`walk-${dogCount}-dogs`);
+  });
+}
+
+test('photo that the server rejects', async ({ phone, page }) => {
+  await page.route('**/photos/*', (route) => route.continue({ postData: 'Not a JPEG' }));
+  await phone.openAccount(addBookedClient);
+  await phone.pressControl('Start walk');
+  await phone.pressControl('Photo');
+  await expect(page.getByRole('button', { name: 'Photo · 1' })).toBeVisible();
+  await phone.pressControl('Stop');
+  await phone.pressControl('Photo 1');
+  await phone.captureScreen('visit-log-photo');
+  await phone.pressControl('Done');
+  await phone.pressControl('Save visit');
+  await phone.pressControl('Done');
+  await phone.pressControl('Check backup');
+  await phone.captureScreen('settings-backup-rejected-photo');
 });
 
 test('report that has not synced', async ({ phone, page, server }) => {

@@ -1,7 +1,7 @@
 import { colorsByScheme, type ColorScheme } from '@dog-walker/design/tokens.ts';
 import type { MapStyleElement } from 'react-native-maps';
 
-const terrainColors = {
+export const terrainColors = {
   light: { land: '#E9EEE2', park: '#CFE5C2', road: '#FFFFFF', water: '#BFDCEB' },
   dark: { land: '#19211D', park: '#1D3A2D', road: '#2D3933', water: '#16303D' },
 };

@@ -9,16 +9,15 @@ import { TextButton } from '../../components/TextButton.tsx';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { PickUpRow, type PickUp } from './PickUpRow.tsx';
 
-/** The households of a walk, with their alerts, entry instructions and directions. */
-export function PickUpList({
-  pickUps,
-  noun,
-  total,
-}: {
+interface Props {
   pickUps: readonly PickUp[];
   noun: 'pick-up' | 'drop-off';
+  /** Shown beside the counts. */
   total?: ReactNode;
-}): ReactNode {
+}
+
+/** The households of a walk, with their alerts, entry instructions and directions. */
+export function PickUpList({ pickUps, noun, total }: Props): ReactNode {
   const presentPickUps = pickUps.filter((pickUp) => !pickUp.isAbsent);
   const absentPickUps = pickUps.filter((pickUp) => pickUp.isAbsent);
   const dogCount = sumBy(presentPickUps, (pickUp) => pickUp.dogs.length);

@@ -1,17 +1,14 @@
-import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { DraftEdit } from '@dog-walker/domain/visits/applyDraftEdit.ts';
 import { toiletFlags } from '@dog-walker/domain/visits/dogNoteFlags.ts';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { DogAvatar } from '../../components/dogs/DogAvatar.tsx';
-import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
 import { Text } from '../../components/Text.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
 import { DogNoteChips } from '../../components/visits/DogNoteChips.tsx';
 import type { VisitDog } from '../../data/visits/listVisitDogs.ts';
 import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
-import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
+import { WalkDogPicker } from './WalkDogPicker.tsx';
 
 interface Props {
   visitDogs: readonly VisitDog[];
@@ -52,7 +49,6 @@ function DogRow({
 }
 
 export function WalkDogs({ visitDogs, onEdit }: Props): ReactNode {
-  const styles = useStyles();
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedDog = visitDogs.find(({ key }) => key === selectedKey) ?? visitDogs[0];
   if (visitDogs.length <= MAX_ROW_COUNT)
@@ -60,51 +56,8 @@ export function WalkDogs({ visitDogs, onEdit }: Props): ReactNode {
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        role="radiogroup"
-        aria-label="Dogs on the walk"
-        style={styles.picker}
-        contentContainerStyle={styles.pickerContent}
-      >
-        {visitDogs.map(({ key, dog }) => {
-          const isSelected = key === selectedDog?.key;
-          return (
-            <Touchable
-              key={key}
-              role="radio"
-              aria-label={dog.medicalNotes === '' ? dog.name : `${dog.name}, medical alert`}
-              aria-checked={isSelected}
-              onPress={() => setSelectedKey(key)}
-              style={styles.option}
-            >
-              <View style={[styles.ring, isSelected && styles.selectedRing]}>
-                <HouseholdAvatar dogs={[dog]} size={46} />
-              </View>
-              <Text
-                variant={isSelected ? 'label' : 'caption'}
-                color={isSelected ? 'primary' : 'textMuted'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.name}
-              >
-                {dog.name}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      <WalkDogPicker visitDogs={visitDogs} selectedKey={selectedDog?.key} onSelect={setSelectedKey} />
       {selectedDog && <DogRow visitDog={selectedDog} onEdit={onEdit} />}
     </>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  picker: { marginHorizontal: -spacing.lg },
-  pickerContent: { paddingHorizontal: spacing.md },
-  option: { width: 61, alignItems: 'center' },
-  name: { maxWidth: '100%' },
-  ring: { padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: colors.surface },
-  selectedRing: { borderColor: colors.primary },
-}));

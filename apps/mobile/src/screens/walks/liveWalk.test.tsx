@@ -181,7 +181,7 @@ test('a photo without a recipient survives a killed app, and gets one in the Vis
   await pressControl(/^Walk in progress/);
   await pressControl('Stop');
 
-  await pressControl('Photo 1, Choose who gets it');
+  await pressControl('Photo 1, Who gets it?');
   await pressControl(/^Otis/, 'checkbox');
   await pressControl('Done');
 

@@ -21,7 +21,7 @@ async function scheduleOverrunReminder(
 }
 
 /**
- * Keeps location tracking and the overrun reminder in step with `walk`. Unmounting stops neither, because Android
+ * Starts and stops location tracking and the overrun reminder with `walk`. Unmounting stops neither, because Android
  * unmounts the React tree when the app is swiped away during a walk.
  */
 export function useWalkTracking(walk: LiveWalk | null): void {

@@ -58,13 +58,13 @@ export function buildReportPage(report: Report, reportToken: string, publicUrl: 
   const title = formatReportTitle(service, dogs);
   const dateText = formatVisitDates(report);
   const figures = listFigures(report);
-  const credit = `${getServiceNoun(service) === 'walk' ? 'Walked' : 'Looked after'} by ${businessName}`;
+  const attribution = `${getServiceNoun(service) === 'walk' ? 'Walked' : 'Looked after'} by ${businessName}`;
   const buildPhotoPath = (photoId: string): string => `${buildReportPath(reportToken)}/photos/${photoId}`;
   const photoPaths = photoIds.map(buildPhotoPath);
   const photoLinks = photoPaths.map(
     (path, index) => html`<a href=${path}><img src=${path} alt="Photo ${index + 1} of ${photoPaths.length}" /></a>`,
   );
-  const description = `${[dateText, ...figures.map((figure) => figure.value)].join(' · ')}. ${credit}.`;
+  const description = `${[dateText, ...figures.map((figure) => figure.value)].join(' · ')}. ${attribution}.`;
 
   return {
     title,
@@ -85,7 +85,7 @@ export function buildReportPage(report: Report, reportToken: string, publicUrl: 
         ${dogs.map((dog) => renderDog(dog, dog.photoId && buildPhotoPath(dog.photoId)))}
         ${photoLinks.length > 1 && html`<div class="thumbnails">${photoLinks}</div>`}
         ${pendingPhotoCount > 0 && html`<p class="notice">${formatCount(pendingPhotoCount, 'photo is', 'photos are')} still on the way. Look again in a while.</p>`}
-        <footer class="muted">${credit}</footer>
+        <footer class="muted">${attribution}</footer>
       </main>`,
   };
 }

@@ -125,12 +125,19 @@ test('markup in names and notes stays text', async ({ server }) => {
   expect(page).toContain('&lt;script>alert(1)');
 });
 
-test('a report is not indexable, and its token is not logged', async ({ server }) => {
+test('a report is not indexable', async ({ server }) => {
   await addSharedWalk(server);
 
   const response = await fetchReport(server);
 
   expect(response.headers.get('x-robots-tag')).toBe('noindex');
+});
+
+test('a report’s token is not logged', async ({ server }) => {
+  await addSharedWalk(server);
+
+  await fetchReport(server);
+
   expect(server.logLines.join()).not.toContain(TOKEN);
 });
 

@@ -5,7 +5,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount.tsx';
-import { DogAvatar } from '../../../components/dogs/DogAvatar.tsx';
 import { HouseholdAvatar } from '../../../components/dogs/HouseholdAvatar.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { RowGroup } from '../../../components/RowGroup.tsx';
@@ -43,6 +42,7 @@ function DogNoteEditor({
 }: Props & { editedDog: EditedDog; isExpanded: boolean }): ReactNode {
   const { key, visitId, dog, note, isPresent, amountPence, error } = editedDog;
   const hasLargeText = useHasLargeText();
+  const avatar = <HouseholdAvatar dogs={[dog]} size={36} />;
   const amount = amountPence !== undefined && <Amount amountPence={amountPence} />;
   const togglePresence = (): void => onEdit({ type: 'setPresence', visitId, dogIds: [dog.id], isPresent: !isPresent });
   const changeNote = (changes: Partial<typeof note>): void =>
@@ -52,16 +52,8 @@ function DogNoteEditor({
     const includeButton = (
       <TextButton label="Include" accessibleLabel={`Include ${dog.name}`} onPress={togglePresence} />
     );
-    return (
-      <ListRow
-        title={dog.name}
-        subtitle="Stayed at home"
-        leading={<DogAvatar dog={dog} size={36} />}
-        action={includeButton}
-      />
-    );
+    return <ListRow title={dog.name} subtitle="Stayed at home" leading={avatar} action={includeButton} />;
   }
-  const avatar = <HouseholdAvatar dogs={[dog]} size={36} />;
   if (!isExpanded && error === undefined) {
     const subtitle = [...listFlagLabels(note), note.text || 'Add a note'].join(' · ');
     return (
@@ -125,7 +117,7 @@ export function DogNoteEditors(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  editor: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: 14, gap: spacing.sm },
-  header: { minHeight: MIN_TOUCH_TARGET, flexWrap: 'wrap', rowGap: 0 },
+  editor: { paddingHorizontal: spacing.lg, paddingTop: 6, paddingBottom: spacing.md, gap: spacing.sm },
+  header: { minHeight: MIN_TOUCH_TARGET, marginBottom: -spacing.xs, flexWrap: 'wrap', rowGap: 0 },
   name: { flex: 1, minWidth: 64 },
 });

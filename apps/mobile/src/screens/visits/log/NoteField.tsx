@@ -8,6 +8,7 @@ import { Icon } from '../../../components/Icon.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import { Touchable } from '../../../components/Touchable.tsx';
 import { createThemedStyles } from '../../../theme/createThemedStyles.ts';
+import { textStyles } from '../../../theme/fonts.ts';
 import { layout } from '../../../theme/layout.ts';
 
 interface Props {
@@ -77,6 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.error },
-  input: { maxHeight: 200, textAlignVertical: 'top' },
+  input: { maxHeight: 200, fontSize: textStyles.body.fontSize, textAlignVertical: 'top' },
   microphone: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET },
 }));

@@ -43,7 +43,7 @@ export function VisitTimesCard({ drafts, points, error, onChange }: Props): Reac
       distanceM={distanceM}
       // A group needs the height for its dogs.
       points={drafts.length > 1 ? [] : points}
-      mapHeight={132}
+      mapHeight={116}
       action={!isNarrow && <IconButton {...toggleProps} />}
     >
       {type === 'walk' && date !== currentDate && (

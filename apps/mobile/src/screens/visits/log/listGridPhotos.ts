@@ -9,7 +9,7 @@ export function listGridPhotos(households: readonly Household[]): GridPhoto[] {
   return listDraftPhotoIds(drafts).map((photoId) => {
     const recipientIds = listRecipientIds(drafts, photoId);
     const firstRecipient = households.find(({ draft }) => draft.visitId === recipientIds[0]);
-    if (!firstRecipient) return { photoId, caption: { label: 'Choose who gets it', tone: 'warning' } };
+    if (!firstRecipient) return { photoId, caption: { label: 'Who gets it?', tone: 'warning' } };
     if (households.length === 1) return { photoId };
     const recipientText =
       recipientIds.length > 1 ? `${recipientIds.length} clients` : formatDogNames(listPresentDogs(firstRecipient));
