@@ -112,7 +112,7 @@ describe('a rejected photo', () => {
   test('is listed in the sign-out warning', async ({ server }) => {
     const { device } = await addRejectedPhoto(server);
 
-    expect(await device.runQuery(listSignOutLosses)).toEqual(['Photo added on Wed 13 Jan']);
+    expect(await device.runQuery(listSignOutLosses)).toEqual(['Photo from 13 Jan']);
   });
 
   test('is uploaded by a retry, although the server has lost its row', async ({ server }) => {

@@ -31,7 +31,7 @@ export async function listRejectedPhotos(reader: Reader): Promise<RejectedPhoto[
   return files.map(({ photoId, createdAt, rejectionCode }) => ({
     kind: 'photo',
     id: photoId,
-    description: `Photo added on ${formatDate(getLondonDate(createdAt), 'weekdayDayMonth')}`,
+    description: `Photo from ${formatDate(getLondonDate(createdAt), 'dayMonth')}`,
     rejectionCode,
   }));
 }

@@ -11,8 +11,8 @@ import { RejectionRow } from './RejectionRow.tsx';
 
 const reasonsByCode: Record<PhotoRejectionCode, string> = {
   not_found: 'Its details aren’t in your backup. Trying again sends them too.',
-  invalid_request: 'Our server couldn’t read it, so it’s only on this phone.',
-  payload_too_large: 'It’s too large for our server, so it’s only on this phone.',
+  invalid_request: 'Our server couldn’t read this picture.',
+  payload_too_large: 'This picture is too large for our server.',
   file_missing: 'The picture is no longer on this phone.',
 };
 

@@ -32,5 +32,5 @@ test('Backup mounts fewer than 50 of 200 rejections', async () => {
 
   await pressControl('Check backup');
 
-  expect((await screen.findAllByText('Photo added on Wed 13 Jan')).length).toBeLessThan(50);
+  expect((await screen.findAllByText('Photo from 13 Jan')).length).toBeLessThan(50);
 });

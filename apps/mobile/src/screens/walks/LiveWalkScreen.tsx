@@ -115,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
-    boxShadow: `0 -1px 0 ${colors.outline}`,
+    boxShadow: `0 -1px 0 ${colors.outline}, 0 -4px 20px -10px ${colors.scrim}`,
   },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, gap: spacing.md },
   actions: { marginHorizontal: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.outline },

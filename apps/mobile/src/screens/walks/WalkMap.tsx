@@ -97,6 +97,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
+    // A shadow instead of a border, because the longest label needs the full width at 320 points.
+    boxShadow: `0 0 0 1px ${colors.outline}`,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
