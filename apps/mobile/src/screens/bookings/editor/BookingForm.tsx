@@ -56,7 +56,8 @@ function getSubmitLabel(values: BookingFormValues, rateInput: RateInput | null):
     dogs,
   });
   const label = `Save booking · ${formatPence(sumAmountsPence(charges))}`;
-  return plan.recurrence ? `${label} a ${plan.type === 'sit' ? 'stay' : 'visit'}` : label;
+  // No-break spaces keep the price and its unit on one line at a large text size.
+  return plan.recurrence ? `${label}\u00a0a\u00a0${plan.type === 'sit' ? 'stay' : 'visit'}` : label;
 }
 
 export function BookingForm({ title, form, options, conflicts, editedBooking, children }: Props): ReactNode {
