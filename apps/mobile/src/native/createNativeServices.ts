@@ -21,9 +21,11 @@ import { nativePrinter } from './nativePrinter.ts';
 import { nativeSecureStore } from './nativeSecureStore.ts';
 import { nativeSharing } from './nativeSharing.ts';
 import { openExpoSqliteConnection } from './openExpoSqliteConnection.ts';
+import { deleteTemporaryFiles } from './temporaryFiles.ts';
 
 export function createNativeServices(apiUrl: string): Services {
   void SplashScreen.preventAutoHideAsync();
+  deleteTemporaryFiles().catch(console.error);
   return {
     apiUrl,
     deviceName: modelName ?? 'Phone',

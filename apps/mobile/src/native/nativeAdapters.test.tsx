@@ -1,6 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import * as BackgroundTask from 'expo-background-task';
 import * as Contacts from 'expo-contacts';
+import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -13,12 +14,14 @@ import { Share } from 'react-native';
 import { nativeBackgroundScheduler } from './nativeBackgroundScheduler.ts';
 import { nativeContactPicker } from './nativeContactPicker.ts';
 import { nativeDeviceUnlock } from './nativeDeviceUnlock.ts';
+import { nativeDocumentPicker } from './nativeDocumentPicker.ts';
 import { nativeFileStore } from './nativeFileStore.ts';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor.ts';
 import { nativePhotoPicker } from './nativePhotoPicker.ts';
 import { nativeSecureStore } from './nativeSecureStore.ts';
 import { nativeSharing } from './nativeSharing.ts';
 import { openExpoSqliteConnection } from './openExpoSqliteConnection.ts';
+import { deleteTemporaryFiles } from './temporaryFiles.ts';
 
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
@@ -26,6 +29,7 @@ jest.mock('expo-background-task', () => ({
 }));
 jest.mock('expo-clipboard', () => ({}));
 jest.mock('expo-contacts', () => ({ requestPermissionsAsync: jest.fn(), Contact: { presentPicker: jest.fn() } }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -211,6 +215,24 @@ describe('the photo picker', () => {
   });
 });
 
+describe('the document picker', () => {
+  test('returns null when it is cancelled', async () => {
+    DocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+    expect(await nativeDocumentPicker.pickDocument()).toBeNull();
+  });
+
+  test('deletes its copy of the file on request', async () => {
+    const copy = new FileSystem.File(FileSystem.Paths.cache, 'copy.csv');
+    copy.create({ intermediates: true });
+    DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [{ name: 'clients.csv', uri: copy.uri }] });
+
+    (await nativeDocumentPicker.pickDocument()).deleteCopy();
+
+    expect(copy.exists).toBe(false);
+  });
+});
+
 describe('the file store', () => {
   test('reads back what it wrote', async () => {
     await nativeFileStore.writeFile('photo.jpg', new Uint8Array([1, 2]));
@@ -242,6 +264,15 @@ describe('sharing', () => {
     expect(Sharing.shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/INV-0001\.pdf$/), {
       mimeType: 'application/pdf',
     });
+  });
+
+  test('leaves no file after deleteTemporaryFiles', async () => {
+    await nativeSharing.shareFile({ name: 'records.zip', mimeType: 'application/zip', bytes: new Uint8Array([1]) });
+    const [uri] = Sharing.shareAsync.mock.lastCall;
+
+    await deleteTemporaryFiles();
+
+    expect(new FileSystem.File(uri).exists).toBe(false);
   });
 
   test('reports a dismissed share sheet', async () => {

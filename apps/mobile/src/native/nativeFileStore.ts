@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStore } from '../services/FileStore.ts';
-import { writeCacheFile } from './writeCacheFile.ts';
+import { writeTemporaryFile } from './temporaryFiles.ts';
 
 const directory = new Directory(Paths.document, 'files');
 
@@ -11,7 +11,7 @@ async function deleteIfPresent(entry: File | Directory): Promise<void> {
 export const nativeFileStore: FileStore = {
   async writeFile(name, bytes) {
     // An interrupted write must leave no partial file under `name`, which `findFileUri` would report as present.
-    const temporaryFile = await writeCacheFile(name, bytes);
+    const temporaryFile = await writeTemporaryFile(name, bytes);
     directory.create({ idempotent: true });
     await temporaryFile.move(new File(directory, name), { overwrite: true });
   },
