@@ -106,7 +106,8 @@ export function readCsvTable(text: string): CsvTable {
       `This file is over the limit of ${formatCount(MAX_IMPORT_ROW_COUNT, 'row')}. Split it into smaller files.`,
     );
   }
-  if (table.dataRows.length === 0)
+  if (table.dataRows.length === 0) {
     throw new ImportFileError('This file has no clients in it. Check that you saved the right sheet.');
+  }
   return table;
 }

@@ -39,8 +39,9 @@ export function recognizeColumns(headings: readonly string[]): ColumnMapping {
 
   return normalizedHeadings.map((heading, index) => {
     const field = fields[index] ?? null;
-    if (field === 'name' && index !== nameIndex)
+    if (field === 'name' && index !== nameIndex) {
       return hasExplicitOwner && !fields.includes('dogName') ? 'dogName' : null;
+    }
 
     const otherPhoneField = getPhoneFieldAfter(fields[index - 1]);
     if (field === 'phone' && fields.indexOf('phone') < index && otherPhoneField) return otherPhoneField;

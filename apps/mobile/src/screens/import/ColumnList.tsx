@@ -36,6 +36,7 @@ function describeExample({ example, field }: ImportColumn): string {
 export function ColumnList({ columns, header, onChange }: Props): ReactNode {
   const hasLargeText = useHasLargeText();
   const [editedColumn, setEditedColumn] = useState<ImportColumn | null>(null);
+  const usedColumnCount = columns.filter((column) => column.field).length;
 
   function assignField(field: ImportField | null): void {
     onChange(columns.map((column) => (column === editedColumn ? field : column.field)));
@@ -48,7 +49,7 @@ export function ColumnList({ columns, header, onChange }: Props): ReactNode {
         header={
           <>
             {header}
-            <SectionHeader title="Tap a column to change what it means" />
+            <SectionHeader title={`${usedColumnCount} of ${columns.length} used · tap one to change it`} />
           </>
         }
         items={columns}

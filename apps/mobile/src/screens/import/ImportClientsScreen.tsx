@@ -6,7 +6,6 @@ import SheetIcon from 'lucide-react-native/icons/sheet';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button.tsx';
-import { EmptyState } from '../../components/EmptyState.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Notice } from '../../components/Notice.tsx';
@@ -57,6 +56,21 @@ function Introduction(): ReactNode {
   );
 }
 
+function FileError({ message }: { message: string }): ReactNode {
+  return (
+    <>
+      <PageIntro title="Can’t read that file" subtitle="Nothing has been added." />
+      <Notice tone="warning" icon={FileX} message={message} />
+      <SectionHeader title="To save as CSV" />
+      <RowGroup>
+        <ListRow title="Excel" subtitle="File, Save As, CSV UTF-8" leading={<IconTile icon={SheetIcon} />} />
+        <ListRow title="Numbers" subtitle="Export, CSV" leading={<IconTile icon={SheetIcon} />} />
+        <ListRow title="Google Sheets" subtitle="File, Download, CSV" leading={<IconTile icon={SheetIcon} />} />
+      </RowGroup>
+    </>
+  );
+}
+
 export function ImportClientsScreen(): ReactNode {
   const { documentPicker } = useServices();
   const targetQuery = useScreenQuery(getImportTarget);
@@ -74,11 +88,7 @@ export function ImportClientsScreen(): ReactNode {
       header={<StackHeader />}
       footer={<Button label="Choose a CSV file" icon={FileUp} onPress={filePick.run} isPending={filePick.isPending} />}
     >
-      {error === null ? (
-        <Introduction />
-      ) : (
-        <EmptyState icon={FileX} tone="warning" title="Can’t read that file" message={error} />
-      )}
+      {error === null ? <Introduction /> : <FileError message={error} />}
     </Screen>
   );
 }

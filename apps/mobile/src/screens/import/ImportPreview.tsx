@@ -57,23 +57,26 @@ export function ImportPreview({ file, target: { existingClients, remainingCount 
     { value: 'columns', label: 'Columns' },
     { value: 'problems', label: problems.length > 0 ? formatCount(problems.length, 'problem') : 'Problems' },
   ] as const;
-  const usedColumnCount = file.columns.filter((column) => column.field).length;
   const header = (
     <>
-      <Text variant="caption" color="textMuted" numberOfLines={3} style={layout.centeredText}>
-        {file.name} · {usedColumnCount} of {formatCount(file.columns.length, 'column')} used
-      </Text>
       <SegmentedControl label="Preview" options={sectionOptions} value={section} onChange={setSection} />
       {file.clients.length === 0 && (
         <Notice tone="warning" message="No clients found yet. Under Columns, choose the one with the owner’s name." />
       )}
-      {section === 'clients' && file.skippedRows.length > 0 && (
+    </>
+  );
+  const clientsFooter = (
+    <>
+      {file.skippedRows.length > 0 && (
         <Notice
           tone="error"
           message={`${formatCount(file.skippedRows.length, 'row')} can’t be added`}
           onPress={() => setSection('problems')}
         />
       )}
+      <Text variant="caption" color="textMuted" numberOfLines={3} style={layout.centeredText}>
+        From {file.name}
+      </Text>
     </>
   );
 
@@ -101,6 +104,7 @@ export function ImportPreview({ file, target: { existingClients, remainingCount 
           selection={selection}
           remainingCount={remainingCount}
           header={header}
+          footer={clientsFooter}
         />
       )}
       {section === 'columns' && (

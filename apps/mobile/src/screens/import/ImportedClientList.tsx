@@ -9,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { useOverlays } from '../../hooks/AppContext.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
+import { ExistingClientRow } from './ExistingClientRow.tsx';
 import { ImportedClientRow } from './ImportedClientRow.tsx';
 import type { ClientSelection } from './useClientSelection.ts';
 
@@ -18,9 +19,24 @@ interface Props {
   /** Infinite for a subscriber. */
   remainingCount: number;
   header: ReactNode;
+  footer: ReactNode;
 }
 
-export function ImportedClientList({ clients, selection, remainingCount, header }: Props): ReactNode {
+function SelectionHeader({ clients, selection, remainingCount }: Omit<Props, 'header' | 'footer'>): ReactNode {
+  const { newClients, selectedClients } = selection;
+  if (clients.length === 0) return null;
+  if (newClients.size === 0) return <SectionHeader title="Everyone here is already your client" />;
+
+  const title = `${selectedClients.size.toLocaleString('en-GB')} of ${newClients.size.toLocaleString('en-GB')} ticked`;
+  if (remainingCount === 0) return <SectionHeader title={title} />;
+  if (selectedClients.size > 0) {
+    return <SectionHeader title={title} trailing={<TextButton label="Untick all" onPress={selection.selectNone} />} />;
+  }
+  const label = newClients.size > remainingCount ? `Tick the first ${remainingCount}` : 'Tick all';
+  return <SectionHeader title={title} trailing={<TextButton label={label} onPress={selection.selectAll} />} />;
+}
+
+export function ImportedClientList({ clients, selection, remainingCount, header, footer }: Props): ReactNode {
   const navigation = useStackNavigation();
   const { showToast } = useOverlays();
   const { newClients, selectedClients } = selection;
@@ -35,15 +51,17 @@ export function ImportedClientList({ clients, selection, remainingCount, header 
     else showToast({ message: remainingCount === 0 ? capMessage : 'No free places left. Untick someone first.' });
   }
 
-  const bulkButton =
-    selectedClients.size > 0 ? (
-      <TextButton label="Untick all" onPress={selection.selectNone} />
-    ) : (
-      <TextButton
-        label={exceedsCap ? `Tick the first ${remainingCount}` : 'Tick all'}
-        onPress={selection.selectDefault}
+  function renderRow(client: ImportedClient): ReactNode {
+    if (!newClients.has(client)) return <ExistingClientRow client={client} />;
+    return (
+      <ImportedClientRow
+        client={client}
+        isSelected={selectedClients.has(client)}
+        onToggle={() => toggleClient(client)}
       />
     );
+  }
+
   return (
     <RowList
       header={
@@ -57,28 +75,13 @@ export function ImportedClientList({ clients, selection, remainingCount, header 
               onPress={() => navigation.navigate('Paywall')}
             />
           )}
-          {clients.length > 0 && (
-            <SectionHeader
-              title={
-                newClients.size === 0
-                  ? 'Everyone here is already your client'
-                  : `${selectedClients.size.toLocaleString('en-GB')} of ${clients.length.toLocaleString('en-GB')} ticked`
-              }
-              trailing={newClients.size > 0 && remainingCount > 0 && bulkButton}
-            />
-          )}
+          <SelectionHeader clients={clients} selection={selection} remainingCount={remainingCount} />
         </>
       }
       items={clients}
       getKey={(client) => String(client.rowNumber)}
-      renderRow={(client) => (
-        <ImportedClientRow
-          client={client}
-          isNew={newClients.has(client)}
-          isSelected={selectedClients.has(client)}
-          onToggle={() => toggleClient(client)}
-        />
-      )}
+      renderRow={renderRow}
+      footer={footer}
     />
   );
 }

@@ -6,7 +6,6 @@ import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
 import { compact, partition } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -22,7 +21,6 @@ import { layout } from '../../theme/layout.ts';
 
 interface Props {
   client: ImportedClient;
-  isNew: boolean;
   isSelected: boolean;
   onToggle: () => void;
 }
@@ -41,34 +39,29 @@ function listBadges(client: ImportedClient): BadgeProps[] {
   ]);
 }
 
-export function ImportedClientRow({ client, isNew, isSelected, onToggle }: Props): ReactNode {
+export function ImportedClientRow({ client, isSelected, onToggle }: Props): ReactNode {
   const isNarrow = useIsNarrow();
-  const contactText = compact([
-    formatPhoneNumber(client.phone ?? ''),
-    client.email ?? getStreet(client.addressText),
-  ]).join(', ');
-  const badges: BadgeProps[] = isNew ? listBadges(client) : [{ label: 'Already your client' }];
-  // Badges would take a line each on a narrow row, so there only a warning remains one.
-  const [textBadges, drawnBadges] = partition(badges, (badge) => isNarrow && badge.tone !== 'warning');
-  const selectionIcon = isSelected ? CircleCheck : Circle;
+  const contacts = compact([formatPhoneNumber(client.phone ?? ''), client.email ?? getStreet(client.addressText)]);
+  const badges = listBadges(client);
+  // Badges would take a line each on a narrow row, so there the neutral ones join the caption.
+  const [captionBadges, drawnBadges] = partition(badges, (badge) => isNarrow && !badge.tone);
+  const captionParts = [...contacts.slice(0, isNarrow ? 1 : 2), ...captionBadges.map((badge) => badge.label)];
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={compact([client.name, contactText, ...badges.map((badge) => badge.label)]).join(', ')}
-      disabled={!isNew}
+      aria-label={[client.name, ...contacts, ...badges.map((badge) => badge.label)].join(', ')}
       onPress={onToggle}
       style={[layout.columns, styles.row]}
     >
-      <Icon icon={isNew ? selectionIcon : CircleMinus} color={isSelected ? 'primary' : 'textMuted'} size={26} />
+      <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'primary' : 'textMuted'} size={26} />
       <View style={layout.fill}>
         <Text variant="rowTitle" numberOfLines={2}>
           {client.name}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={isNarrow ? 1 : 2}>
-          {contactText || 'No contact details'}
+        <Text variant="caption" color="textMuted">
+          {captionParts.join(' · ') || 'No contact details'}
         </Text>
-        {textBadges.length > 0 && <Text variant="caption">{textBadges.map((badge) => badge.label).join(' · ')}</Text>}
         {drawnBadges.length > 0 && (
           <View style={[layout.wrappingRow, styles.badges]}>
             {drawnBadges.map((badge, index) => (

@@ -60,6 +60,14 @@ test('lets the walker choose who fits under the free cap', async () => {
   expect(await listNames(device, 'client')).toContain('Owner 11');
 });
 
+test('"Tick all" includes an inactive client', async () => {
+  await openPreview('Name,Inactive\nBen Cole,Yes');
+
+  await pressControl('Tick all');
+
+  expect(await screen.findByText('1 of 1 ticked')).toBeOnTheScreen();
+});
+
 test('asks before discarding the choices of the preview', async () => {
   await openPreview('Name\nBen Cole');
   await pressControl(/^Ben Cole/, 'checkbox');
@@ -72,5 +80,5 @@ test('asks before discarding the choices of the preview', async () => {
 test('says how to save a workbook as CSV', async () => {
   await openPreview('PK', 'Clients.xlsx');
 
-  expect(await screen.findByText(/Excel: File, Save As, CSV UTF-8/)).toBeOnTheScreen();
+  expect(await screen.findByText('File, Save As, CSV UTF-8')).toBeOnTheScreen();
 });

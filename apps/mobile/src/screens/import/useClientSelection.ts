@@ -6,11 +6,12 @@ import { useMemo, useState } from 'react';
 export interface ClientSelection {
   /** The clients of the file who are not in the account yet. */
   newClients: ReadonlySet<ImportedClient>;
+  /** Initially, as many active clients as the cap allows. */
   selectedClients: ReadonlySet<ImportedClient>;
   isEdited: boolean;
   toggleClient: (client: ImportedClient) => void;
-  /** Selects as many active clients as the cap allows, which is also the initial selection. */
-  selectDefault: () => void;
+  /** Selects as many clients as the cap allows. */
+  selectAll: () => void;
   selectNone: () => void;
 }
 
@@ -29,13 +30,16 @@ export function useClientSelection(
     .filter((client) => chosenRowNumbers?.has(client.rowNumber) ?? !client.isInactive)
     .slice(0, remainingCount);
 
+  function selectClients(clients: readonly ImportedClient[]): void {
+    setChosenRowNumbers(new Set(clients.map((client) => client.rowNumber)));
+  }
+
   return {
     newClients: new Set(newClients),
     selectedClients: new Set(selectedClients),
     isEdited: chosenRowNumbers !== null,
-    toggleClient: (client) =>
-      setChosenRowNumbers(new Set(xor(selectedClients, [client]).map(({ rowNumber }) => rowNumber))),
-    selectDefault: () => setChosenRowNumbers(null),
-    selectNone: () => setChosenRowNumbers(new Set()),
+    toggleClient: (client) => selectClients(xor(selectedClients, [client])),
+    selectAll: () => selectClients(newClients),
+    selectNone: () => selectClients([]),
   };
 }
