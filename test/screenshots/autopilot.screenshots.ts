@@ -3,6 +3,7 @@ import { seedDemoAccount } from '@dog-walker/dev-server/demo/seedDemoAccount.ts'
 import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
 import { acceptRequest, declineRequest } from '@dog-walker/mobile/data/requests/requestCommands.ts';
 import { expect } from '@playwright/test';
+import { range } from 'es-toolkit';
 import {
   buyAutopilot,
   createSubscribedDevice,
@@ -107,6 +108,7 @@ test('requests', async ({ phone, server }) => {
     startDate: '2027-01-15',
     endDate: '2027-01-17',
     name: 'Alexandra Montgomery-Featherstonehaugh',
+    email: 'alexandra.montgomery-featherstonehaugh@example.com',
     dogNames: 'Sir Wigglesworth, Lady Marmalade, Bartholomew',
   });
   await addBooking(device, household, { date: '2027-01-11', intervalWeeks: 1, weekdays: [1, 3, 5] });
@@ -123,6 +125,7 @@ test('requests', async ({ phone, server }) => {
   await phone.pressControl(/^Bertie/);
   await phone.captureScreen('requests-new-client');
   await phone.pressControl('Accept');
+  await phone.expectText(/^Booked\./);
   await phone.captureScreen('requests-accepted');
   await phone.pressControl(/^Biscuit/);
   await phone.captureScreen('requests-slot-filled');
@@ -142,7 +145,7 @@ test('requests', async ({ phone, server }) => {
 test('a request at the client cap, then answered on another device', async ({ phone, server }) => {
   const device = await publishBookingPage(server);
   const bookingId = await receiveRequest(server, device);
-  for (let index = 1; index <= 10; index++) await addClient(device, { name: `Client ${index}` });
+  for (const index of range(10)) await addClient(device, { name: `Client ${index}` });
   await expireSubscription(device);
   await syncDevices(device);
   await phone.openAccount();
@@ -170,6 +173,13 @@ test('booking page', async ({ page, server }) => {
     await capturePage(page, `booking-page-desktop-${state}`, { fullPage: false });
     await page.setViewportSize(phoneSize);
   }
+});
+
+test('booking page with seven working days', async ({ page, server }) => {
+  const workingHours = range(1, 8).map((weekday) => ({ weekday, startTime: '08:00', endTime: '18:00' }));
+  await publishBookingPage(server, { workingHours });
+  await page.goto(`${server.url}/b/muddy-paws?date=2027-01-19#book`);
+  await capturePage(page, 'booking-page-full-week', { fullPage: false });
 });
 
 test('answer emails', async ({ page, server }) => {

@@ -1,4 +1,4 @@
-import { describeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
+import { summarizeSlot } from '@dog-walker/domain/availability/describeSlot.ts';
 import { joinNames } from '@dog-walker/domain/text.ts';
 import type { ReactNode } from 'react';
 import { LedgerIcon } from '../../components/billing/LedgerIcon.tsx';
@@ -49,8 +49,8 @@ export function BookingRequestsScreen(): ReactNode {
           getKey={(request) => request.id}
           renderRow={(request) => (
             <ListRow
-              title={`${joinNames(request.requester.dogNames)} · ${request.requester.name}`}
-              subtitle={describeSlot(request)}
+              title={joinNames(request.requester.dogNames)}
+              subtitle={`${summarizeSlot(request)}\n${request.requester.name}`}
               leading={!isNarrow && <LedgerIcon kind={request.type} />}
               onPress={() => navigation.navigate('BookingRequest', { bookingId: request.id })}
             />

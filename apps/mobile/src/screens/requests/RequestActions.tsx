@@ -29,14 +29,14 @@ export function RequestActions({ overview: { request, canCreateClient }, clientI
     showToast({ message: `${outcome}. We’ll email ${firstName} ${isOnline ? 'now' : 'when you’re back online'}.` });
   }
 
-  const acceptance = useAction(async () => {
+  const acceptAction = useAction(async () => {
     if (clientId === null && !canCreateClient) return navigation.navigate('Paywall');
     await runCommand(acceptRequest, request.id, clientId);
     haptics.playSuccess();
     closeRequest('Booked');
   });
 
-  const refusal = useAction(async () => {
+  const declineAction = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: `Decline ${firstName}’s request?`,
       message: `We’ll send ${firstName} a polite email to say you can’t do this one.`,
@@ -49,8 +49,8 @@ export function RequestActions({ overview: { request, canCreateClient }, clientI
 
   return (
     <ButtonRow>
-      <Button label="Decline" variant="neutral" onPress={refusal.run} />
-      <Button label="Accept" icon={Check} onPress={acceptance.run} />
+      <Button label="Decline" variant="neutral" onPress={declineAction.run} />
+      <Button label="Accept" icon={Check} onPress={acceptAction.run} />
     </ButtonRow>
   );
 }

@@ -2,7 +2,7 @@ import { html, type Html } from '@dog-walker/design/html.ts';
 import { formatPence } from '@dog-walker/domain/money.ts';
 import type { Page } from '../../../pages/sendPage.ts';
 import type { PageContext } from '../readPageContext.ts';
-import { buildSitePage, getPickerUrl, noAccountCaption } from './buildSitePage.ts';
+import { buildSitePage, getPickerUrl } from './buildSitePage.ts';
 import { renderSitPicker } from './renderSitPicker.ts';
 import { renderStateCard } from './renderStateCard.ts';
 import { renderWalkPicker } from './renderWalkPicker.ts';
@@ -21,10 +21,11 @@ function renderServices(context: PageContext): Html {
   </nav>`;
 }
 
-const fullyBookedNotice = html`
-  ${renderStateCard({ icon: 'calendar', title: 'Fully booked', message: 'There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.' })}
-  <div class="actions">${noAccountCaption}</div>
-`;
+const fullyBookedCard = renderStateCard({
+  icon: 'calendar',
+  title: 'Fully booked',
+  message: 'There’s nothing free for this in the next 8 weeks. Spaces do open up, so check back soon.',
+});
 
 /** `requestedDate` is unvalidated input. A picker ignores a date that it does not offer. */
 export function buildPickerPage(context: PageContext, requestedDate: string): Page {
@@ -34,6 +35,6 @@ export function buildPickerPage(context: PageContext, requestedDate: string): Pa
     title: `Book a ${context.service.type}`,
     isIndexable: true,
     styles: picker?.styles,
-    content: html`${renderServices(context)}${picker?.content ?? fullyBookedNotice}`,
+    content: html`${renderServices(context)}${picker?.content ?? fullyBookedCard}`,
   });
 }

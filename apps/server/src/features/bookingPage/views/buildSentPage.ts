@@ -17,8 +17,9 @@ function describeState({ walker }: Site, booking: Booking, { email }: Requester)
       message: `It isn’t booked until ${walkerName} accepts. We’ll email the answer to ${email}.`,
     };
   }
-  if (isActiveBooking(booking))
+  if (isActiveBooking(booking)) {
     return { icon: 'check', title: 'You’re booked in', message: `${walkerName} has accepted your request.` };
+  }
   return {
     icon: 'calendar',
     title: 'Not going ahead',

@@ -26,7 +26,7 @@ function renderMonths(
     ([month, monthDates]) =>
       html`<div class="month">
         <h3>${month}</h3>
-        ${WEEKDAY_NAMES.map((name) => html`<span class="caption" aria-hidden="true">${name.slice(0, 3)}</span>`)}
+        ${WEEKDAY_NAMES.map((name) => html`<span class="caption" aria-hidden="true">${name.slice(0, 2)}</span>`)}
         ${monthDates.map(renderDate)}
       </div>`,
   );

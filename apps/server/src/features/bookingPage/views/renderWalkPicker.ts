@@ -34,7 +34,7 @@ function renderDay(context: PageContext, date: IsoDate, day: WalkDay | undefined
 function renderWeek(context: PageContext, days: readonly WalkDay[], selectedDate: IsoDate): Html {
   const startDate = getWeekStartDate(selectedDate);
   const endDate = addDays(startDate, 6);
-  // Both links pass over weeks that are full.
+  // Both links skip weeks that are full.
   const earlierDay = days.findLast((day) => day.date < startDate && day.freeTimes.length > 0);
   const laterDay = findFreeDay(days.filter((day) => day.date > endDate));
   const laterLabel = laterDay && laterDay.date > addDays(endDate, 7) ? 'Later' : 'Next week';
