@@ -1,7 +1,7 @@
 import type { Clock } from '@dog-walker/domain/time/Clock.ts';
 import type { EpochMs } from '@dog-walker/domain/time/londonTime.ts';
 
-/** Stands still until it is set or advanced. */
+/** Returns the same time until `setTime` or `advanceTime` is called. */
 export class FakeClock implements Clock {
   #time: EpochMs;
 

@@ -6,7 +6,7 @@ interface ChosenFile {
 }
 
 export class FakeDocumentPicker implements DocumentPicker {
-  /** Stands for the walker's choice. By default they cancel. */
+  /** Supplies the picked file. The default, null, simulates a cancellation. */
   chooseFile: () => Promise<ChosenFile | null> = async () => null;
   /** The temporary copies that have not been deleted. */
   copyCount = 0;

@@ -9,8 +9,9 @@ export function injectStorageFaults(connection: SqliteConnection): SqliteConnect
   addEventListener('setStorageFault', (event) => (fault = (event as CustomEvent<StorageFault>).detail));
   return {
     async query(statement, parameters) {
-      if (fault === 'stalled')
+      if (fault === 'stalled') {
         await new Promise((resolve) => addEventListener('setStorageFault', resolve, { once: true }));
+      }
       if (fault === 'failing') throw new Error('disk I/O error');
       return connection.query(statement, parameters);
     },

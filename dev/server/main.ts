@@ -10,12 +10,17 @@ import { readPorts } from './readPorts.ts';
 import { startDevServer } from './startDevServer.ts';
 import { startMetro } from './startMetro.ts';
 
+const textsByTarget = {
+  preview: { label: 'Preview', instruction: 'Click "Open the demo account" in the preview, or sign in' },
+  phone: { label: 'Metro', instruction: 'Open the development build and sign in' },
+};
+
 function findLanAddress(): string | undefined {
   const addresses = Object.values(networkInterfaces()).flat();
   return addresses.find((address) => address?.family === 'IPv4' && !address.internal)?.address;
 }
 
-async function startEverything(target: 'preview' | 'phone'): Promise<void> {
+async function startServices(target: 'preview' | 'phone'): Promise<void> {
   const ports = await readPorts();
   await ensureDevelopmentDatabase();
   await new MailDev({
@@ -44,19 +49,20 @@ async function startEverything(target: 'preview' | 'phone'): Promise<void> {
 
   const metroUrl = `http://localhost:${ports.METRO_PORT}`;
   await retry(() => fetch(`${metroUrl}/status`), { retries: 240, delay: 500 });
+  const { label, instruction } = textsByTarget[target];
   console.log(`
-  ${target === 'phone' ? 'Metro     ' : 'Preview   '}  ${metroUrl}
+  ${label.padEnd(10)}  ${metroUrl}
   Mail inbox  http://127.0.0.1:${ports.INBOX_PORT}
   API         ${devServer.url}/openapi.json
 
-  ${target === 'phone' ? 'Open the development build and sign in' : 'Click "Open the demo account" in the preview, or sign in'} with any address
+  ${instruction} with any address
   and read the code in the mail inbox. The demo account is ${DEMO_EMAIL}.
   Ctrl-C stops everything.
 `);
 }
 
 try {
-  await startEverything(process.argv.includes('--phone') ? 'phone' : 'preview');
+  await startServices(process.argv.includes('--phone') ? 'phone' : 'preview');
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);
   process.exit(1);

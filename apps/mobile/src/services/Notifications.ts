@@ -9,7 +9,7 @@ interface NotificationListeners {
 }
 
 export interface Notifications {
-  /** Shows the system prompt unless it has been answered. Resolves to whether notifications are allowed. */
+  /** Shows the system prompt while the system allows it. Resolves to whether notifications are allowed. */
   requestPermission(): Promise<boolean>;
   /** Null without permission. Needs a connection. */
   getPushToken(): Promise<string | null>;

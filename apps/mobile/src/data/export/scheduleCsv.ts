@@ -14,11 +14,11 @@ import { dogNotes, visits } from '../../database/tables/visit.ts';
 import { priceListItems } from '../../database/tables/walker.ts';
 
 /** The names of all clients, dogs and price list items, by id. */
-type Names = ReadonlyMap<string | null, string>;
+type NamesById = ReadonlyMap<string | null, string>;
 
 type ServiceRow = Pick<Booking, 'clientId' | 'dogIds' | 'type' | 'priceListItemId'>;
 
-export async function readNames(reader: Reader): Promise<Names> {
+export async function readNames(reader: Reader): Promise<NamesById> {
   const names = new Map<string | null, string>();
   for (const table of [clients, dogs, priceListItems]) {
     for (const { id, name } of await reader.select({ id: table.id, name: table.name }).from(table)) names.set(id, name);
@@ -39,7 +39,7 @@ const intervalColumns: CsvColumns<Interval> = {
   End: (row) => formatTimestamp(row.end),
 };
 
-function buildServiceColumns(names: Names): CsvColumns<ServiceRow> {
+function buildServiceColumns(names: NamesById): CsvColumns<ServiceRow> {
   return {
     Client: (row) => names.get(row.clientId),
     Dogs: (row) => compact(row.dogIds.map((dogId) => names.get(dogId))).join(', '),
@@ -48,7 +48,7 @@ function buildServiceColumns(names: Names): CsvColumns<ServiceRow> {
 }
 
 /** One row for each dog of a visit. */
-export async function buildVisitsCsv(reader: Reader, names: Names): Promise<string> {
+export async function buildVisitsCsv(reader: Reader, names: NamesById): Promise<string> {
   const visitRows = await reader.select().from(visits).where(isNull(visits.deletedAt)).orderBy(visits.start);
   const noteRows = await reader.select().from(dogNotes).where(isNull(dogNotes.deletedAt));
   const notes = new Map(noteRows.map((note) => [`${note.visitId}/${note.dogId}`, note]));
@@ -76,7 +76,7 @@ function describeRequester({ requester }: Booking): string {
 }
 
 /** The stored bookings. An occurrence that was never changed or logged follows from its series. */
-export async function buildBookingsCsv(reader: Reader, names: Names): Promise<string> {
+export async function buildBookingsCsv(reader: Reader, names: NamesById): Promise<string> {
   const joinedRows = await reader
     .select({ booking: bookings, visitId: visits.id })
     .from(bookings)
@@ -97,7 +97,7 @@ export async function buildBookingsCsv(reader: Reader, names: Names): Promise<st
   });
 }
 
-export async function buildSeriesCsv(reader: Reader, names: Names): Promise<string> {
+export async function buildSeriesCsv(reader: Reader, names: NamesById): Promise<string> {
   const rows = await reader.select().from(series).where(isNull(series.deletedAt)).orderBy(series.anchorDate);
   return formatCsv(rows, {
     From: (row) => row.anchorDate,
@@ -113,7 +113,7 @@ export async function buildSeriesCsv(reader: Reader, names: Names): Promise<stri
   });
 }
 
-export async function buildTimeOffCsv(reader: Reader, names: Names): Promise<string> {
+export async function buildTimeOffCsv(reader: Reader, names: NamesById): Promise<string> {
   const rows = await reader.select().from(timeOff).where(isNull(timeOff.deletedAt)).orderBy(timeOff.startDate);
   return formatCsv(rows, {
     From: (row) => row.startDate,

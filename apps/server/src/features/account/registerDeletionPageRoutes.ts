@@ -37,8 +37,9 @@ const refusalMessages: Partial<Record<ApiErrorCode, string>> = {
 
 /** Shows the form again with the reason. Rethrows an `error` that the visitor cannot act on. */
 function sendRefusal(reply: FastifyReply, error: unknown, buildPage: (message: string) => Page): FastifyReply {
-  if (error instanceof ZodError && error.issues[0])
+  if (error instanceof ZodError && error.issues[0]) {
     return sendPage(reply.status(400), buildPage(error.issues[0].message));
+  }
   const message = error instanceof HttpError && refusalMessages[error.code];
   if (!message) throw error;
   return sendPage(reply.status(error.statusCode), buildPage(message));

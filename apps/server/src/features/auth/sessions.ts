@@ -25,12 +25,14 @@ export async function revokeDevice(
   { freesSuffix }: { freesSuffix: boolean },
 ): Promise<void> {
   const isDevice = and(eq(devices.walkerId, lock.account.id), eq(devices.id, deviceId));
-  if (freesSuffix) await lock.transaction.delete(devices).where(isDevice);
-  else
+  if (freesSuffix) {
+    await lock.transaction.delete(devices).where(isDevice);
+  } else {
     await lock.transaction
       .update(devices)
       .set({ refreshTokenHash: null, sessionTokenHash: null, pushToken: null })
       .where(isDevice);
+  }
   await updateWalkerPushToken(lock);
 }
 

@@ -6,7 +6,6 @@ import { createSignedInDevice, syncDevices } from '@dog-walker/test/devices.ts';
 import { test } from '@dog-walker/test/serverTest.ts';
 import { REFUSED_ADDRESS } from '@dog-walker/test/startMailbox.ts';
 import { expect } from 'vitest';
-import { eraseOldRequests } from './eraseOldRequests.ts';
 import { ANSWER_EMAIL_JOB, sendAnswerEmails } from './sendAnswerEmails.ts';
 
 /** Publishes the page on a server whose worker is stopped, so that only the test runs the job. */
@@ -115,31 +114,4 @@ test('an answer that another device reverses is followed by the final one', asyn
     expect.stringMatching(/^Sorry/),
     expect.stringMatching(/^Your walk is booked/),
   ]);
-});
-
-test.for([
-  { outcome: 'kept', dayCount: 29, expected: { requester: { name: 'Nina Foster' }, notes: 'Friendly' } },
-  { outcome: 'erased', dayCount: 31, expected: { requester: null, notes: '' } },
-])(
-  'the personal data of a declined request is $outcome after $dayCount days',
-  async ({ dayCount, expected }, { server }) => {
-    const device = await publishWithoutWorker(server);
-    await addDeclinedRequest(server, device, { notes: 'Friendly' });
-    server.clock.advanceTime(dayCount * DAY_MS);
-
-    await eraseOldRequests(server.dependencies);
-
-    await syncDevices(device);
-    expect(await device.listRows('booking')).toMatchObject([expected]);
-  },
-);
-
-test('the personal data of a request that is never answered is erased after its date', async ({ server }) => {
-  const device = await publishWithoutWorker(server);
-  await receiveRequest(server, device);
-  server.clock.advanceTime(60 * DAY_MS);
-
-  await eraseOldRequests(server.dependencies);
-
-  expect(await server.queryRows('select requester from bookings')).toEqual([{ requester: null }]);
 });

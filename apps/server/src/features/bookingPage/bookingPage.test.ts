@@ -154,21 +154,28 @@ describe('a request', () => {
     expect(listOfferedStarts(await fetchPage(server, '?date=2027-01-14'))).toContain('2027-01-14T14:00');
   });
 
-  test('submitted twice at once makes one booking and one notification', async ({ server }) => {
+  test('submitted twice at once makes one booking', async ({ server }) => {
+    await publishBookingPage(server);
+
+    await Promise.all([submitRequest(server), submitRequest(server)]);
+
+    expect(await listStoredRequests(server)).toHaveLength(1);
+  });
+
+  test('submitted twice at once sends one notification', async ({ server }) => {
     await publishBookingPage(server);
     const { sessionToken } = await createSession(server);
     await callApi(server, '/push-token', { method: 'PUT', sessionToken, body: { pushToken: 'token' } });
 
     await Promise.all([submitRequest(server), submitRequest(server)]);
 
-    const requests = await listStoredRequests(server);
-    expect(requests).toHaveLength(1);
+    const [request] = await listStoredRequests(server);
     expect(server.pushService.messages).toEqual([
       {
         pushToken: 'token',
         title: 'New walk request from Nina Foster',
         body: 'Bertie · Thu 14 Jan, 14:00 · 60 min',
-        data: { type: 'booking_requested', bookingId: requests[0].id },
+        data: { type: 'booking_requested', bookingId: request.id },
       },
     ]);
   });
@@ -226,11 +233,16 @@ describe('a request', () => {
 });
 
 describe('a slug', () => {
-  test('is available to its owner only, in any letter case', async ({ server }) => {
-    const owner = await publishBookingPage(server);
+  test('is available to its owner', async ({ server }) => {
+    const device = await publishBookingPage(server);
+
+    expect(await checkSlugAvailability(device.apiClient, 'muddy-paws')).toBe(true);
+  });
+
+  test('is unavailable to another walker, in any letter case', async ({ server }) => {
+    await publishBookingPage(server);
     const otherDevice = await createSignedInDevice(server, { email: 'other@example.com' });
 
-    expect(await checkSlugAvailability(owner.apiClient, 'Muddy-Paws')).toBe(true);
     expect(await checkSlugAvailability(otherDevice.apiClient, 'Muddy-Paws')).toBe(false);
   });
 

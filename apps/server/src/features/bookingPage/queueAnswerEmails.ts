@@ -10,7 +10,7 @@ export async function queueAnswerEmails(
 ): Promise<void> {
   const hasAnswer = pushedOps.some(
     ({ entity, payload }) =>
-      entity === 'booking' && isPlainObject(payload) && ANSWERED_STATES.includes(payload.requestState),
+      entity === 'booking' && isPlainObject(payload) && ANSWERED_STATES.some((state) => state === payload.requestState),
   );
   if (hasAnswer) await jobQueue.send(ANSWER_EMAIL_JOB);
 }

@@ -47,7 +47,7 @@ async function sendAnswerEmail(
     .where(isDelivery);
 }
 
-/** Emails each answer that its requester has not had, including one that another device has since reversed. */
+/** Emails each answer that its requester has not received, including one that another device has since reversed. */
 export async function sendAnswerEmails(dependencies: ServerDependencies): Promise<void> {
   const { database, clock, logger } = dependencies;
   const dueEmails = await database

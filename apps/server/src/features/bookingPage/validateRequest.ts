@@ -109,8 +109,9 @@ function validateSit({ schedule, service, currentTime }: PageContext, values: Re
     start: getLondonInstant(sit.startDate, sit.startTime),
     end: getLondonInstant(sit.endDate, sit.endTime),
   };
-  if (!isBookableStart(schedule, interval.start, currentTime))
+  if (!isBookableStart(schedule, interval.start, currentTime)) {
     return { errors: { startDate: 'That’s too soon. Choose a later start' } };
+  }
   if (findSlotConflict(schedule, { ...service, ...interval, dogCount: countRequestedDogs(values) })) {
     return { errors: { form: 'Sorry, some of those nights have just been taken.', startDate: 'Choose other dates' } };
   }

@@ -46,12 +46,20 @@ test('a phone that registers for another walker stops receiving the previous wal
   expect(server.pushService.messages).toEqual([]);
 });
 
-test('a failed send is logged and not retried', async ({ server }) => {
+test('a failed send is logged', async ({ server }) => {
+  const { authSubject } = await registerDevice(server, 'token-1');
+  vi.spyOn(server.pushService, 'sendMessage').mockRejectedValue(new Error('Unavailable'));
+
+  await notifyWalker(server.dependencies, authSubject, content);
+
+  expect(server.logLines.join('')).toContain('Push message failed');
+});
+
+test('a failed send is not retried', async ({ server }) => {
   const { authSubject } = await registerDevice(server, 'token-1');
   const sendMessage = vi.spyOn(server.pushService, 'sendMessage').mockRejectedValue(new Error('Unavailable'));
 
   await notifyWalker(server.dependencies, authSubject, content);
 
   expect(sendMessage).toHaveBeenCalledOnce();
-  expect(server.logLines.join('')).toContain('Push message failed');
 });

@@ -32,7 +32,7 @@ export async function registerPushToken(
 ): Promise<void> {
   if (device.pushToken === pushToken) return;
   // A phone that signed out offline is still registered to its previous walker, whose notifications it must not show.
-  const previousHolders = await dependencies.database.select().from(devices).where(eq(devices.pushToken, pushToken));
-  for (const previousHolder of previousHolders) await setPushToken(dependencies, previousHolder, null);
+  const previousDevices = await dependencies.database.select().from(devices).where(eq(devices.pushToken, pushToken));
+  for (const previousDevice of previousDevices) await setPushToken(dependencies, previousDevice, null);
   await setPushToken(dependencies, device, pushToken);
 }

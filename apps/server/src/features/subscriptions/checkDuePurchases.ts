@@ -4,7 +4,7 @@ import { purchases } from '../../database/tables/autopilot.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { recordPurchase } from './recordPurchase.ts';
 
-/** How long an entitlement outlasts `expiresAt` while the store gives no answer, so that an outage lapses nobody. */
+/** Extends an entitlement past `expiresAt` while the store does not respond, so that an outage does not end it. */
 const UNVERIFIED_GRACE_PERIOD_MS = 3 * DAY_MS;
 
 export async function checkPurchase(

@@ -10,7 +10,7 @@ import { purchases } from '../../database/tables/autopilot.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
 import { updateEntitlement } from './entitlement.ts';
 
-/** A refund shows no later than this. */
+/** The maximum delay before a refund is detected. */
 const ACTIVE_CHECK_INTERVAL_MS = DAY_MS;
 const INACTIVE_CHECK_INTERVAL_MS = 6 * HOUR_MS;
 /** Covers the stores' billing retry periods and Google Play's longest pause. */
