@@ -51,5 +51,6 @@ test('new account', async ({ phone }) => {
 test('empty day', async ({ phone }) => {
   await phone.openAccount(async (device) => addBooking(device, await addClient(device), { date: '2027-01-14' }));
   await phone.setConditions({ isOnline: false });
+  await phone.expectText('Offline');
   await phone.captureScreen('today-empty-offline');
 });
