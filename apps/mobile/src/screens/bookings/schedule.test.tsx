@@ -5,6 +5,7 @@ import { addBooking, addClient, listBookingsOn } from '@dog-walker/test/records.
 import { changeAppState, fillField, openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createPriceListItem } from '../../data/walker/priceListCommands.ts';
 
 async function renderWithBooking(values = {}) {
   const device = await createOfflineDevice();
@@ -199,4 +200,19 @@ test('the time-off editor skips a selected one-off booking', async () => {
   await pressControl('Save time off');
 
   expect(await describeSchedule(device, '2027-01-15')).toEqual(['01-15 11:00 skipped']);
+});
+
+test('removing an edited service returns to the price list without a discard confirmation', async () => {
+  const device = await createOfflineDevice();
+  const item = { name: 'Pop-in', durationMin: 20, ratePence: 950, extraDogRatePence: null, isTracked: false };
+  await device.runCommand(createPriceListItem, item);
+  await renderApp(device);
+  await openTab('Settings');
+  await pressControl(/^Price list/);
+  await pressControl(/^Pop-in/);
+  await fillField('Name', 'Visit');
+
+  await pressControl('Remove from price list');
+
+  expect(await screen.findByText('None yet')).toBeOnTheScreen();
 });

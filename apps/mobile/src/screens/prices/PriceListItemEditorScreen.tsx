@@ -38,10 +38,12 @@ function PriceListItemForm({ item }: { item: PriceListItem | null }): ReactNode 
       navigation.goBack();
     },
   });
-  const removal = useAction(async ({ id, name }: PriceListItem) => {
-    await runUndoableCommand(`${name} removed. Existing bookings keep its price.`, deletePriceListItem, id);
-    navigation.goBack();
-  });
+  const removal = useAction(({ id, name }: PriceListItem) =>
+    form.runSave(async () => {
+      await runUndoableCommand(`${name} removed. Existing bookings keep its price.`, deletePriceListItem, id);
+      navigation.goBack();
+    }),
+  );
 
   return (
     <FormScreen
