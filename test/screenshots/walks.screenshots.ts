@@ -25,6 +25,7 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.openAccount((device) => addBookedClient(device, { ...demoClients.hannah, entryInstructions: null }));
   await phone.setConditions({ location: 'notAsked' });
   await phone.pressControl('Start walk');
+  await phone.expectText('Record your route');
   await phone.captureScreen('walk-location-explanation');
   await phone.setConditions({ location: 'denied' });
   await phone.expectText('Location off');
@@ -77,6 +78,9 @@ test('walk for one household', async ({ phone, page, server }) => {
   await phone.captureScreen('visit-detail');
   await phone.scrollToEnd();
   await phone.captureScreen('visit-detail-end');
+  await phone.pressControl('Photo 1');
+  await phone.captureScreen('visit-detail-photo');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await phone.pressControl('Delete visit');
   await phone.captureScreen('visit-delete');
   await openSharedReport(page, server);
@@ -170,6 +174,8 @@ test('sit, unbooked visit and history', async ({ phone, page }) => {
   await phone.captureScreen('visit-history');
   await page.getByRole('button', { name: /^Mon 4 Jan/ }).click();
   await phone.captureScreen('visit-detail-invoiced');
+  await phone.pressControl(/^Void INV-/);
+  await expect(page.getByRole('heading', { name: /^INV-/ })).toBeVisible();
 });
 
 test('long names', async ({ phone }) => {
@@ -236,6 +242,8 @@ test('photo that the server rejects', async ({ phone, page }) => {
   await phone.pressControl('Save visit');
   await phone.pressControl('Done');
   await phone.pressControl('Check backup');
+  await phone.expectText('Only on this phone');
+  await phone.scrollToEnd();
   await phone.captureScreen('settings-backup-rejected-photo');
 });
 

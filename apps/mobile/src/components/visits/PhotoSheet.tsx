@@ -106,7 +106,7 @@ export function PhotoSheet({ photoIds, households, onEdit, onDismiss }: Props): 
       {hasRecipientList && (
         <>
           <SectionHeader
-            title="Shown in the report for"
+            title="In the report for"
             trailing={<TextButton label="Everyone" onPress={() => assignPhotos(idsWithCapacity)} />}
           />
           <View>

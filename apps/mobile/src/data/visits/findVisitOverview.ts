@@ -19,8 +19,8 @@ export interface VisitOverview {
   /** Includes `visit`. Empty for a visit without a group. */
   groupVisitIds: string[];
   chargedPence: number;
-  /** Of the invoice that blocks editing and deleting the visit. */
-  invoiceNumber: string | null;
+  /** The invoice that blocks editing and deleting the visit. */
+  invoice: { id: string; number: string } | null;
 }
 
 export async function findVisitOverview(reader: Reader, visitId: string): Promise<VisitOverview | null> {
@@ -28,7 +28,7 @@ export async function findVisitOverview(reader: Reader, visitId: string): Promis
   if (!visit) return null;
   const route = await findRow(reader, 'route', visit.routeId);
   const entries = await reader
-    .select({ amountPence: ledgerEntries.amountPence, invoiceNumber: invoices.number })
+    .select({ amountPence: ledgerEntries.amountPence, invoice: { id: invoices.id, number: invoices.number } })
     .from(ledgerEntries)
     .leftJoin(invoices, and(eq(invoices.id, ledgerEntries.invoiceId), isNull(invoices.voidedAt)))
     .where(and(eq(ledgerEntries.visitId, visitId), isNull(ledgerEntries.deletedAt)));
@@ -39,6 +39,6 @@ export async function findVisitOverview(reader: Reader, visitId: string): Promis
     points: route ? decodeRoutePoints(route.encodedPoints) : [],
     groupVisitIds: visit.groupId === null ? [] : await listGroupVisitIds(reader, visit.groupId),
     chargedPence: sumAmountsPence(entries),
-    invoiceNumber: entries.find((entry) => entry.invoiceNumber)?.invoiceNumber ?? null,
+    invoice: entries.find((entry) => entry.invoice)?.invoice ?? null,
   };
 }

@@ -21,6 +21,7 @@ import { updateClient } from '../clients/clientCommands.ts';
 import { createInvoices } from '../invoices/createInvoices.ts';
 import { updateStandardRates } from '../walker/walkerCommands.ts';
 import { eraseUnloggedVisits } from './eraseUnloggedVisits.ts';
+import { findVisitOverview } from './findVisitOverview.ts';
 import { logBookedVisits } from './logBookedVisits.ts';
 import { saveSitNotes } from './saveSitNotes.ts';
 import { listStoredDrafts, storeDrafts } from './storedDrafts.ts';
@@ -35,7 +36,7 @@ function buildIntervalEdit(start, end) {
 }
 
 describe('saveVisits', () => {
-  test('charges the full rate for the second dog when the first stayed at home', async () => {
+  test('charges the full rate for the second dog when the first is absent', async () => {
     const device = await createOfflineDevice();
     await device.runCommand(updateStandardRates, { extraDogWalkRatePence: 700 });
     const hannah = await addBookedClient(device, twoDogs);
@@ -105,7 +106,7 @@ describe('logBookedVisits', () => {
     expect(await device.listRows('dogNote')).toMatchObject([{ text: 'Limping' }]);
   });
 
-  test('does not charge a dog that was left out in the unsaved Visit log', async () => {
+  test('does not charge a dog that is absent in the stored draft', async () => {
     const device = await createOfflineDevice();
     const hannah = await addBookedClient(device, twoDogs);
     await device.runCommand(
@@ -186,6 +187,18 @@ test.each([
   await device.runCommand(createInvoices);
 
   await expect(changeVisit(device, hannah)).rejects.toThrow('INV-0001');
+});
+
+test('the overview of an invoiced visit identifies the invoice', async () => {
+  const device = await createOfflineDevice();
+  const hannah = await addBookedClient(device);
+  await logVisit(device, hannah);
+  await device.runCommand(createInvoices);
+  const [{ id }] = await device.listRows('invoice');
+
+  const { invoice } = await device.runQuery(findVisitOverview, hannah.visitId);
+
+  expect(invoice).toEqual({ id, number: 'INV-0001' });
 });
 
 describe('deleteVisit', () => {

@@ -62,7 +62,7 @@ describe('a group walk for three clients', () => {
     ]);
   });
 
-  test('skips the booking of a household that stayed at home, without a charge', async () => {
+  test('skips the booking of an absent household, without a charge', async () => {
     const device = await createOfflineDevice();
     const [hannah, priya, tom] = await addBookedGroup(device);
 

@@ -16,10 +16,9 @@ interface Props {
   onOpen: (photoId: string) => void;
 }
 
-const TILE_HEIGHT = 168;
-
 export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
   if (photos.length === 0) return null;
+  const isAloneInRow = (index: number): boolean => index % 2 === 0 && index === photos.length - 1;
   return (
     <View style={layout.wrappingRow}>
       {photos.map(({ photoId, caption }, index) => (
@@ -29,7 +28,7 @@ export function PhotoGrid({ photos, onOpen }: Props): ReactNode {
           onPress={() => onOpen(photoId)}
           style={styles.photo}
         >
-          <PhotoTile photoId={photoId} size={{ height: TILE_HEIGHT }} />
+          <PhotoTile photoId={photoId} size={{ aspectRatio: isAloneInRow(index) ? 4 / 3 : 1 }} />
           {caption && (
             <View style={styles.caption}>
               <Badge {...caption} />

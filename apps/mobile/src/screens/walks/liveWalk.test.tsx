@@ -71,7 +71,7 @@ test('a permission that is revoked during a walk offers the system settings', as
   expect(device.services.linking.history.getState().openedUrls).toEqual(['app-settings:']);
 });
 
-test('the screen stays awake on Live walk only, while tracking continues on the tabs', async () => {
+test('the screen stays awake on Live walk only', async () => {
   const device = await createBookedDevice();
   await startNextWalk(device);
   await waitFor(() => expect(device.services.location.isScreenKeptAwake).toBe(true));
@@ -79,7 +79,18 @@ test('the screen stays awake on Live walk only, while tracking continues on the 
   await pressControl('Hide walk');
 
   await screen.findByRole('button', { name: 'Walk in progress, Biscuit' });
-  expect(device.services.location).toMatchObject({ isScreenKeptAwake: false, isTracking: true });
+  expect(device.services.location.isScreenKeptAwake).toBe(false);
+});
+
+test('tracking continues while Live walk is hidden', async () => {
+  const device = await createBookedDevice();
+  await startNextWalk(device);
+  await waitFor(() => expect(device.services.location.isTracking).toBe(true));
+
+  await pressControl('Hide walk');
+
+  await screen.findByRole('button', { name: 'Walk in progress, Biscuit' });
+  expect(device.services.location.isTracking).toBe(true);
 });
 
 test('a reminder is scheduled for 30 minutes past the booked length', async () => {

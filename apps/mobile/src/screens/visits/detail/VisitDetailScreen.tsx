@@ -57,7 +57,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
   const query = useScreenQuery(findVisitOverview, visitId);
   if (!query.data) return <QueryFallbackScreen query={query} recordName="visit" />;
 
-  const { visit, notesByDogId, photoIds, points, invoiceNumber } = query.data;
+  const { visit, notesByDogId, photoIds, points, invoice } = query.data;
   const date = getLondonDate(visit.start);
   const editButton = (
     <IconButton icon={Pencil} label="Edit visit" onPress={() => navigation.navigate('EditVisit', { visitId })} />
@@ -65,10 +65,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
   return (
     <Screen
       header={
-        <StackHeader
-          title={getServiceName(visit.type, visit.priceListItem)}
-          action={invoiceNumber === null && editButton}
-        />
+        <StackHeader title={getServiceName(visit.type, visit.priceListItem)} action={invoice === null && editButton} />
       }
       footer={visit.client.erasedAt === null && <SendReportButtons visit={visit} />}
     >
@@ -76,12 +73,12 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
         title={formatDogNames(visit.dogs)}
         subtitle={formatDate(date, date.startsWith(currentYear) ? 'longWeekdayDayMonth' : 'longDayMonthYear')}
       />
-      {invoiceNumber !== null && (
+      {invoice !== null && (
         <Notice
           tone="neutral"
           icon={Lock}
-          message={`To edit or delete this visit, void invoice ${invoiceNumber} first.`}
-          onPress={() => navigation.navigate('Statement', { clientId: visit.clientId })}
+          message={`Void ${invoice.number} first to edit or delete this visit.`}
+          onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
         />
       )}
       <VisitSummaryCard
@@ -96,7 +93,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
       ))}
       <PhotoGrid photos={photoIds.map((photoId) => ({ photoId }))} onOpen={setOpenPhotoId} />
       <VisitRows {...query.data} />
-      {invoiceNumber === null && <DeleteVisitButton {...query.data} />}
+      {invoice === null && <DeleteVisitButton {...query.data} />}
       {openPhotoId !== null && <PhotoViewerSheet photoId={openPhotoId} onDismiss={() => setOpenPhotoId(null)} />}
     </Screen>
   );

@@ -17,7 +17,7 @@ import { useStackNavigation } from '../../../hooks/useStackNavigation.ts';
 import { useUndoableCommand } from '../../../hooks/useUndoableCommand.ts';
 
 /** The charge, the client, the group and the report link of a visit. */
-export function VisitRows({ visit, chargedPence, invoiceNumber, groupVisitIds }: VisitOverview): ReactNode {
+export function VisitRows({ visit, chargedPence, invoice, groupVisitIds }: VisitOverview): ReactNode {
   const { client } = visit;
   const navigation = useStackNavigation();
   const runUndoableCommand = useUndoableCommand();
@@ -27,7 +27,7 @@ export function VisitRows({ visit, chargedPence, invoiceNumber, groupVisitIds }:
     <RowGroup>
       <ListRow
         title={formatPence(chargedPence)}
-        subtitle={invoiceNumber ? `On invoice ${invoiceNumber}` : 'Not invoiced yet'}
+        subtitle={invoice ? `On invoice ${invoice.number}` : 'Not invoiced yet'}
         leading={<IconTile icon={Wallet} />}
       />
       <ListRow

@@ -12,7 +12,7 @@ import { Text } from '../../../components/Text.tsx';
 import { TextButton } from '../../../components/TextButton.tsx';
 import { DogNoteChips } from '../../../components/visits/DogNoteChips.tsx';
 import type { VisitDog } from '../../../data/visits/listVisitDogs.ts';
-import { useHasLargeText } from '../../../hooks/useHasLargeText.ts';
+import { useIsNarrow } from '../../../hooks/useIsNarrow.ts';
 import { layout } from '../../../theme/layout.ts';
 import { NoteField } from './NoteField.tsx';
 
@@ -41,7 +41,7 @@ function DogNoteEditor({
   onEdit,
 }: Props & { editedDog: EditedDog; isExpanded: boolean }): ReactNode {
   const { key, visitId, dog, note, isPresent, amountPence, error } = editedDog;
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const avatar = <HouseholdAvatar dogs={[dog]} size={36} />;
   const amount = amountPence !== undefined && <Amount amountPence={amountPence} />;
   const togglePresence = (): void => onEdit({ type: 'setPresence', visitId, dogIds: [dog.id], isPresent: !isPresent });
@@ -75,7 +75,7 @@ function DogNoteEditor({
           <Text variant="rowTitle" numberOfLines={2}>
             {dog.name}
           </Text>
-          {hasLargeText && amount}
+          {isNarrow && amount}
         </View>
         {canLeaveOut && (
           <TextButton
@@ -85,7 +85,7 @@ function DogNoteEditor({
             onPress={togglePresence}
           />
         )}
-        {!hasLargeText && amount}
+        {!isNarrow && amount}
       </View>
       <NoteField dogName={dog.name} text={note.text} error={error} onChangeText={(text) => changeNote({ text })} />
       <DogNoteChips dogName={dog.name} note={note} flags={dogNoteFlags} onChange={changeNote} />
@@ -119,5 +119,5 @@ export function DogNoteEditors(props: Props): ReactNode {
 const styles = StyleSheet.create({
   editor: { paddingHorizontal: spacing.lg, paddingTop: 6, paddingBottom: spacing.md, gap: spacing.sm },
   header: { minHeight: MIN_TOUCH_TARGET, marginBottom: -spacing.xs, flexWrap: 'wrap', rowGap: 0 },
-  name: { flex: 1, minWidth: 64 },
+  name: { flex: 1, minWidth: 64, paddingVertical: spacing.xs },
 });

@@ -107,10 +107,7 @@ export function WalkReportsScreen({ route }: StaticScreenProps<{ visitIds: strin
         </Text>
         <Badge label={describeVisitLength(firstVisit)} tone="primary" icon={Check} />
       </View>
-      <SectionHeader
-        title={isGroup ? 'Reports for the owners' : 'Report for the owner'}
-        trailing={isGroup && progress}
-      />
+      <SectionHeader title={isGroup ? 'Owners’ reports' : 'Report for the owner'} trailing={isGroup && progress} />
       <RowGroup>
         {visits.map((visit) => (
           <ReportRow key={visit.id} visit={visit} />
