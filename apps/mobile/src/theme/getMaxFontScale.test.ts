@@ -4,7 +4,7 @@ import { getMaxFontScale } from './getMaxFontScale.ts';
 test.each([
   ['rowTitle', 'Hannah Clarke', 390, 2],
   ['rowTitle', '', 390, 2],
-  ['rowTitle', 'Jo Featherstonehaugh', 390, 1.63],
+  ['rowTitle', 'Jo Featherstonehaugh', 390, 1.38],
   ['rowTitle', 'Jo Montgomery-Whitfield', 390, 2],
   ['headline', 'Hannah Clarke', 320, 1.5],
   ['headline', 'Jo Featherstonehaugh', 320, 1.09],

@@ -4,12 +4,10 @@ import { clamp } from 'es-toolkit';
 /** The mean width of a letter in each font, as a fraction of the font size. */
 const LETTER_WIDTHS_EM: Record<FontRole, number> = { heading: 0.57, bold: 0.52, semibold: 0.52, medium: 0.51 };
 
-/** The part of the window's width that is unavailable to a row's text: margins, padding, an avatar and a chevron. */
-const ROW_INSET = 160;
-
-/** The same for any other text: margins and one icon button. */
+/** The screen margins and one icon button. */
 const PAGE_INSET = 88;
 
+/** Between an avatar and a button, these get about half of the window's width. */
 const ROW_VARIANTS: readonly TextVariant[] = ['title', 'rowTitle', 'caption'];
 
 /** As in the platforms' own type scales, text that is already large grows less. */
@@ -29,7 +27,7 @@ export function getLongestWordLength(text: string): number {
  */
 export function getMaxFontScale(variant: TextVariant, text: string, windowWidth: number): number {
   const { font, fontSize } = typeScale[variant];
-  const lineWidth = windowWidth - (ROW_VARIANTS.includes(variant) ? ROW_INSET : PAGE_INSET);
+  const lineWidth = ROW_VARIANTS.includes(variant) ? windowWidth / 2 : windowWidth - PAGE_INSET;
   const wordWidth = getLongestWordLength(text) * LETTER_WIDTHS_EM[font] * fontSize;
   return clamp(lineWidth / wordWidth, 1, getVariantLimit(variant));
 }
