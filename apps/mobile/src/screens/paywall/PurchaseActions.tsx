@@ -105,18 +105,20 @@ export function PurchaseActions({ walkerId, service, onSubscribed }: Props): Rea
       {isPriceMissing ? (
         <>
           <Notice tone="error" message="We couldn’t get the price from the store." />
-          <Button label="Try again" variant="tonal" onPress={() => void price.refetch()} />
+          <Button label="Try again" onPress={() => void price.refetch()} />
         </>
       ) : (
-        <Button
-          label={transaction.isPending ? 'Waiting for the store…' : buyLabel}
-          isPending={transaction.isPending || !price.data}
-          onPress={() => price.data && transaction.run(() => buyAutopilot(service, walkerId))}
-        />
+        <>
+          <Button
+            label={transaction.isPending ? 'Waiting for the store…' : buyLabel}
+            isPending={transaction.isPending || !price.data}
+            onPress={() => price.data && transaction.run(() => buyAutopilot(service, walkerId))}
+          />
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={layout.centeredText}>
+            Renews monthly. Cancel any time.
+          </Text>
+        </>
       )}
-      <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={layout.centeredText}>
-        Renews monthly. Cancel any time.
-      </Text>
       <PaywallLinks>
         <TextButton label="Restore" onPress={() => transaction.run(() => service.restore())} />
       </PaywallLinks>
