@@ -28,7 +28,7 @@ function ResendButton({ onResend }: { onResend: () => void }): ReactNode {
   if (remainingSeconds > 0) {
     return (
       <Text variant="caption" color="textMuted" isTabular style={layout.centeredText}>
-        Nothing yet? Check your junk folder, or ask again in {formatCount(remainingSeconds, 'second')}.
+        Nothing yet? Check your junk folder.{'\n'}You can ask again in {formatCount(remainingSeconds, 'second')}.
       </Text>
     );
   }
