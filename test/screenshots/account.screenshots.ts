@@ -62,8 +62,6 @@ test('income', async ({ phone }) => {
 
 test('export', async ({ phone }) => {
   await phone.openAccount();
-  await phone.openTab('Clients');
-  await phone.captureScreen('import-offer');
   await phone.openTab('Settings');
   await phone.expectText('Your data');
   await phone.scrollToEnd();

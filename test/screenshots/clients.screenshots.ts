@@ -72,6 +72,7 @@ test('first client', async ({ phone }) => {
   await phone.fillField('Medical notes', 'Epilepsy: one tablet with lunch. Ring the vet if a fit lasts two minutes.');
   await phone.fillField('Temperament', 'Nervous of bikes');
   await phone.pressControl('Save dog');
+  await phone.expectText('Age 1');
   await phone.captureScreen('clients-detail-medical-notes');
   await phone.pressControl(/^Juno/);
   await phone.pressControl('Added by mistake? Delete');
