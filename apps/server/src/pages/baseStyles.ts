@@ -15,7 +15,7 @@ export const BASE_STYLES = `
 @media screen and (prefers-color-scheme: dark) { :root { ${declareColors(colorsByScheme.dark)} } }
 * { box-sizing: border-box; margin: 0 }
 body { background: var(--background); color: var(--text); font: 500 1rem/1.4 Figtree, system-ui, sans-serif; overflow-wrap: anywhere }
-h1 { font: 700 2rem/1.125 'Bricolage Grotesque', system-ui, sans-serif }
+h1 { font: 700 min(2rem, 11vw)/1.125 'Bricolage Grotesque', system-ui, sans-serif }
 a { color: var(--primary); font-weight: 700 }
 :focus-visible { outline: 3px solid var(--primary); outline-offset: 2px }
 main { position: relative; display: grid; grid-template-columns: minmax(0, 1fr); gap: ${spacing.md}px; max-width: 640px; margin: 0 auto; padding: ${spacing.xxl}px ${spacing.lg}px; border-radius: ${radii.sheet}px; background: var(--background) }

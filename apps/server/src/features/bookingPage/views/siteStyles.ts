@@ -50,7 +50,7 @@ textarea { resize: vertical }
 @media (hover: hover) { main a.day:hover, .times label:hover { border-color: var(--primary) } }
 @media (forced-colors: active) { [aria-current], .times label:has(:checked) { outline: 3px solid } }
 @media (max-width: 359px) { h1 { font-size: 1.75rem } .days:has(> :nth-child(7)) { grid-template-columns: repeat(4, 1fr) } .services a, .services small { font-size: .75rem } .services a { padding: 2px } }
-@media (max-height: 799px) { .masthead .banner { height: min(60vw, 380px) } .actions.pinned { position: static } }
+@media (max-height: 49.9em) { .masthead .banner { height: min(60vw, 380px) } .actions.pinned { position: static } }
 @media (max-width: 899px) { .compact .banner { display: none } .compact h1 { font-size: 1.375rem } .compact p { display: none } }
 @media (min-width: 900px) {
   body { display: grid; grid-template-columns: minmax(0, 440px) minmax(0, 520px); align-items: start; justify-content: center; gap: 48px; padding: 56px ${spacing.xxxl}px }
