@@ -7,7 +7,7 @@ import { renderEmailHtml } from '../../email/renderEmailHtml.ts';
 import type { CodePurpose } from './emailCodes.ts';
 
 const colors = colorsByScheme.light;
-const CODE_STYLE = `margin:${spacing.lg}px 0;padding:${spacing.lg}px;border-radius:${radii.field}px;background:${colors.primaryContainer};color:${colors.primary};font-size:36px;line-height:44px;font-weight:700;letter-spacing:8px;text-align:center`;
+const CODE_STYLE = `margin:${spacing.lg}px 0;padding:${spacing.lg}px 0;border-radius:${radii.field}px;background:${colors.primaryContainer};color:${colors.primary};font-size:34px;line-height:44px;font-weight:700;letter-spacing:6px;white-space:nowrap;text-align:center`;
 
 const textsByPurpose: Record<CodePurpose, { codeName: string; action: string }> = {
   signIn: { codeName: 'sign-in code', action: 'Enter this code in the app.' },
