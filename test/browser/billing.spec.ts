@@ -59,6 +59,16 @@ test('at 200% text, no surname or invoice number wraps in the Ledger or on a sta
   expect(await page.evaluate(listWrappedWords)).toEqual([]);
 });
 
+test('at 200% text, no word wraps on the pay page', async ({ page, server }) => {
+  const { invoice } = await createPayableInvoice(server);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.goto(invoice.payLinkUrl);
+
+  await page.evaluate(() => (document.documentElement.style.fontSize = '200%'));
+
+  expect(await page.evaluate(listWrappedWords)).toEqual([]);
+});
+
 test('acceptance 9: a card payment on the pay page shows as paid in the walker’s Ledger', async ({ page, server }) => {
   const { invoice } = await createPayableInvoice(server);
 

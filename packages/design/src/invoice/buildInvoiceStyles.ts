@@ -4,6 +4,7 @@ import { radii, type ColorRole } from '../tokens.ts';
 export function buildInvoiceStyles(getColor: (role: ColorRole) => string): string {
   return `
 .multiline { white-space: pre-line }
+.single-line { white-space: nowrap }
 .invoice h2 { margin-bottom: .15em; font: 700 1.7em/1.15 'Bricolage Grotesque', system-ui, sans-serif; color: ${getColor('text')} }
 .invoice dt, .invoice th, .invoice-header, .bank-details p { color: ${getColor('textMuted')} }
 .invoice-header { display: flex; gap: .9em }

@@ -97,6 +97,6 @@ export function renderBankDetails({ issuer, number }: Invoice): Html | null {
   return html`<div class="bank-details">
     <b>Pay by bank transfer</b>
     <p class="multiline">${issuer.bankText}</p>
-    <p>Reference: ${number}</p>
+    <p>Reference: <span class="single-line">${number}</span></p>
   </div>`;
 }

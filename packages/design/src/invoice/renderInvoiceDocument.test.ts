@@ -37,7 +37,7 @@ const invoice = {
 
 function renderText(fields = {}, isPayableByCard = true) {
   const [, body] = renderInvoiceDocument({ ...invoice, ...fields }, isPayableByCard).split('<body>');
-  return body.replace(/(<[^>]+>)+/g, ' ');
+  return body.replace(/( ?<[^>]+> ?)+/g, ' ');
 }
 
 test.each([

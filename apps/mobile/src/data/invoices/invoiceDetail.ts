@@ -5,7 +5,7 @@ import { calculatePaymentTotals, type SettledInvoice } from '@dog-walker/domain/
 import type { Payment } from '@dog-walker/domain/model/billing.ts';
 import type { Client } from '@dog-walker/domain/model/client.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Reader } from '../../database/Database.ts';
 import { findRow, readRowsById } from '../../database/readRows.ts';
 import { payments } from '../../database/tables/billing.ts';
@@ -43,7 +43,7 @@ export async function findInvoiceDetail(
     .select()
     .from(payments)
     .where(and(eq(payments.invoiceId, invoiceId), isNull(payments.deletedAt)))
-    .orderBy(payments.createdAt);
+    .orderBy(payments.createdAt, desc(payments.amountPence));
   const unpaidInvoices = await listUnpaidInvoices(reader, currentDate, client.id);
   const amountDuePence = unpaidInvoices.find(({ id }) => id === invoiceId)?.amountDuePence ?? 0;
   const paymentTotals = calculatePaymentTotals(invoicePayments);

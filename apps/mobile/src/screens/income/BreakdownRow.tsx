@@ -20,7 +20,7 @@ export function BreakdownRow({
   return (
     <View accessible style={styles.row}>
       <View style={!hasLargeText && layout.row}>
-        <Text variant="rowTitle" numberOfLines={2} style={!hasLargeText && layout.fill}>
+        <Text variant="rowTitle" numberOfLines={4} style={!hasLargeText && layout.fill}>
           {item.title}
         </Text>
         <Text variant="rowTitle" color={item.amountPence === 0 ? 'textMuted' : 'text'} isTabular>

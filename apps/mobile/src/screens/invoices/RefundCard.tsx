@@ -16,8 +16,8 @@ export function RefundCard({ detail, onWriteOff }: { detail: InvoiceDetail; onWr
     <Card>
       <Notice tone="warning" icon={Undo2} message={`You refunded ${formatPence(refundedPence)} in Stripe`} />
       <Text color="textMuted">
-        So this is unpaid again, with no automatic reminders. If {getFirstName(detail.client.name)} doesn’t need to pay
-        it, write it off.
+        That leaves this invoice unpaid, with no automatic reminders. If {getFirstName(detail.client.name)} doesn’t need
+        to pay it, write it off.
       </Text>
       <Button label={`Write off ${formatPence(amountDuePence)}`} variant="tonal" onPress={onWriteOff} />
     </Card>

@@ -61,22 +61,26 @@ export function InvoiceRow({ invoice, currentDate, isClientHidden, onMarkPaid }:
         aria-label={compact(labelParts).join(' ')}
       >
         <View style={lineStyle}>
-          <Text variant="rowTitle" numberOfLines={hasLargeText ? 4 : 2} style={!hasLargeText && layout.fill}>
-            {isClientHidden ? number : clientName}
-          </Text>
+          <View style={!hasLargeText && layout.fill}>
+            <Text variant="rowTitle" numberOfLines={hasLargeText ? 4 : 2}>
+              {isClientHidden ? number : clientName}
+            </Text>
+          </View>
           <Text variant="rowTitle" color={state === 'void' ? 'textMuted' : 'text'} isTabular>
             {amountText}
           </Text>
         </View>
-        {progressText !== null && (
-          <Text variant="caption" color="primary">
-            {progressText}
-          </Text>
-        )}
         <View style={lineStyle}>
-          <Text variant="caption" color="textMuted" style={hasLargeText ? styles.stackedCaption : layout.fill}>
-            {isClientHidden ? upperFirst(dateText) : numberAndDate}
-          </Text>
+          <View style={hasLargeText ? styles.stackedCaptions : layout.fill}>
+            <Text variant="caption" color="textMuted">
+              {isClientHidden ? upperFirst(dateText) : numberAndDate}
+            </Text>
+            {progressText !== null && (
+              <Text variant="caption" color="primary">
+                {progressText}
+              </Text>
+            )}
+          </View>
           <Badge {...badge} />
         </View>
       </Touchable>
@@ -99,7 +103,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row' },
   content: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 10, gap: 2 },
   stackedLine: { alignItems: 'flex-start', gap: 2 },
-  stackedCaption: { marginBottom: spacing.xs },
+  stackedCaptions: { marginBottom: spacing.xs },
   contentBesideButton: { paddingRight: 0 },
   button: { width: MIN_TOUCH_TARGET + spacing.md },
   // Large text needs the full width of the row, so the button moves to the badge's line.

@@ -76,9 +76,16 @@ function formatItems(invoice: SettledInvoice): string {
   return [describeRecipient(invoice), ...rows, `Total due  ${formatPence(invoice.amountDuePence)}`].join('\n');
 }
 
+/** Renders `text` without a line break inside `invoiceNumber`, which it contains once. */
+function renderWithUnbrokenNumber(text: string, invoiceNumber: string): Html {
+  const startIndex = text.indexOf(invoiceNumber);
+  const number = html`<span style="white-space:nowrap">${invoiceNumber}</span>`;
+  return html`${text.slice(0, startIndex)}${number}${text.slice(startIndex + invoiceNumber.length)}`;
+}
+
 function renderBankPanel({ issuer, number, amountDuePence }: SettledInvoice): Html | null {
   if (amountDuePence === 0 || issuer.bankText === '') return null;
-  const lines = [...issuer.bankText.split('\n'), `Reference: ${number}`];
+  const lines = [...issuer.bankText.split('\n'), renderWithUnbrokenNumber(`Reference: ${number}`, number)];
   return html`<div style=${styles.panel}>
     <b>Pay by bank transfer</b>${lines.map((line) => html`<div>${line}</div>`)}
   </div>`;
@@ -94,6 +101,7 @@ export function buildInvoiceEmail(
   const { amountDuePence, issuer, number } = invoice;
   const { subject, greeting, summary, text } = buildInvoiceMessage(invoice, purpose, currentDate);
   const buttonLabel = isPayableByCard ? `Pay ${formatPence(amountDuePence)} by card` : 'View invoice';
+  const reminderNote = purpose === 'reminder' && ' If you’ve just paid, thank you, and please ignore this.';
   return {
     fromName: issuer.businessName,
     replyTo: walker.email,
@@ -101,9 +109,9 @@ export function buildInvoiceEmail(
     text: [text, formatItems(invoice), describeIssuer(invoice)].join('\n\n'),
     html: renderEmailHtml({
       senderName: issuer.businessName,
-      heading: purpose === 'reminder' ? `A reminder about invoice ${number}` : `Invoice ${number}`,
+      heading: purpose === 'reminder' ? 'Payment reminder' : 'Your invoice',
       body: html`<p>${greeting}</p>
-        <p>${summary}${purpose === 'reminder' && ' If you’ve just paid, thank you, and please ignore this.'}</p>
+        <p>${renderWithUnbrokenNumber(summary, number)}${reminderNote}</p>
         <a href=${invoice.payLinkUrl} style=${styles.button}>${buttonLabel}</a>
         ${renderItems(invoice)}${renderBankPanel(invoice)}
         <p style="margin-bottom:0">Thank you,<br />${issuer.name}</p>`,

@@ -92,7 +92,9 @@ test('a reminder for a £50 invoice with £10 of credit quotes £40 and the pay 
   await sendReminders(server.dependencies);
 
   const [{ html }] = listReminders(server);
-  expect(html).toContain('£40.00 is still to pay on invoice INV-0001, which was due on 11 January 2027.');
+  expect(html.replace(/<[^>]+>/g, '')).toContain(
+    '£40.00 is still to pay on invoice INV-0001, which was due on 11 January 2027.',
+  );
   expect(html).toContain(`href="${invoice.payLinkUrl}"`);
 });
 

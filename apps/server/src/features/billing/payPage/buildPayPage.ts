@@ -18,22 +18,29 @@ interface PayPageContent {
   currentDate: IsoDate;
 }
 
-function renderFigure(figure: string, caption: Html): Html {
-  return html`<div><b class="summary-amount">${figure}</b>${caption}</div>`;
+function renderOutcome(title: string, message: string): Html {
+  return html`<div>
+    <b>${title}</b>
+    <p>${message}</p>
+  </div>`;
+}
+
+function renderAmount(amountPence: number, caption: Html): Html {
+  return html`<div><b class="summary-amount">${formatPence(amountPence)}</b>${caption}</div>`;
 }
 
 function renderStatus({ invoice, checkoutResult, currentDate }: PayPageContent): Html {
   const { voidedAt, amountDuePence, receivedPence, writtenOffPence, totalPence, dueDate } = invoice;
   if (voidedAt !== null) {
-    return renderFigure('Cancelled', html`<p>There’s nothing to pay on this invoice. You may be sent a new one.</p>`);
+    return renderOutcome('Cancelled', 'There’s nothing to pay on this invoice. You may be sent a new one.');
   }
   if (writtenOffPence >= totalPence && receivedPence === 0) {
-    return renderFigure('Written off', html`<p>There’s nothing to pay on this invoice.</p>`);
+    return renderOutcome('Written off', 'There’s nothing to pay on this invoice.');
   }
   if (amountDuePence === 0) {
-    return renderFigure(writtenOffPence > 0 ? 'Settled' : 'Paid', html`<p>Thank you. There’s nothing left to pay.</p>`);
+    return renderOutcome(writtenOffPence > 0 ? 'Settled' : 'Paid', 'Thank you. There’s nothing left to pay.');
   }
-  if (checkoutResult === 'completed') return renderFigure(formatPence(amountDuePence), html`<p>Being confirmed</p>`);
+  if (checkoutResult === 'completed') return renderAmount(amountDuePence, html`<p>Being confirmed</p>`);
 
   const dueDateText = formatDate(dueDate, 'longDayMonthYear');
   const deadline =
@@ -42,7 +49,7 @@ function renderStatus({ invoice, checkoutResult, currentDate }: PayPageContent):
       : html`<p>Due on ${dueDateText}</p>`;
   const progress =
     receivedPence > 0 && html`<p>${formatPence(receivedPence)} of ${formatPence(totalPence)} already paid</p>`;
-  return renderFigure(formatPence(amountDuePence), html`${deadline}${progress}`);
+  return renderAmount(amountDuePence, html`${deadline}${progress}`);
 }
 
 function renderCheckoutNotice(checkoutResult: CheckoutResult): Html {
@@ -89,7 +96,7 @@ export function buildPayPage(content: PayPageContent): Page {
       <section class="summary">
         <div>
           <h1>${invoice.issuer.businessName}</h1>
-          <p>Invoice ${invoice.number} for ${invoice.recipient.name}</p>
+          <p>Invoice <span class="single-line">${invoice.number}</span> for ${invoice.recipient.name}</p>
         </div>
         ${renderStatus(content)}${isAwaitingPayment && hasCardButton && renderCardButton(invoice)}
       </section>

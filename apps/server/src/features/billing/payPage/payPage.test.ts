@@ -21,7 +21,7 @@ import { expect } from 'vitest';
 async function fetchPage(url, options?) {
   const response = await fetch(url, options);
   const [, body] = (await response.text()).split('<body>');
-  return { status: response.status, headers: response.headers, text: body.replace(/(<[^>]+>)+/g, ' ') };
+  return { status: response.status, headers: response.headers, text: body.replace(/( ?<[^>]+> ?)+/g, ' ') };
 }
 
 test('shows the amount due, the card button and the bank details', async ({ server }) => {
