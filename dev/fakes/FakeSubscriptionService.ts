@@ -20,7 +20,7 @@ function createFakeStorefront(apiClient: ApiClient, controls: DeviceControls, st
   return {
     findPurchase,
     restorePurchase: findPurchase,
-    getPriceText: async () => (controls.getState().isOnline ? '£6.99' : null),
+    getPriceText: async () => (controls.getState().isOnline && controls.getState().hasStorePrice ? '£6.99' : null),
     async requestPurchase(walkerId) {
       const { isOnline, purchaseResult } = controls.getState();
       if (!isOnline) return 'failed';

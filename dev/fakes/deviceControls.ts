@@ -9,6 +9,7 @@ export interface DeviceConditions {
   areContactsAllowed: boolean;
   areNotificationsAllowed: boolean;
   hasMailAccount: boolean;
+  hasStorePrice: boolean;
   /** `denied` refuses each prompt; `blocked` allows no further prompt. */
   location: 'allowed' | 'notAsked' | 'approximate' | 'denied' | 'blocked' | 'servicesOff' | 'noFix';
   purchaseResult: 'purchased' | 'cancelled' | 'pending' | 'failed';
@@ -23,6 +24,7 @@ export const defaultDeviceConditions: DeviceConditions = {
   areContactsAllowed: true,
   areNotificationsAllowed: true,
   hasMailAccount: true,
+  hasStorePrice: true,
   location: 'allowed',
   purchaseResult: 'purchased',
 };

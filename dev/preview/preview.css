@@ -1,3 +1,7 @@
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
 .preview {
   flex: 1;
   display: flex;

@@ -22,7 +22,11 @@ test('paywall', async ({ phone }) => {
   await phone.openAccount();
   await phone.openTab('Settings');
   await phone.captureScreen('autopilot-locked');
+  await phone.setConditions({ hasStorePrice: false });
   await phone.pressControl(/^Booking page/);
+  await phone.captureScreen('paywall-no-price');
+  await phone.setConditions({ hasStorePrice: true });
+  await phone.pressControl('Try again');
   await phone.captureScreen('paywall');
   await phone.pressControl('Restore');
   await phone.captureScreen('paywall-nothing-to-restore');
