@@ -36,10 +36,6 @@ export function listGroupDogs(bookings: readonly BookingDetails[]): Dog[] {
   );
 }
 
-export function hasMedicalNotes(dog: Dog): boolean {
-  return dog.medicalNotes !== '';
-}
-
 /** How `booking` reads in the time column of the list for `date`. */
 export function getTimeLabels(booking: BookingDetails, date: IsoDate): TimeLabels {
   const startTime = getLondonTime(booking.start);

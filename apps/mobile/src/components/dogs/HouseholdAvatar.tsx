@@ -1,4 +1,5 @@
 import { radii } from '@dog-walker/design/tokens.ts';
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { DogAvatar } from './DogAvatar.tsx';
 /** One of `dogs`. A dog with medical notes has priority, and is marked. */
 export function HouseholdAvatar({ dogs, size }: { dogs: readonly Dog[]; size?: number }): ReactNode {
   const styles = useStyles();
-  const alertDog = dogs.find((dog) => dog.medicalNotes !== '');
+  const alertDog = dogs.find(hasMedicalNotes);
   return (
     <View>
       <DogAvatar dog={alertDog ?? dogs[0]} size={size} />

@@ -1,3 +1,4 @@
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
@@ -5,7 +6,7 @@ import { Notice } from '../Notice.tsx';
 
 export function MedicalAlerts({ dogs, maxLineCount }: { dogs: readonly Dog[]; maxLineCount?: number }): ReactNode {
   return dogs
-    .filter((dog) => dog.medicalNotes !== '')
+    .filter(hasMedicalNotes)
     .map((dog) => (
       <Notice
         key={dog.id}

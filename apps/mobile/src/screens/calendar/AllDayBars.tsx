@@ -1,4 +1,5 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import { countNights } from '@dog-walker/domain/schedule/countNights.ts';
 import { assignColumns } from '@dog-walker/domain/schedule/overlaps.ts';
 import { formatCount, getFirstName, joinNames } from '@dog-walker/domain/text.ts';
@@ -14,8 +15,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { hasMedicalNotes } from '../../components/bookings/describeBookings.ts';
-import { MedicalMarker } from '../../components/bookings/MedicalMarker.tsx';
+import { MedicalMarker } from '../../components/dogs/MedicalMarker.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';

@@ -1,13 +1,9 @@
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import { formatCount, getStreet } from '@dog-walker/domain/text.ts';
 import { getLondonTime } from '@dog-walker/domain/time/londonTime.ts';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import {
-  formatBookingTime,
-  getBookingTitle,
-  hasMedicalNotes,
-  listGroupDogs,
-} from '../../components/bookings/describeBookings.ts';
+import { formatBookingTime, getBookingTitle, listGroupDogs } from '../../components/bookings/describeBookings.ts';
 import { DogAvatarStack } from '../../components/dogs/DogAvatarStack.tsx';
 import { formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { GridBlock, type BlockProps } from './GridBlock.tsx';

@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { MedicalMarker } from '../../components/bookings/MedicalMarker.tsx';
+import { MedicalMarker } from '../../components/dogs/MedicalMarker.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';

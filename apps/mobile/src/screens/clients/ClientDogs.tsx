@@ -1,4 +1,5 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
@@ -30,8 +31,8 @@ function hasLongMedicalNotes(dog: Dog): boolean {
 
 function DogCareNotes({ dog }: { dog: Dog }): ReactNode {
   const hasNotice = hasLongMedicalNotes(dog);
-  const hasMedicalBadge = dog.medicalNotes !== '' && !hasNotice;
-  if (dog.medicalNotes === '' && dog.temperament === '') return null;
+  const hasMedicalBadge = hasMedicalNotes(dog) && !hasNotice;
+  if (!hasMedicalNotes(dog) && dog.temperament === '') return null;
   return (
     <View style={styles.careNotes}>
       {hasNotice && (

@@ -1,3 +1,4 @@
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { formatDuration } from '@dog-walker/domain/schedule/describeSchedule.ts';
 import { isActiveBooking, type BookingGroup } from '@dog-walker/domain/schedule/groupBookings.ts';
@@ -14,7 +15,6 @@ import {
   getBookingTitle,
   getStatusBadge,
   getTimeLabels,
-  hasMedicalNotes,
   listGroupDogs,
 } from '../../components/bookings/describeBookings.ts';
 import type { SwipeAction } from '../../components/SwipeableRow.tsx';

@@ -1,4 +1,5 @@
 import { spacing } from '@dog-walker/design/tokens.ts';
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { Dog } from '@dog-walker/domain/model/client.ts';
 import { compact } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
@@ -6,8 +7,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge, type BadgeProps } from '../../components/Badge.tsx';
-import { hasMedicalNotes, type TimeLabels } from '../../components/bookings/describeBookings.ts';
-import { MedicalMarker } from '../../components/bookings/MedicalMarker.tsx';
+import { type TimeLabels } from '../../components/bookings/describeBookings.ts';
+import { MedicalMarker } from '../../components/dogs/MedicalMarker.tsx';
 import { Icon } from '../../components/Icon.tsx';
 import { RowTitle } from '../../components/RowTitle.tsx';
 import { SwipeableRow, type SwipeAction } from '../../components/SwipeableRow.tsx';

@@ -1,4 +1,5 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { HouseholdAvatar } from '../../components/dogs/HouseholdAvatar.tsx';
@@ -44,7 +45,7 @@ export function WalkDogPicker({ visitDogs, selectedKey, onSelect }: Props): Reac
           <Touchable
             key={key}
             role="radio"
-            aria-label={dog.medicalNotes === '' ? dog.name : `${dog.name}, medical alert`}
+            aria-label={hasMedicalNotes(dog) ? `${dog.name}, medical alert` : dog.name}
             aria-checked={isSelected}
             onPress={() => onSelect(key)}
             style={[styles.option, { width: columnWidth }]}

@@ -1,3 +1,4 @@
+import { hasMedicalNotes } from '@dog-walker/domain/clients/hasMedicalNotes.ts';
 import type { DraftEdit } from '@dog-walker/domain/visits/applyDraftEdit.ts';
 import { toiletFlags } from '@dog-walker/domain/visits/dogNoteFlags.ts';
 import { useState, type ReactNode } from 'react';
@@ -31,7 +32,7 @@ function DogRow({
           <Text variant="rowTitle" numberOfLines={1}>
             {dog.name}
           </Text>
-          {dog.medicalNotes !== '' && (
+          {hasMedicalNotes(dog) && (
             <Text variant="badge" color="error" numberOfLines={2}>
               {dog.medicalNotes}
             </Text>

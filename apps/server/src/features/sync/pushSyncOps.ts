@@ -6,6 +6,7 @@ import type { ServerDependencies } from '../../ServerDependencies.ts';
 import type { Device } from '../auth/registerPrivateRoutes.ts';
 import { addPayLink } from '../billing/addPayLink.ts';
 import { reconcileVisitCharges } from '../billing/reconcileVisitCharges.ts';
+import { queueAnswerEmails } from '../bookingPage/queueAnswerEmails.ts';
 import { deletePhotoFiles } from '../photos/photoFiles.ts';
 import { recordPush } from './recordPush.ts';
 import { readVersionedRows, writeVersionedRows } from './versionedRows.ts';
@@ -37,9 +38,8 @@ async function applySyncOps(
   dependencies: ServerDependencies,
   lock: WalkerLock,
   device: Device,
-  receivedOps: PushRequest['ops'],
+  syncOps: readonly SyncOp[],
 ): Promise<PushResult> {
-  const { syncOps, rejections: parseRejections } = parseSyncOps(receivedOps);
   // With the default cost, PostgreSQL scans all of a walker's rows instead of looking up a few hundred keys.
   await lock.transaction.execute('set local random_page_cost = 1');
 
@@ -52,7 +52,7 @@ async function applySyncOps(
   const reconciledRows = await reconcileVisitCharges(lock, rowsToWrite);
   const writtenRows = reconciledRows.map((row) => addPayLink(dependencies, device.walkerId, row));
   await writeVersionedRows(lock, writtenRows);
-  return { writtenRows, rejections: [...parseRejections, ...rejections] };
+  return { writtenRows, rejections };
 }
 
 export async function pushSyncOps(
@@ -60,15 +60,19 @@ export async function pushSyncOps(
   device: Device,
   request: PushRequest,
 ): Promise<PushResponse> {
+  const { syncOps, rejections: parseRejections } = parseSyncOps(request.ops);
   const { writtenRows, ...response } = await withWalkerLock(dependencies, device.walkerId, async (lock) => {
-    const { syncEpoch } = lock.account;
+    const serverState = { syncEpoch: lock.account.syncEpoch, serverTime: lock.currentTime };
     // After a restore the operations may target lost rows. The device uploads those rows first, then pushes again.
-    const isEpochCurrent = (request.syncEpoch ?? syncEpoch) === syncEpoch;
-    const result = await applySyncOps(dependencies, lock, device, isEpochCurrent ? request.ops : []);
-    return { syncEpoch, serverTime: lock.currentTime, ...result };
+    if (request.syncEpoch && request.syncEpoch !== serverState.syncEpoch) {
+      return { ...serverState, writtenRows: [], rejections: [] };
+    }
+    const { writtenRows, rejections } = await applySyncOps(dependencies, lock, device, syncOps);
+    return { ...serverState, writtenRows, rejections: [...parseRejections, ...rejections] };
   });
 
-  // If this fails, the device repeats the push, and with it the deletion.
+  // If one of these fails, the device repeats the push, which runs both again.
   await deletePhotoFiles(dependencies, device.walkerId, writtenRows);
+  await queueAnswerEmails(dependencies, syncOps);
   return response;
 }

@@ -9,7 +9,6 @@ import { MAX_PUSH_BYTES } from '@dog-walker/domain/limits.ts';
 import { z } from 'zod';
 import type { Server } from '../../http/Server.ts';
 import type { ServerDependencies } from '../../ServerDependencies.ts';
-import { queueAnswerEmails } from '../bookingPage/queueAnswerEmails.ts';
 import { preparePull } from './preparePull.ts';
 import { pushSyncOps } from './pushSyncOps.ts';
 
@@ -39,11 +38,9 @@ const helmet = {
 export function registerSyncRoutes(server: Server, dependencies: ServerDependencies): void {
   const pullPage = preparePull(dependencies);
 
-  server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES, helmet }, async (request) => {
-    const response = await pushSyncOps(dependencies, request.device, request.body);
-    await queueAnswerEmails(dependencies, request.body.ops);
-    return response;
-  });
+  server.post('/sync/push', { schema: routeSchemas.push, bodyLimit: MAX_PUSH_BYTES, helmet }, (request) =>
+    pushSyncOps(dependencies, request.device, request.body),
+  );
   server.get<{ Querystring: z.infer<typeof pullQuerySchema>; Reply: string }>(
     '/sync/pull',
     { schema: routeSchemas.pull, helmet },
