@@ -14,8 +14,9 @@ function readOptions() {
       trace: { type: 'boolean', default: false },
     },
   });
-  if (!/^[1-9]\d{0,8}$/.test(values.seeds))
+  if (!/^[1-9]\d{0,8}$/.test(values.seeds)) {
     throw new Error(`--seeds must be a positive integer, received ${values.seeds}`);
+  }
   if (!/^\d{1,15}$/.test(values['start-seed'])) {
     throw new Error(`--start-seed must be a non-negative integer, received ${values['start-seed']}`);
   }

@@ -40,8 +40,9 @@ function listRfc5545Dates({ weekdays, intervalWeeks, anchorDate, endDate }, date
   ).iterator(start);
 
   const dates = [];
-  for (let time = iterator.next(); time && time.toString() <= dateRange.endDate; time = iterator.next())
+  for (let time = iterator.next(); time && time.toString() <= dateRange.endDate; time = iterator.next()) {
     dates.push(time.toString());
+  }
   return dates.filter((date) => date >= anchorDate && date >= dateRange.startDate);
 }
 

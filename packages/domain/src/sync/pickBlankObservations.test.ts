@@ -21,8 +21,9 @@ function buildOp(payload, createdAt) {
 /** Merges each operation as a push of its own. */
 function mergeInOrder(...syncOps) {
   let storedRows = [];
-  for (const syncOp of syncOps)
+  for (const syncOp of syncOps) {
     storedRows = mergeSyncOps({ syncOps: [syncOp], storedRows, repeatedCount: 0, serverTime: 9000 }).rowsToWrite;
+  }
   return storedRows[0].fields;
 }
 

@@ -56,7 +56,8 @@ export function getStatusBadge(booking: BookingDetails, currentTime: EpochMs): B
   if (booking.status === 'skipped') return { label: 'Skipped' };
   if (booking.status === 'cancelled') return { label: 'Cancelled' };
   if (booking.end <= currentTime) return { label: 'Not logged', tone: 'warning' };
-  if (booking.type === 'sit')
+  if (booking.type === 'sit') {
     return { label: getSitLabel(booking, getLondonDate(currentTime)), tone: 'sit', icon: Moon };
+  }
   return { label: 'Booked' };
 }

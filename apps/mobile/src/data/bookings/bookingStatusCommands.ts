@@ -56,8 +56,9 @@ async function canRejoinSeries(reader: Reader, booking: Booking): Promise<boolea
   if (!seriesId || !date) return false;
   const segments = await listSegments(reader, seriesId);
   const activeSegment = findActiveSegment(segments, date);
-  if (!activeSegment || listOccurrenceDates(activeSegment, { startDate: date, endDate: date }).length === 0)
+  if (!activeSegment || listOccurrenceDates(activeSegment, { startDate: date, endDate: date }).length === 0) {
     return false;
+  }
   return segments
     .map((segment) => buildOccurrence(segment, date))
     .some((occurrence) => SERIES_FIELDS.every((field) => isEqual(occurrence[field], booking[field])));
@@ -101,6 +102,7 @@ export async function reinstateBooking(context: CommandContext, key: BookingKey)
 
   // Without its row, the occurrence follows later edits to the series. Inside time off it needs the row to exist at all.
   await context.writer.deleteRows('booking', [booking]);
-  if (!(await findBooking(context.transaction, key)))
+  if (!(await findBooking(context.transaction, key))) {
     await context.writer.updateRows('booking', [{ id: booking.id, deletedAt: null }]);
+  }
 }

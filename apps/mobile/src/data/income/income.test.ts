@@ -68,8 +68,9 @@ test('ranks clients by what they paid, deleted clients included', async () => {
 test('values the bookings of the 28 days from today', async () => {
   const device = await createOfflineDevice();
   const household = await addClient(device, { dogNames: ['Bo', 'Max'], walkRatePence: 1500 });
-  for (const date of ['2027-01-12', '2027-01-13', '2027-02-09', '2027-02-10'])
+  for (const date of ['2027-01-12', '2027-01-13', '2027-02-09', '2027-02-10']) {
     await addBooking(device, household, { date });
+  }
 
   const { forecast } = await device.runQuery(getIncomeOutline, '2027-01-13');
 

@@ -55,8 +55,9 @@ async function openEmail(
   // A prefix can contain a slash.
   const baseName = `Invoice-${invoice.number.replace(/[^A-Za-z0-9]/g, '-')}`;
   const attachment = await printer.createPdf(renderInvoiceDocument(invoice, isPayableByCard), baseName);
-  if (await mailComposer.isAvailable())
+  if (await mailComposer.isAvailable()) {
     return mailComposer.composeEmail({ to: client.email, subject, body: text, attachment });
+  }
   await sharing.shareFile(attachment);
   return true;
 }

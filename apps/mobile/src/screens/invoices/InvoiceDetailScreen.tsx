@@ -57,8 +57,9 @@ function InvoiceView({ detail }: { detail: InvoiceDetail }): ReactNode {
   function renderFooter(): ReactNode {
     if (canReissue) return <ReissueButtons clientId={clientId} onOpenStatement={openStatement} />;
     // Sending a mismatched invoice could bill a visit twice, so the only step offered is to void it.
-    if (detail.inconsistency === 'entryMismatch')
+    if (detail.inconsistency === 'entryMismatch') {
       return <Button label="Void this invoice" onPress={actions.confirmVoid} />;
+    }
     if (!isUnsent && invoice.amountDuePence === 0) return null;
     return (
       <InvoiceButtons

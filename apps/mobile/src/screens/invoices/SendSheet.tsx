@@ -30,10 +30,12 @@ interface Props {
 
 function ContentsNotice({ detail: { invoice, isPayableByCard } }: Pick<Props, 'detail'>): ReactNode {
   const hasLink = useIsOnline() || invoice.payLinkUrl !== null;
-  if (invoice.amountDuePence === 0)
+  if (invoice.amountDuePence === 0) {
     return <Notice tone="neutral" icon={Landmark} message="Says that there’s nothing to pay" />;
-  if (!hasLink)
+  }
+  if (!hasLink) {
     return <Notice tone="warning" icon={CloudOff} message="You’re offline, so it will go without a link to pay" />;
+  }
 
   const contents = compact([
     isPayableByCard ? 'a card link' : 'a link to the invoice',

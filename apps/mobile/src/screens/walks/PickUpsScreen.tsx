@@ -44,8 +44,9 @@ export function PickUpsScreen({ route }: StaticScreenProps<{ start: EpochMs }>):
 
   function buildPickUp(booking: BookingDetails): PickUp {
     const pickUp = { key: booking.id, client: booking.client, dogs: booking.dogs, notes: booking.notes };
-    if (!isActiveBooking(booking))
+    if (!isActiveBooking(booking)) {
       return { ...pickUp, isAbsent: true, onToggleAbsence: () => reinstatement.run(booking) };
+    }
     return booking.status === 'completed' ? pickUp : { ...pickUp, onToggleAbsence: () => skipBookings([booking]) };
   }
 

@@ -52,8 +52,9 @@ function DogRow({
 export function WalkDogs({ visitDogs, onEdit }: Props): ReactNode {
   const [selectedKey, setSelectedKey] = useState<string>();
   const selectedDog = visitDogs.find(({ key }) => key === selectedKey) ?? visitDogs[0];
-  if (visitDogs.length <= MAX_ROW_COUNT)
+  if (visitDogs.length <= MAX_ROW_COUNT) {
     return visitDogs.map((visitDog) => <DogRow key={visitDog.key} visitDog={visitDog} onEdit={onEdit} />);
+  }
 
   return (
     <>

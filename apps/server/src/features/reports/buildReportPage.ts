@@ -15,8 +15,9 @@ import { renderRouteShape } from './renderRouteShape.ts';
 import { REPORT_STYLES } from './reportStyles.ts';
 
 function listFigures({ visit }: Report): { value: string; caption: string }[] {
-  if (visit.type === 'sit')
+  if (visit.type === 'sit') {
     return [{ value: formatCount(countNights(visit), 'night'), caption: `until ${getLondonTime(visit.end)}` }];
+  }
   const duration = {
     value: formatDuration(getDurationMin(visit)),
     caption: `${getLondonTime(visit.start)} to ${getLondonTime(visit.end)}`,

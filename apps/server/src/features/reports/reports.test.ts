@@ -41,8 +41,9 @@ test('the report shows the notes, times, distance and route shape', async ({ ser
 
   const page = await readReport(server);
 
-  for (const text of ['Biscuit’s walk', 'Great recall', '10:40 to 11:40', '1.9 mi', 'The shape of the route'])
+  for (const text of ['Biscuit’s walk', 'Great recall', '10:40 to 11:40', '1.9 mi', 'The shape of the route']) {
     expect(page).toContain(text);
+  }
 });
 
 test('the link preview has the title and the first photo', async ({ server }) => {

@@ -45,8 +45,9 @@ export function StatementScreen({ route }: StaticScreenProps<{ clientId: string 
   if (!statement) return <QueryFallbackScreen query={query} recordName="client" />;
 
   function renderRow(item: StatementLine | InvoiceListItem): ReactNode {
-    if ('number' in item)
+    if ('number' in item) {
       return <InvoiceRow invoice={item} currentDate={currentDate} isClientHidden onMarkPaid={payment.run} />;
+    }
     const actions = listLineActions(item);
     // A single destination opens directly. A removal is always chosen from the menu.
     const hasMenu = actions.length > 1 || actions[0]?.tone === 'error';

@@ -15,8 +15,9 @@ interface VisitLogLabels {
 }
 
 export function describeVisitLog(mode: VisitLogMode, households: readonly PricedHousehold[]): VisitLogLabels {
-  if (mode === 'sitNotes')
+  if (mode === 'sitNotes') {
     return { title: 'Notes and photos', summary: 'Nothing is charged until you check out', submitLabel: 'Save notes' };
+  }
 
   const amountText = formatPence(sumAmountsPence(households.flatMap(calculateHouseholdCharges)));
   const chargedHouseholds = households.filter(({ draft }) => hasPresentDogs(draft));

@@ -14,8 +14,9 @@ export function SendReportButtons({ visit }: { visit: VisitDetails }): ReactNode
   const isNarrow = useIsNarrow();
   const firstName = getFirstName(visit.client.name);
   const shareReport = (): void => sendReport(visit, 'shareSheet');
-  if (visit.client.phone === null)
+  if (visit.client.phone === null) {
     return <Button label={`Share ${firstName}’s report`} icon={Share2} onPress={shareReport} />;
+  }
   return (
     <View style={layout.tightRow}>
       <Button
