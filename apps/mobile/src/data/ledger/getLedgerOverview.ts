@@ -7,7 +7,6 @@ import { isOneOf } from '../../database/conditions.ts';
 import type { Reader } from '../../database/Database.ts';
 import { invoices } from '../../database/tables/billing.ts';
 import { readInvoiceListItems, type InvoiceListItem } from '../invoices/invoiceSummaries.ts';
-import { listInconsistentInvoices, type InconsistentInvoice } from '../invoices/listInconsistentInvoices.ts';
 import { listUnpaidInvoices, type UnpaidInvoice } from '../invoices/listUnpaidInvoices.ts';
 import { listUnsentInvoiceIds } from '../invoices/sendList.ts';
 import { getBalancesPence } from './balances.ts';
@@ -29,7 +28,6 @@ interface InvoiceList {
 export interface LedgerOverview extends OwedTotals, InvoiceList {
   uninvoicedTotals: ClientAmount[];
   creditBalances: ClientAmount[];
-  inconsistentInvoices: InconsistentInvoice[];
   unsentInvoiceIds: string[];
   hasAnyInvoice: boolean;
 }
@@ -86,7 +84,6 @@ export async function getLedgerOverview(
     ...(await getInvoiceList(reader, selection, { unpaidInvoices, currentDate })),
     uninvoicedTotals: await listUninvoicedTotals(reader),
     creditBalances: await readClientAmounts(reader, negativeBalancesPence),
-    inconsistentInvoices: await listInconsistentInvoices(reader),
     unsentInvoiceIds: await listUnsentInvoiceIds(reader),
     hasAnyInvoice: (await reader.select({ id: invoices.id }).from(invoices).limit(1)).length > 0,
   };

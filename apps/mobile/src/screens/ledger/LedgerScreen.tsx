@@ -17,6 +17,7 @@ import { Text } from '../../components/Text.tsx';
 import { TextButton } from '../../components/TextButton.tsx';
 import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
 import { getInvoicingWarnings } from '../../data/invoices/getInvoicingWarnings.ts';
+import { listInconsistentInvoices } from '../../data/invoices/listInconsistentInvoices.ts';
 import {
   DEFAULT_INVOICE_SELECTION,
   getLedgerOverview,
@@ -51,11 +52,14 @@ export function LedgerScreen(): ReactNode {
   const query = useScreenQuery(getLedgerOverview, currentDate, selection);
   const unloggedQuery = useScreenQuery(listUnloggedBookings, currentTime);
   const warningsQuery = useScreenQuery(getInvoicingWarnings);
+  // This checks every invoice ever issued and is nearly always empty, so the screen renders without waiting for it.
+  const inconsistentQuery = useScreenQuery(listInconsistentInvoices);
   const payment = useMarkInvoicePaid();
   const overview = query.data;
   if (!overview) return <QueryFallbackScreen query={query} />;
   if (!unloggedQuery.data) return <QueryFallbackScreen query={unloggedQuery} />;
   if (!warningsQuery.data) return <QueryFallbackScreen query={warningsQuery} />;
+  if (inconsistentQuery.isError) return <QueryFallbackScreen query={inconsistentQuery} />;
 
   const { invoices, uninvoicedTotals, unsentInvoiceIds, creditBalances, hasAnyInvoice } = overview;
   const header = (
@@ -70,7 +74,7 @@ export function LedgerScreen(): ReactNode {
           />
         )}
       </OwedCard>
-      <InconsistentInvoicesSection invoices={overview.inconsistentInvoices} />
+      <InconsistentInvoicesSection invoices={inconsistentQuery.data ?? []} />
       <UninvoicedSection
         totals={uninvoicedTotals}
         unloggedCount={unloggedQuery.data.length}
