@@ -40,9 +40,6 @@ async function applySyncOps(
   device: Device,
   syncOps: readonly SyncOp[],
 ): Promise<PushResult> {
-  // With the default cost, PostgreSQL scans all of a walker's rows instead of looking up a few hundred keys.
-  await lock.transaction.execute('set local random_page_cost = 1');
-
   const { rowsToWrite, rejections } = mergeSyncOps({
     syncOps,
     storedRows: await readVersionedRows(lock, syncOps),

@@ -2,7 +2,7 @@ import type { EntityName, EntityRow } from '@dog-walker/domain/model/entities.ts
 import { mergeFields, type VersionedRow } from '@dog-walker/domain/sync/mergeSyncOps.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { isOneOf } from '../../database/isOneOf.ts';
 import { syncedTables } from '../../database/syncedTables.ts';
 import { accounts } from '../../database/tables/accounts.ts';
 import type { WalkerLock } from './withWalkerLock.ts';
@@ -16,10 +16,11 @@ export async function readVersionedRows(
 ): Promise<VersionedRow[]> {
   if (targets.length === 0) return [];
   const selects = [...Map.groupBy(targets, (target) => target.entity)].map(([entity, entityTargets]) => {
-    const ids = uniq(entityTargets.map((target) => target.recordId));
+    const table = syncedTables[entity];
+    const ids = entityTargets.map((target) => target.recordId);
     return sql`
-      select ${entity}::text as entity, to_json(stored) as fields from ${syncedTables[entity]} stored
-      where "walkerId" = ${account.id} and id = any(${sql.param(ids)})`;
+      select ${entity}::text as entity, to_json(${table}) as fields from ${table}
+      where ${table.walkerId} = ${account.id} and ${isOneOf(table.id, ids)}`;
   });
   const { rows } = await transaction.execute<{ entity: EntityName; fields: StoredRow }>(
     sql.join(selects, sql` union all `),
@@ -31,7 +32,7 @@ export async function readVersionedRows(
 export async function writeVersionedRows(lock: WalkerLock, rows: readonly VersionedRow[]): Promise<void> {
   const { transaction, account } = lock;
   if (rows.length === 0) return;
-  const upserts = [...Map.groupBy(rows, (row) => row.entity)].map(([entity, entityRows]) => {
+  const writes = [...Map.groupBy(rows, (row) => row.entity)].map(([entity, entityRows]) => {
     const records = entityRows.map(({ id, fields, fieldTimes }) => ({
       ...fields,
       walkerId: account.id,
@@ -40,14 +41,17 @@ export async function writeVersionedRows(lock: WalkerLock, rows: readonly Versio
       updatedAt: Math.max(0, ...Object.values(fieldTimes)),
       syncVersion: ++account.latestSyncVersion,
     }));
-    return sql`${sql.identifier(`${entity}Upsert`)} as (${buildUpsert(entity, records)})`;
+    // A plain insert is faster, and only a row that was read from the database has a `syncVersion`.
+    const hasStoredRows = entityRows.some((row) => 'syncVersion' in row.fields);
+    const statement = hasStoredRows ? buildUpsert(entity, records) : buildInsert(entity, records);
+    return sql`${sql.identifier(`${entity}Write`)} as (${statement})`;
   });
   await transaction.execute(sql`
-    with ${sql.join(upserts, sql`, `)}
+    with ${sql.join(writes, sql`, `)}
     update ${accounts} set "latestSyncVersion" = ${account.latestSyncVersion} where id = ${account.id}`);
 }
 
-/** Stores a row that originates on the server. */
+/** Stores a row that originates on the server. Throws if `row.id` exists. */
 export async function createServerRow<Name extends EntityName>(
   lock: WalkerLock,
   entity: Name,
@@ -73,10 +77,13 @@ export async function updateServerRow<Name extends EntityName>(
 }
 
 /** One JSON parameter carries all of `records`, which avoids a bound value for each field. */
-function buildUpsert(entity: EntityName, records: readonly FieldValues[]): SQL {
+function buildInsert(entity: EntityName, records: readonly FieldValues[]): SQL {
   const table = syncedTables[entity];
-  const assignments = Object.keys(getTableColumns(table)).map((column) => `"${column}" = excluded."${column}"`);
-  return sql`
-    insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})
-    on conflict ("walkerId", id) do update set ${sql.raw(assignments.join(', '))}`;
+  return sql`insert into ${table} select * from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`;
+}
+
+function buildUpsert(entity: EntityName, records: readonly FieldValues[]): SQL {
+  const columns = Object.keys(getTableColumns(syncedTables[entity]));
+  const assignments = sql.raw(columns.map((column) => `"${column}" = excluded."${column}"`).join(', '));
+  return sql`${buildInsert(entity, records)} on conflict ("walkerId", id) do update set ${assignments}`;
 }
