@@ -1,6 +1,5 @@
 import { updateBookingPage } from '@dog-walker/mobile/data/autopilot/bookingPageCommands.ts';
 import { claimBookingSlug } from '@dog-walker/mobile/data/autopilot/bookingSlug.ts';
-import { memoize } from 'es-toolkit';
 import { buyAutopilot } from '../support/autopilot.ts';
 import { addSentInvoice, enableCardPayments } from '../support/billing.ts';
 import { createSignedInDevice, restartDevice, syncDevices } from '../support/devices.ts';
@@ -13,8 +12,6 @@ const DEVICE_NAMES = ['A', 'B', 'C'];
 
 async function createSimulatedDevice({ server, seed, unexpectedErrors }, name) {
   const device = await createSignedInDevice(server, { email: `walker-${seed}@example.com` });
-  // Compiling the same statements again would take a seventh of the run time.
-  device.sqlite.prepare = memoize(device.sqlite.prepare);
   const killTrigger = interceptStatements(device.services);
   device.services.getRandomBytes = createRandom(`${seed}/${name}`).getBytes;
   device.services.reportError = (error) => killTrigger.hasFired() || unexpectedErrors.push(error);

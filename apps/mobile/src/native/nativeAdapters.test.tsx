@@ -92,9 +92,23 @@ test('the background task reports a failed sync to the system', async () => {
 });
 
 describe('the SQLite connection', () => {
+  const prepareAsync = jest.fn();
+
   function openConnection(statement) {
-    SQLite.openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
+    prepareAsync.mockResolvedValue(statement);
+    SQLite.openDatabaseAsync.mockResolvedValue({ prepareAsync });
     return openExpoSqliteConnection();
+  }
+
+  /** Its one row is the parameters that were bound last. */
+  function createEchoStatement() {
+    let boundParameters;
+    return {
+      async executeForRawResultAsync(parameters) {
+        boundParameters = parameters;
+        return { getAllAsync: async () => [boundParameters] };
+      },
+    };
   }
 
   const failingStatement = {
@@ -103,12 +117,34 @@ describe('the SQLite connection', () => {
   };
 
   test('returns the raw rows for the bound parameters', async () => {
-    const connection = await openConnection({
-      executeForRawResultAsync: async (parameters) => ({ getAllAsync: async () => [parameters] }),
-      finalizeAsync: async () => {},
-    });
+    const connection = await openConnection(createEchoStatement());
 
     expect(await connection.query('select ?, ?', [1, 'Biscuit'])).toEqual([[1, 'Biscuit']]);
+  });
+
+  test('prepares a repeated statement once', async () => {
+    const connection = await openConnection(createEchoStatement());
+
+    await connection.query('select ?', [1]);
+    await connection.query('select ?', [2]);
+
+    expect(prepareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('gives concurrent queries of one statement their own rows', async () => {
+    const connection = await openConnection(createEchoStatement());
+
+    const results = await Promise.all([connection.query('select ?', [1]), connection.query('select ?', [2])]);
+
+    expect(results).toEqual([[[1]], [[2]]]);
+  });
+
+  test('prepares a failed statement again', async () => {
+    const connection = await openConnection(failingStatement);
+
+    await Promise.allSettled([connection.query('commit', []), connection.query('commit', [])]);
+
+    expect(prepareAsync).toHaveBeenCalledTimes(2);
   });
 
   test('throws the error of a failed statement, not that of finalising it', async () => {

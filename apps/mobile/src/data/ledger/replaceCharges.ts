@@ -3,7 +3,8 @@ import { deriveLedgerEntryId } from '@dog-walker/domain/ids.ts';
 import type { LedgerEntry } from '@dog-walker/domain/model/billing.ts';
 import type { ServiceType } from '@dog-walker/domain/model/fieldSchemas.ts';
 import { and, eq, isNull, or, type SQL } from 'drizzle-orm';
-import { differenceBy } from 'es-toolkit';
+import { compact, differenceBy } from 'es-toolkit';
+import { isOneOf } from '../../database/conditions.ts';
 import { invoices, ledgerEntries } from '../../database/tables/billing.ts';
 import type { NewRow } from '../../sync/SyncedWriter.ts';
 import type { CommandContext } from '../executeCommand.ts';
@@ -27,8 +28,10 @@ function buildEntries({ serviceType, charges, ...source }: ChargeSet): NewRow<'l
   }));
 }
 
-function matchEntries({ bookingId, visitId }: ChargeSet): SQL {
-  return bookingId === null ? eq(ledgerEntries.visitId, visitId) : eq(ledgerEntries.bookingId, bookingId);
+function matchEntries(chargeSets: readonly ChargeSet[]): SQL | undefined {
+  const bookingIds = compact(chargeSets.map((chargeSet) => chargeSet.bookingId));
+  const visitIds = compact(chargeSets.map((chargeSet) => chargeSet.visitId));
+  return or(isOneOf(ledgerEntries.bookingId, bookingIds), isOneOf(ledgerEntries.visitId, visitIds));
 }
 
 /**
@@ -36,13 +39,11 @@ function matchEntries({ bookingId, visitId }: ChargeSet): SQL {
  * invoice if an existing entry is invoiced.
  */
 export async function replaceCharges(context: CommandContext, chargeSets: readonly ChargeSet[]): Promise<void> {
-  // An empty `or` would match every entry.
-  if (chargeSets.length === 0) return;
   const storedEntries = await context.transaction
     .select({ id: ledgerEntries.id, invoiceNumber: invoices.number })
     .from(ledgerEntries)
     .leftJoin(invoices, and(eq(invoices.id, ledgerEntries.invoiceId), isNull(invoices.voidedAt)))
-    .where(and(or(...chargeSets.map(matchEntries)), isNull(ledgerEntries.deletedAt)));
+    .where(and(matchEntries(chargeSets), isNull(ledgerEntries.deletedAt)));
 
   const invoiceNumber = storedEntries.find((entry) => entry.invoiceNumber)?.invoiceNumber;
   if (invoiceNumber) throw createInvoicedEntryError(invoiceNumber);
