@@ -7,12 +7,17 @@ import { HttpError } from './HttpError.ts';
 
 const MAX_MESSAGE_LENGTH = 500;
 
+/** `statusCode` alone is not enough: an SDK's error has the status of the outside service, and a private message. */
+function isCallerError({ code, statusCode = 500 }: FastifyError, request: FastifyRequest): boolean {
+  return statusCode < 500 && (/^FST_/.test(code) || request.raw.readableAborted);
+}
+
 function convertError(error: FastifyError, request: FastifyRequest): HttpError {
   if (error instanceof HttpError) return error;
-  if (error.statusCode === 413) {
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return new HttpError('payload_too_large', `The body is limited to ${request.routeOptions.bodyLimit} bytes`);
   }
-  if (error.statusCode !== undefined && error.statusCode < 500) {
+  if (isCallerError(error, request)) {
     return new HttpError('invalid_request', error.message.slice(0, MAX_MESSAGE_LENGTH));
   }
   request.log.error({ err: error }, 'Request failed');

@@ -242,7 +242,7 @@ test('a refund that cannot be read is not acknowledged, so that Stripe repeats i
   const refund = addRefund(stripe, await createRecordedSession(server, stripe));
   stripe.error = { type: 'api_error', message: 'An unknown error occurred.' };
 
-  expect(await postEvent(server, buildEvent('refund.created', refund))).toBeGreaterThanOrEqual(400);
+  expect(await postEvent(server, buildEvent('refund.created', refund))).toBe(500);
 });
 
 test('an outdated account.updated stores the account’s current state', async ({ server, stripe }) => {
