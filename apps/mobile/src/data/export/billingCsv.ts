@@ -1,3 +1,4 @@
+import { formatInvoiceState } from '@dog-walker/domain/billing/formatInvoiceState.ts';
 import { getInvoiceState } from '@dog-walker/domain/billing/getInvoiceState.ts';
 import { formatCsv } from '@dog-walker/domain/export/formatCsv.ts';
 import { paymentMethodLabels } from '@dog-walker/domain/income/paymentMethodLabels.ts';
@@ -5,7 +6,6 @@ import type { LedgerEntry } from '@dog-walker/domain/model/billing.ts';
 import { formatPoundsInput } from '@dog-walker/domain/money.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { capitalize } from 'es-toolkit';
 import type { Reader } from '../../database/Database.ts';
 import { invoices, ledgerEntries, payments } from '../../database/tables/billing.ts';
 import { clients } from '../../database/tables/client.ts';
@@ -57,7 +57,10 @@ export async function buildInvoicesCsv(reader: Reader, currentDate: IsoDate, fil
     'Due date': (row) => row.dueDate,
     Client: (row) => row.recipient.name,
     Address: (row) => row.recipient.addressText,
-    Status: (row) => capitalize(getInvoiceState(row, amountsDuePence.get(row.id) ?? 0, currentDate)),
+    Status: (row) => {
+      const state = getInvoiceState(row, amountsDuePence.get(row.id) ?? 0, currentDate);
+      return formatInvoiceState(state, { totalPence: row.totalPence, writtenOffPence: row.writtenOffPence ?? 0 });
+    },
     'Total (£)': (row) => formatPoundsInput(row.voidedAt === null ? row.totalPence : 0),
     'Still due (£)': (row) => formatPoundsInput(amountsDuePence.get(row.id) ?? 0),
     'Written off (£)': (row) => formatPoundsInput(row.writtenOffPence),

@@ -7,6 +7,7 @@ import { buildTaxYearInvoicesFile, buildTaxYearPaymentsFile } from '../export/ta
 import { createInvoices } from '../invoices/createInvoices.ts';
 import { voidInvoice } from '../invoices/invoiceCommands.ts';
 import { deletePayment, recordPayment } from '../payments/paymentCommands.ts';
+import { writeOffDebt } from '../payments/writeOffDebt.ts';
 import { getIncomeOutline, getIncomeReport } from './incomeQueries.ts';
 
 function addPayment(device, { clientId }, fields) {
@@ -108,4 +109,15 @@ test('the invoices file of a tax year lists a void invoice outside the total', a
     'INV-0001,2027-01-13,2027-01-27,Hannah Clarke,,Void,0.00,0.00,,12.00',
     'INV-0002,2027-01-13,2027-01-27,Hannah Clarke,,Draft,12.00,12.00,,',
   ]);
+});
+
+test('the invoices file does not call a written-off invoice paid', async () => {
+  const device = await createOfflineDevice();
+  const { clientId } = await addClient(device, { openingBalancePence: 1200 });
+  await device.runCommand(createInvoices);
+  await device.runCommand(writeOffDebt, { clientId, amountPence: 1200 });
+
+  const file = await device.runQuery(buildTaxYearInvoicesFile, 2026, TEST_DATE);
+
+  expect(readLines(file)[1]).toBe('INV-0001,2027-01-13,2027-01-27,Hannah Clarke,,Written off,12.00,0.00,12.00,');
 });
