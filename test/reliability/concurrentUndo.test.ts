@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@dog-walker/domain/time/durations.ts';
 import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePaid.ts';
+import { deletePayment, recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { runUndoableCommand } from '@dog-walker/mobile/data/runUndoableCommand.ts';
 import { logBookedVisits } from '@dog-walker/mobile/data/visits/logBookedVisits.ts';
 import { expect } from 'vitest';
@@ -7,7 +8,7 @@ import { addSentInvoice } from '../support/billing.ts';
 import { syncDevices } from '../support/devices.ts';
 import { dropResponses } from '../support/dropResponses.ts';
 import { test } from '../support/serverTest.ts';
-import { buildNoteEdit, logVisit } from '../support/walks.ts';
+import { buildNoteEdit, createPhotoEdit, logVisit } from '../support/walks.ts';
 import { createDevicePair, mergeChanges } from './devicePair.ts';
 
 async function runAndUndo(device, command, ...commandArguments) {
@@ -37,6 +38,26 @@ test('Undo of a synced visit leaves the notes that another device wrote', async 
 
   await expect(undoCommand()).rejects.toThrow('it can’t be undone');
   expect(await second.listRows('dogNote')).toContainEqual(expect.objectContaining({ text: 'Great recall' }));
+});
+
+test('Undo of a synced visit is refused once it has a photo from another device', async ({ server }) => {
+  const { first, second, client } = await createDevicePair(server);
+  await logVisit(first, client, [await createPhotoEdit(first, [client])]);
+  const undoCommand = await runUndoableCommand(second, logBookedVisits, [client.key]);
+  await mergeChanges(server, first, second);
+
+  await expect(undoCommand()).rejects.toThrow('it can’t be undone');
+});
+
+test('Undo restores a row whose deletion time the server has clamped', async ({ server }) => {
+  const { second, client } = await createDevicePair(server);
+  const payment = { clientId: client.clientId, amountPence: 500, method: 'cash' };
+  const undoCommand = await runUndoableCommand(second, deletePayment, await second.runCommand(recordPayment, payment));
+  await syncDevices(second);
+
+  await undoCommand();
+
+  expect(await second.listRows('payment')).toMatchObject([{ amountPence: 500 }]);
 });
 
 test('Undo deletes a synced visit that no other device has changed', async ({ server }) => {

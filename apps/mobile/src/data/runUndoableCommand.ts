@@ -1,4 +1,4 @@
-import { entityNames } from '@dog-walker/domain/model/entities.ts';
+import { entityNames, type EntityName } from '@dog-walker/domain/model/entities.ts';
 import type { FieldValues } from '@dog-walker/domain/sync/syncOp.ts';
 import { pickWritableFields } from '@dog-walker/domain/sync/writableSchemas.ts';
 import { isEqual } from 'es-toolkit';
@@ -8,26 +8,43 @@ import type { InverseChange } from '../sync/SyncedWriter.ts';
 import { CommandError } from './CommandError.ts';
 import type { AppRuntime } from './createAppRuntime.ts';
 import type { Command, CommandContext } from './executeCommand.ts';
+import { readPhotoIdsByVisitId } from './visits/visitPhotos.ts';
 
 interface UndoRecord {
   inverseChanges: readonly InverseChange[];
-  /** The rows of `inverseChanges`, as the command left them. */
-  expectedRows: FieldValues[];
+  /** Taken directly after the command. */
+  snapshot: Snapshot;
 }
 
-async function readChangedRows(reader: Reader, inverseChanges: readonly InverseChange[]): Promise<FieldValues[]> {
-  const changedRows: FieldValues[] = [];
+/** The rows that a command changed, and the photos of the visits among them. */
+interface Snapshot {
+  rows: FieldValues[];
+  photoIdsByVisitId: Record<string, string[]>;
+}
+
+function listChangedIds(inverseChanges: readonly InverseChange[], entity: EntityName): string[] {
+  return inverseChanges.filter((inverse) => inverse.entity === entity).map(({ changes }) => changes.id);
+}
+
+/** A sync alone can change the value of `deletedAt`, because the server clamps it to its own clock. */
+function pickComparedFields(entity: EntityName, row: FieldValues): FieldValues {
+  const { deletedAt, ...fields } = pickWritableFields(entity, row);
+  return { ...fields, isDeleted: typeof deletedAt === 'number' };
+}
+
+async function readSnapshot(reader: Reader, inverseChanges: readonly InverseChange[]): Promise<Snapshot> {
+  const rows: FieldValues[] = [];
   for (const entity of entityNames) {
-    const ids = inverseChanges.filter((inverse) => inverse.entity === entity).map(({ changes }) => changes.id);
+    const ids = listChangedIds(inverseChanges, entity);
     const rowsById = await readRowsById(reader, entity, ids);
-    changedRows.push(...ids.map((id) => pickWritableFields(entity, rowsById.get(id) ?? {})));
+    rows.push(...ids.map((id) => pickComparedFields(entity, rowsById.get(id) ?? {})));
   }
-  return changedRows;
+  return { rows, photoIdsByVisitId: await readPhotoIdsByVisitId(reader, listChangedIds(inverseChanges, 'visit')) };
 }
 
-async function undoChanges(context: CommandContext, { inverseChanges, expectedRows }: UndoRecord): Promise<void> {
+async function undoChanges(context: CommandContext, { inverseChanges, snapshot }: UndoRecord): Promise<void> {
   // Otherwise Undo would delete what has been added since, such as another device's notes or an invoice's entries.
-  if (!isEqual(await readChangedRows(context.transaction, inverseChanges), expectedRows)) {
+  if (!isEqual(await readSnapshot(context.transaction, inverseChanges), snapshot)) {
     throw new CommandError('This has changed since, perhaps on another of your devices, so it can’t be undone.');
   }
   context.describeChange('Previous change undone');
@@ -46,7 +63,7 @@ export async function runUndoableCommand<Arguments extends unknown[]>(
   const undoRecord = await runtime.runCommand(async (context): Promise<UndoRecord> => {
     await command(context, ...commandArguments);
     const { inverseChanges } = context.writer;
-    return { inverseChanges, expectedRows: await readChangedRows(context.transaction, inverseChanges) };
+    return { inverseChanges, snapshot: await readSnapshot(context.transaction, inverseChanges) };
   });
   return () => runtime.runCommand(undoChanges, undoRecord);
 }
