@@ -110,6 +110,23 @@ test('a one-off booking that one device logs and another makes weekly is not lef
   expect(await describeSchedule(first, '2027-01-12')).toEqual(['01-12 11:00 completed']);
 });
 
+test('a one-off booking that two devices make weekly repeats once a week', async ({ server }) => {
+  const { first, second, household } = await createSharedSeries(server);
+  const key = await addBooking(first, household, { date: '2027-01-12' });
+  await syncDevices(first, second);
+  const weeklyPlan = buildPlan(household, { date: '2027-01-12', intervalWeeks: 1 });
+  await first.runCommand(updateBooking, key, weeklyPlan);
+  await second.runCommand(updateBooking, key, weeklyPlan);
+
+  await syncDevices(first, second, first);
+
+  expect(await describeSchedule(first, '2027-01-12', '2027-01-19')).toEqual([
+    '01-12 11:00',
+    '01-18 11:00',
+    '01-19 11:00',
+  ]);
+});
+
 test('of two concurrent "this and future" edits, the later one applies', async ({ server }) => {
   const { first, second, household } = await createSharedSeries(server);
   const [january11] = await listBookingsOn(first, '2027-01-11');

@@ -18,7 +18,7 @@ import {
 
 /** One segment of a repeating booking. Editing "this and future" ends a segment and starts a successor. */
 export const seriesSchema = syncedRowSchema.extend({
-  /** The id of the first segment. */
+  /** Shared by every segment: the id of the first one, or of the one-off booking that became the series. */
   rootSeriesId: idSchema,
   clientId: idSchema,
   type: serviceTypeSchema,

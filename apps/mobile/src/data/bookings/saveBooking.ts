@@ -31,10 +31,7 @@ function getPlannedFields(plan: BookingPlan): PlannedFields {
 export async function createBooking(context: CommandContext, plan: BookingPlan): Promise<void> {
   const client = await getRow(context.transaction, 'client', plan.clientId);
   context.describeChange(`New booking: ${client.name}, ${formatDate(plan.date, 'weekdayDayMonth')}`);
-  if (plan.recurrence) {
-    await createSegment(context, plan, plan.recurrence);
-    return;
-  }
+  if (plan.recurrence) return createSegment(context, plan, plan.recurrence);
 
   await context.writer.createRows('booking', [
     {
@@ -56,7 +53,9 @@ export async function updateBooking(context: CommandContext, key: BookingKey, pl
   context.describeChange(`Booking changed: ${describeBooking(booking)}`);
   if (booking.seriesId || !plan.recurrence) return changeBookings(context, [booking], getPlannedFields(plan));
 
-  const seriesId = await createSegment(context, plan, plan.recurrence);
+  // With the booking's id as `rootSeriesId`, two devices that make this edit write segments of the same series.
+  const seriesId = booking.id;
+  await createSegment(context, plan, plan.recurrence, seriesId);
   if (!listPlannedDates(plan).includes(plan.date)) return context.writer.deleteRows('booking', [booking]);
   // The row becomes the first occurrence, because a live walk, a draft or another device's visit may reference its id.
   await changeBookings(context, [booking], { ...getPlannedFields(plan), seriesId, occurrenceDate: plan.date });

@@ -41,13 +41,13 @@ export async function findRecurrence(
   };
 }
 
-/** Starts a segment on `plan.date` and returns its id. Without `rootSeriesId` it is the root of a new series. */
+/** Starts a segment on `plan.date`. Without `rootSeriesId` it is the root of a new series. */
 export async function createSegment(
   context: CommandContext,
   plan: BookingPlan,
   recurrence: Recurrence,
   rootSeriesId?: string,
-): Promise<string> {
+): Promise<void> {
   const id = context.createId();
   await context.writer.createRows('series', [
     {
@@ -59,7 +59,6 @@ export async function createSegment(
       createdAt: context.currentTime,
     },
   ]);
-  return id;
 }
 
 /** Leaves `segments` without occurrences on or after `splitDate`. */
