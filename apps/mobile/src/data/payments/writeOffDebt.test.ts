@@ -4,6 +4,8 @@ import { addClient } from '@dog-walker/test/records.ts';
 import { TEST_DATE } from '@dog-walker/test/testTime.ts';
 import { expect, test } from 'vitest';
 import { findStatement } from '../ledger/findStatement.ts';
+import { markInvoicePaid } from './markInvoicePaid.ts';
+import { recordPayment } from './paymentCommands.ts';
 import { writeOffDebt } from './writeOffDebt.ts';
 
 async function createSentInvoice(amountPence) {
@@ -44,6 +46,17 @@ test('a write-off of uninvoiced work appears on the next invoice as a write-off'
   const nextInvoice = await addInvoice(device, { clientId });
 
   expect(await readInvoice(device, nextInvoice.id)).toMatchObject({ writtenOffPence: 2000, creditAppliedPence: 0 });
+});
+
+test('a write-off of a cash refund leaves the next invoice due', async () => {
+  const { device, clientId, invoiceId } = await createSentInvoice(5000);
+  await device.runCommand(markInvoicePaid, invoiceId);
+  await device.runCommand(recordPayment, { clientId, amountPence: -2000, method: 'cash' });
+  await device.runCommand(writeOffDebt, { clientId, amountPence: 2000 });
+
+  const nextInvoice = await addInvoice(device, { clientId }, 1200);
+
+  expect(await readInvoice(device, nextInvoice.id)).toMatchObject({ writtenOffPence: 0, amountDuePence: 1200 });
 });
 
 test('a write-off cannot exceed the debt', async () => {
