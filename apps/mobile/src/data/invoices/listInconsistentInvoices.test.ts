@@ -1,4 +1,5 @@
 import {
+  addCardRefund,
   addCharge,
   addInvoice,
   addInvoiceWithZeroSumOverlap,
@@ -136,6 +137,17 @@ test('does not list an invoice that was paid partly in cash and the rest by card
 
   await payByCard(server, invoice);
   await syncDevices(device);
+
+  expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
+});
+
+test('does not list an invoice that was overpaid in cash after a full card refund', async ({ server }) => {
+  const { device, invoice } = await createPayableInvoice(server);
+  const { id: invoiceId, clientId } = invoice;
+  await addCardRefund(server, invoice, 5000);
+  await syncDevices(device);
+
+  await device.runCommand(recordPayment, { clientId, invoiceId, amountPence: 6000, method: 'cash' });
 
   expect(await device.runQuery(listInconsistentInvoices)).toEqual([]);
 });

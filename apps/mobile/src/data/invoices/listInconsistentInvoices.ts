@@ -41,13 +41,14 @@ async function listDoublyPaidInvoices(reader: Reader, clientId?: string): Promis
     .where(and(isNotDeleted, matchesIfSet(payments.clientId, clientId)))
     .groupBy(invoiceId)
     .having(gt(count(), 1));
+  const netCardPence = sql`sum(${amountPence}) filter (where ${method} = 'card')`;
   const rows = await reader
     .select({ id, number, voidedAt: invoices.voidedAt })
     .from(invoices)
     .innerJoin(payments, and(eq(invoiceId, id), isNotDeleted))
     .where(inArray(id, candidateIds))
     .groupBy(id)
-    .having(sql`sum(${amountPence}) > ${totalPence} and max(${method} = 'card') and max(${method} <> 'card')`);
+    .having(sql`sum(${amountPence}) > ${totalPence} and ${netCardPence} > 0 and max(${method} <> 'card')`);
   // As a condition in SQL, this would make SQLite scan every invoice by its `voidedAt` index.
   return rows
     .filter((row) => row.voidedAt === null)
