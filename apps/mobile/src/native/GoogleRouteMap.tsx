@@ -4,7 +4,7 @@ import type { RoutePoint } from '@dog-walker/domain/route/RoutePoint.ts';
 import { splitRouteAtGaps } from '@dog-walker/domain/route/splitRouteAtGaps.ts';
 import { SECOND_MS } from '@dog-walker/domain/time/durations.ts';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import type { RouteMapProps } from '../services/RouteMapProps.ts';
 import { googleMapStyles } from './googleMapStyles.ts';
@@ -26,11 +26,14 @@ function getCameraRegion(points: readonly RoutePoint[]): Region {
   };
 }
 
-function PointMarker({ point, style }: { point: RoutePoint | undefined; style: ViewStyle }): ReactNode {
+/** Android draws a marker into a bitmap that starts at its first child's corner, so `children` must fit inside that view. */
+function PointMarker({ point, children }: { point: RoutePoint | undefined; children: ReactNode }): ReactNode {
   if (!point) return null;
   return (
     <Marker coordinate={convertPoint(point)} anchor={{ x: 0.5, y: 0.5 }}>
-      <View collapsable={false} style={[styles.marker, style]} />
+      <View collapsable={false} style={styles.marker}>
+        {children}
+      </View>
     </Marker>
   );
 }
@@ -67,14 +70,13 @@ export function GoogleRouteMap({ points, colorScheme, isInteractive, coveredInse
         {splitRouteAtGaps(points).map((segment, index) => (
           <Polyline key={index} coordinates={segment.map(convertPoint)} strokeColor={colors.primary} strokeWidth={5} />
         ))}
-        <PointMarker
-          point={points[0]}
-          style={{ width: 16, borderColor: colors.primary, backgroundColor: colors.surface }}
-        />
-        <PointMarker
-          point={points.at(-1)}
-          style={{ width: 24, borderColor: colors.onHero, backgroundColor: colors.accent }}
-        />
+        <PointMarker point={points[0]}>
+          <View style={[styles.dot, { width: 16, borderColor: colors.primary, backgroundColor: colors.surface }]} />
+        </PointMarker>
+        <PointMarker point={points.at(-1)}>
+          <View style={[styles.halo, { backgroundColor: colors.accent }]} />
+          <View style={[styles.dot, { width: 24, borderColor: colors.onHero, backgroundColor: colors.accent }]} />
+        </PointMarker>
       </MapView>
     </View>
   );
@@ -82,5 +84,7 @@ export function GoogleRouteMap({ points, colorScheme, isInteractive, coveredInse
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'none' },
-  marker: { aspectRatio: 1, borderRadius: radii.pill, borderWidth: 4 },
+  marker: { width: 46, height: 46, alignItems: 'center', justifyContent: 'center' },
+  halo: { position: 'absolute', inset: 0, borderRadius: radii.pill, opacity: 0.35 },
+  dot: { aspectRatio: 1, borderRadius: radii.pill, borderWidth: 4 },
 });
