@@ -8,6 +8,8 @@ const SMALL_JPEG_BASE64 =
 export class FakePhotoPicker implements PhotoPicker {
   /** What each pick returns. */
   photo: PickedPhoto = { bytes: toByteArray(SMALL_JPEG_BASE64), widthPx: 8, heightPx: 6 };
+  /** What the next `recoverPhotos` returns. */
+  interruptedPhotos: PickedPhoto[] = [];
   readonly #controls: DeviceControls;
 
   constructor(controls: DeviceControls) {
@@ -16,5 +18,9 @@ export class FakePhotoPicker implements PhotoPicker {
 
   async pickPhotos(source: PhotoSource): Promise<PickedPhoto[] | 'denied'> {
     return source === 'camera' && !this.#controls.getState().isCameraAllowed ? 'denied' : [this.photo];
+  }
+
+  async recoverPhotos(): Promise<PickedPhoto[]> {
+    return this.interruptedPhotos.splice(0);
   }
 }

@@ -9,6 +9,7 @@ import { Screen } from '../components/screen/Screen.tsx';
 import { getOnboardingStep } from '../data/session/getOnboardingStep.ts';
 import { restoreSession } from '../data/session/restoreSession.ts';
 import { findWalker } from '../data/walker/walkerQueries.ts';
+import { recoverWalkPhotos } from '../data/walks/recoverWalkPhotos.ts';
 import { useRuntime, useServices } from '../hooks/AppContext.ts';
 import { useDatabaseQuery, useRefreshOnCommit } from '../hooks/useDatabaseQuery.ts';
 import { AppNavigator } from '../navigation/AppNavigator.tsx';
@@ -26,11 +27,17 @@ function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
 /** Keeps the splash screen up until the fonts, the session and the appearance have loaded. */
 export function AppContent(): ReactNode {
   const runtime = useRuntime();
-  const { systemUi, reportError } = useServices();
+  const { systemUi, photoPicker, reportError } = useServices();
   useRefreshOnCommit();
   const startup = useQuery({
     queryKey: ['startup'],
-    queryFn: () => Promise.all([loadFonts(fontAssets), restoreSession(runtime)]),
+    queryFn: () =>
+      Promise.all([
+        loadFonts(fontAssets),
+        restoreSession(runtime),
+        // Before any screen opens, because the Visit log reads the walk's drafts only once.
+        recoverWalkPhotos(runtime, photoPicker).catch(reportError),
+      ]),
   });
   const walker = useDatabaseQuery(findWalker).data;
   const onboarding = useDatabaseQuery(getOnboardingStep);

@@ -1,18 +1,15 @@
 import { MAX_PHOTO_EDGE_PX } from '@dog-walker/domain/limits.ts';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import type { PhotoPicker, PickedPhoto } from '../services/PhotoPicker.ts';
 
 const JPEG_QUALITY = 0.8;
+/** In the cache directory. expo-image-picker has the camera write there, and keeps its own copies there. */
+const PICKER_DIRECTORY_NAME = 'ImagePicker';
 
 /** Rendering the pixels into a new file also drops the metadata. */
-async function resizePhoto({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
+async function resizePhoto(uri: string): Promise<PickedPhoto> {
   // These bounds apply while decoding. At full size, a 50-megapixel photo would take 200 MB.
   const context = ImageManipulator.manipulate(uri, { maxWidth: MAX_PHOTO_EDGE_PX, maxHeight: MAX_PHOTO_EDGE_PX });
   const image = await context.renderAsync();
@@ -28,6 +25,13 @@ async function resizePhoto({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
   return { bytes, widthPx: result.width, heightPx: result.height };
 }
 
+/** One at a time, because each decoded photo takes about 8 MB. */
+async function resizePhotos(originals: readonly { uri: string }[]): Promise<PickedPhoto[]> {
+  const photos: PickedPhoto[] = [];
+  for (const { uri } of originals) photos.push(await resizePhoto(uri));
+  return photos;
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
     // The system's library picker needs no permission.
@@ -40,10 +44,19 @@ export const nativePhotoPicker: PhotoPicker = {
             allowsMultipleSelection: maxCount > 1,
             selectionLimit: maxCount,
           });
+    return resizePhotos(assets?.slice(0, maxCount) ?? []);
+  },
 
-    // One at a time, because each decoded photo takes about 8 MB.
-    const photos: PickedPhoto[] = [];
-    for (const asset of assets?.slice(0, maxCount) ?? []) photos.push(await resizePhoto(asset));
-    return photos;
+  // Not `getPendingResultAsync`. In SDK 58 it returns null if Android killed the process, because the request is persisted
+  // only in `onDestroy`, and also if Android destroyed only the activity, because the new one registers under a new key.
+  async recoverPhotos() {
+    const directory = new Directory(Paths.cache, PICKER_DIRECTORY_NAME);
+    if (!directory.exists) return [];
+    try {
+      // The camera's file is created before the camera opens, and stays empty if no photo is taken.
+      return await resizePhotos(directory.list().filter((file) => file.size !== 0));
+    } finally {
+      directory.delete();
+    }
   },
 };

@@ -10,4 +10,6 @@ export interface PickedPhoto {
 export interface PhotoPicker {
   /** Resolves to an empty array when the walker cancels. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PickedPhoto[] | 'denied'>;
+  /** Returns, once, the photos of a `pickPhotos` call that the system interrupted. No picker may be open. */
+  recoverPhotos(): Promise<PickedPhoto[]>;
 }
