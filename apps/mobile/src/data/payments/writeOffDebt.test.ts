@@ -38,14 +38,13 @@ test('a write-off without an invoice is split over the unpaid invoices, oldest f
   ]);
 });
 
-test('a write-off of uninvoiced work appears on the next invoice as a write-off', async () => {
+test('a write-off cannot include uninvoiced work', async () => {
   const { device, clientId } = await createSentInvoice(3000);
   await addCharge(device, { clientId }, 2000);
-  await device.runCommand(writeOffDebt, { clientId, amountPence: 5000 });
 
-  const nextInvoice = await addInvoice(device, { clientId });
+  const writeOff = device.runCommand(writeOffDebt, { clientId, amountPence: 5000 });
 
-  expect(await readInvoice(device, nextInvoice.id)).toMatchObject({ writtenOffPence: 2000, creditAppliedPence: 0 });
+  await expect(writeOff).rejects.toThrow('You can’t write off more than the £30.00 that’s invoiced and unpaid.');
 });
 
 test('a write-off of a cash refund leaves the next invoice due', async () => {
@@ -64,12 +63,12 @@ test('a write-off cannot exceed the debt', async () => {
 
   const writeOff = device.runCommand(writeOffDebt, { clientId, amountPence: 5001 });
 
-  await expect(writeOff).rejects.toThrow('You can’t write off more than the £50.00 that’s owed.');
+  await expect(writeOff).rejects.toThrow('You can’t write off more than the £50.00 that’s invoiced and unpaid.');
 });
 
 test('a write-off is refused for a client without debt', async () => {
   const device = await createOfflineDevice();
   const { clientId } = await addClient(device);
 
-  await expect(device.runCommand(writeOffDebt, { clientId, amountPence: 100 })).rejects.toThrow('Nothing is owed');
+  await expect(device.runCommand(writeOffDebt, { clientId, amountPence: 100 })).rejects.toThrow('No invoice is unpaid');
 });
