@@ -107,7 +107,9 @@ export function PhotoSheet({ photoIds, households, onEdit, onDismiss }: Props): 
         <>
           <SectionHeader
             title="In the report for"
-            trailing={<TextButton label="Everyone" onPress={() => assignPhotos(idsWithCapacity)} />}
+            trailing={
+              drafts.length > 1 && <TextButton label="Everyone" onPress={() => assignPhotos(idsWithCapacity)} />
+            }
           />
           <View>
             {presentHouseholds.map((household) => {

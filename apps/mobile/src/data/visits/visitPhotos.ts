@@ -9,6 +9,7 @@ import { photos, visitPhotos } from '../../database/tables/visit.ts';
 import type { NewRow } from '../../sync/SyncedWriter.ts';
 import type { CommandContext } from '../executeCommand.ts';
 import { saveDraftPhotos } from '../photos/photoCommands.ts';
+import { listStoredDrafts } from './storedDrafts.ts';
 
 type PhotoLink = NewRow<'visitPhoto'>;
 
@@ -40,7 +41,7 @@ function buildLinks(visitId: string, photoIds: readonly string[]): PhotoLink[] {
   }));
 }
 
-/** Deletes `links`, and each of their photos that is linked to no other visit. */
+/** Deletes `links`, and each of their photos that no other visit has, saved or not. */
 async function deleteLinks({ transaction, writer }: CommandContext, links: readonly PhotoLink[]): Promise<void> {
   if (links.length === 0) return;
   await writer.deleteRows('visitPhoto', links);
@@ -49,7 +50,9 @@ async function deleteLinks({ transaction, writer }: CommandContext, links: reado
     .select()
     .from(visitPhotos)
     .where(and(isOneOf(visitPhotos.photoId, photoIds), isNull(visitPhotos.deletedAt)));
-  const lastLinks = differenceBy(links, remainingLinks, (link) => link.photoId);
+  const otherDrafts = differenceBy(await listStoredDrafts(transaction), links, ({ visitId }) => visitId);
+  const unsavedLinks = otherDrafts.flatMap((draft) => buildLinks(draft.visitId, listAddedPhotoIds(draft)));
+  const lastLinks = differenceBy(links, [...remainingLinks, ...unsavedLinks], (link) => link.photoId);
   await writer.deleteRows(
     'photo',
     lastLinks.map((link) => ({ id: link.photoId })),
