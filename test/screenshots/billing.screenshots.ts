@@ -4,6 +4,7 @@ import { markInvoicePaid } from '@dog-walker/mobile/data/payments/markInvoicePai
 import { recordPayment } from '@dog-walker/mobile/data/payments/paymentCommands.ts';
 import { writeOffDebt } from '@dog-walker/mobile/data/payments/writeOffDebt.ts';
 import { updateBusinessDetails } from '@dog-walker/mobile/data/walker/walkerCommands.ts';
+import { expect } from '@playwright/test';
 import {
   addCardRefund,
   addInvoice,
@@ -69,6 +70,23 @@ test('month end', async ({ phone }) => {
   await phone.pressControl('WhatsApp Tom');
   await phone.expectText('All sent');
   await phone.captureScreen('send-all-done');
+});
+
+test('"Send all" shows an unsent invoice above the sent ones', async ({ phone, page }) => {
+  await phone.openAccount(async (device) => {
+    await addInvoice(device, await addClient(device, { phone: '+447700900101' }), 5000);
+    await addInvoice(device, await addClient(device, { name: 'Tom Okafor' }), 3000);
+  });
+  await phone.openTab('Ledger');
+  await phone.pressControl(/^Send all/);
+
+  await phone.pressControl('WhatsApp Hannah');
+  await phone.expectText('1 of 2 sent');
+  await phone.captureScreen('send-all-remaining');
+
+  // FlashList recycles its rows, so their order in the tree is not their order on screen.
+  const getTop = async (name) => (await page.getByRole('button', { name }).boundingBox()).y;
+  expect(await getTop(/^Tom Okafor/)).toBeLessThan(await getTop(/^Hannah Clarke/));
 });
 
 test('one invoice', async ({ phone, server }) => {

@@ -103,7 +103,7 @@ export function SendSheet({ detail, purpose, onSend, onEditClient, onDismiss }: 
           />
         )}
       </SheetRows>
-      <ContentsNotice detail={detail} />
+      {(client.email ?? client.phone) !== null && <ContentsNotice detail={detail} />}
       {invoice.sentAt === null && <TextButton label="I’ve sent it another way" onPress={() => selectChannel(null)} />}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { MAX_DAILY_INVOICE_EMAIL_COUNT } from '@dog-walker/domain/api/billing.ts';
 import { formatCount, getFirstName } from '@dog-walker/domain/text.ts';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -34,7 +35,7 @@ function describeNextStep({ serverItems, steps }: SendPlan, hasQueuedEmail: bool
     : 'Tap an invoice to finish sending it.';
 }
 
-/** The list keeps the rows of `invoiceIds` as they are sent. Its progress is their `sentAt`, so it can be resumed. */
+/** Lists `invoiceIds`, with the sent invoices last. Its progress is their `sentAt`, so it can be resumed. */
 export function SendAllScreen({ route }: StaticScreenProps<{ invoiceIds: string[] }>): ReactNode {
   const navigation = useStackNavigation();
   const isOnline = useIsOnline();
@@ -54,6 +55,7 @@ export function SendAllScreen({ route }: StaticScreenProps<{ invoiceIds: string[
   } = plan;
   const hasServerItems = serverItems.length > 0;
   const hasEmailStep = plan.steps.some((step) => step.channel === 'email');
+  const [sentItems, remainingItems] = partition(items, (item) => item.sendStatus === 'sent');
   const footer = (
     <>
       {hasServerItems && (
@@ -102,7 +104,7 @@ export function SendAllScreen({ route }: StaticScreenProps<{ invoiceIds: string[
     <Screen header={<StackHeader title="Send all" />} footer={footer} isScrollable={false}>
       <RowList
         header={header}
-        items={items}
+        items={[...remainingItems, ...sentItems]}
         getKey={(item) => item.id}
         renderRow={(item) => (
           <SendListRow item={item} onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: item.id })} />
