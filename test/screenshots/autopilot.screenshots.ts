@@ -124,7 +124,7 @@ test('requests', async ({ phone, server }) => {
   await phone.captureScreen('requests-calendar-week');
   await phone.pressControl('Friday 15 January');
   await phone.captureScreen('requests-calendar-day');
-  await phone.pressControl('3 booking requests to answer');
+  await phone.pressControl(/^3 (booking )?requests/);
   await phone.captureScreen('requests-list');
   await phone.pressControl(/^Bertie/);
   await phone.captureScreen('requests-new-client');

@@ -40,6 +40,9 @@ test('a full schedule', async ({ phone }) => {
 
   await phone.openTab('Calendar');
   await phone.captureScreen('calendar-full-week');
+  await phone.pressControl(/^Wed 13 Jan, 14:30/);
+  await phone.captureScreen('calendar-overlapping-walks');
+  await phone.pressControl('Close');
   await phone.pressControl('Next week');
   await phone.captureScreen('calendar-full-time-off');
   for (let weekCount = 0; weekCount < 4; weekCount++) await phone.pressControl('Previous week');

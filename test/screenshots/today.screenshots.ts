@@ -28,7 +28,7 @@ test('demo day', async ({ phone, page }) => {
   await phone.pressControl(/^13:30, 3 dogs/);
   await phone.captureScreen('today-selection');
   await phone.pressControl('Done');
-  await phone.pressControl('1 visit not logged yet');
+  await phone.pressControl(/^1 (visit )?not logged/);
   await phone.captureScreen('today-unlogged');
 });
 

@@ -1,25 +1,20 @@
 import { formatCount } from '@dog-walker/domain/text.ts';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { listPendingRequests } from '../../data/requests/requestQueries.ts';
-import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import type { BookingRequest } from '../../data/requests/requestQueries.ts';
 import { useOpenRequests } from '../../hooks/useOpenRequests.ts';
 import { Notice } from '../Notice.tsx';
 
-/** Renders nothing unless a request is pending. */
-export function BookingRequestNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
+interface Props {
+  requests: readonly BookingRequest[];
+  /** Shortens the message for half a row or a large text size. */
+  isCompact?: boolean;
+}
+
+export function BookingRequestNotice({ requests, isCompact }: Props): ReactNode {
   const openRequests = useOpenRequests();
-  const requests = useScreenQuery(listPendingRequests).data ?? [];
-  if (requests.length === 0) return null;
-  return (
-    <View style={style}>
-      <Notice
-        tone="warning"
-        icon={Inbox}
-        message={`${formatCount(requests.length, 'booking request')} to answer`}
-        onPress={() => openRequests(requests)}
-      />
-    </View>
-  );
+  const message = isCompact
+    ? formatCount(requests.length, 'request')
+    : `${formatCount(requests.length, 'booking request')} to answer`;
+  return <Notice tone="warning" icon={Inbox} message={message} onPress={() => openRequests(requests)} />;
 }

@@ -63,6 +63,18 @@ describe('Today', () => {
     expect(await screen.findByText('1 visit not logged yet')).toBeOnTheScreen();
   });
 
+  test('counts today’s ended booking with yesterday’s, as the list of them does', async () => {
+    const device = await createOfflineDevice();
+    const household = await addClient(device);
+    await addBooking(device, household, { date: '2027-01-12' });
+    await addBooking(device, household, { time: '08:00' });
+    await renderApp(device);
+
+    await pressControl('2 visits not logged yet');
+
+    expect(await screen.findByRole('button', { name: 'Log all 2 as booked' })).toBeOnTheScreen();
+  });
+
   test('moves to the new day at midnight', async () => {
     const device = await createOfflineDevice({ time: Date.parse('2027-01-13T23:59:59.500Z') });
     await renderApp(device);
@@ -154,6 +166,16 @@ test('a group in the Calendar opens the Booking editor at its time', async () =>
   await pressControl('Add a dog to this walk');
 
   expect(await screen.findByRole('button', { name: 'Start time, 14:00' })).toBeOnTheScreen();
+});
+
+test('a covered block in the Calendar lists the walk that covers it', async () => {
+  const device = await renderWithBooking({ time: '14:00' });
+  await addBooking(device, await addClient(device, { name: 'Tom Okafor', dogNames: ['Otis'] }), { time: '14:10' });
+  await openTab('Calendar');
+
+  await pressControl('Wed 13 Jan, 14:00, Biscuit');
+
+  expect(await screen.findByText('Wed 13 Jan, 14:10')).toBeOnTheScreen();
 });
 
 test('a Calendar block names a medical alert', async () => {

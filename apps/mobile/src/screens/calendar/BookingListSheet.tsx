@@ -2,6 +2,7 @@ import { groupBookings, isActiveBooking } from '@dog-walker/domain/schedule/grou
 import { formatCount } from '@dog-walker/domain/text.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
+import { maxBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Badge } from '../../components/Badge.tsx';
@@ -21,11 +22,12 @@ interface Props {
 }
 
 export function BookingListSheet({ bookings, currentTime, onSelect, onBookTime, onDismiss }: Props): ReactNode {
-  const groups = groupBookings(bookings);
-  const group = groups.length === 1 && bookings.every(isActiveBooking) ? groups[0] : undefined;
+  const groups = bookings.every(isActiveBooking) ? groupBookings(bookings) : [];
+  const group = maxBy(groups, (candidate) => candidate.bookings.length);
+  const isOneGroup = group !== undefined && groups.length === 1;
   const footer = group && group.end > currentTime && (
     <Button
-      label="Add a dog to this walk"
+      label={isOneGroup ? 'Add a dog to this walk' : `Add a dog at ${getLondonTime(group.start)}`}
       variant="tonal"
       icon={Plus}
       onPress={() => onBookTime({ date: getLondonDate(group.start), time: getLondonTime(group.start) })}
@@ -33,7 +35,7 @@ export function BookingListSheet({ bookings, currentTime, onSelect, onBookTime, 
   );
   return (
     <Sheet
-      title={group ? formatBookingTime(group.start) : formatCount(bookings.length, 'booking')}
+      title={isOneGroup ? formatBookingTime(group.start) : formatCount(bookings.length, 'booking')}
       onDismiss={onDismiss}
       footer={footer}
     >
@@ -42,7 +44,7 @@ export function BookingListSheet({ bookings, currentTime, onSelect, onBookTime, 
           <BookingListRow
             key={booking.id}
             booking={booking}
-            subtitle={group && booking.client.name}
+            subtitle={isOneGroup ? booking.client.name : undefined}
             trailing={<Badge {...getStatusBadge(booking, currentTime)} />}
             onPress={() => onSelect(booking)}
           />

@@ -1,4 +1,4 @@
-import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
+import { spacing } from '@dog-walker/design/tokens.ts';
 import {
   addDays,
   getWeekStartDate,
@@ -21,6 +21,7 @@ import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import { getCalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
+import { useHasLargeText } from '../../hooks/useHasLargeText.ts';
 import { useOpenBooking } from '../../hooks/useOpenBooking.ts';
 import { useOpenRequests } from '../../hooks/useOpenRequests.ts';
 import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
@@ -29,9 +30,9 @@ import { AllDayBars } from './AllDayBars.tsx';
 import { BookingListSheet } from './BookingListSheet.tsx';
 import { CalendarHeader, type CalendarMode } from './CalendarHeader.tsx';
 import { gridMargins } from './gridMargins.ts';
+import { PeriodStepper } from './PeriodStepper.tsx';
 import { TimeGrid } from './TimeGrid.tsx';
 import { usePeriodSwipe } from './usePeriodSwipe.ts';
-import { WeekStepper } from './WeekStepper.tsx';
 import { WeekStrip } from './WeekStrip.tsx';
 
 type CalendarView = {
@@ -47,6 +48,7 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
   const { date = currentDate, mode = 'week' } = route.params ?? {};
   const weekStartDate = getWeekStartDate(date);
   const query = useScreenQuery(getCalendarWeek, weekStartDate);
+  const hasLargeText = useHasLargeText();
   const openBooking = useOpenBooking();
   const openRequests = useOpenRequests();
   const [listedBookings, setListedBookings] = useState<readonly BookingDetails[] | null>(null);
@@ -82,8 +84,20 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
           onChange={changeView}
         />
       }
+      footer={
+        <PeriodStepper
+          mode={mode}
+          showsToday={isDateInRange(currentDate, visibleRange)}
+          onMove={swipe.movePeriod}
+          onGoToToday={() => changeView({ date: undefined })}
+        />
+      }
     >
-      <BookingRequestNotice style={styles.notice} />
+      {week.pendingRequests.length > 0 && (
+        <View style={styles.notice}>
+          <BookingRequestNotice requests={week.pendingRequests} isCompact={hasLargeText} />
+        </View>
+      )}
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <Animated.View collapsable={false} style={[layout.fill, swipe.animatedStyle]}>
           <WeekStrip
@@ -91,7 +105,6 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
             highlightedDate={mode === 'day' ? date : currentDate}
             currentDate={currentDate}
             onSelect={(selectedDate) => changeView({ date: selectedDate, mode: 'day' })}
-            onGoToToday={isDateInRange(currentDate, visibleRange) ? undefined : () => changeView({ date: undefined })}
           />
           <AllDayBars
             week={week}
@@ -114,7 +127,6 @@ export function CalendarScreen({ route }: StaticScreenProps<CalendarView | undef
           )}
         </Animated.View>
       </GestureDetector>
-      {mode === 'week' && <WeekStepper onMove={swipe.movePeriod} />}
       {listedBookings && (
         <BookingListSheet
           bookings={listedBookings}
@@ -134,7 +146,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: gridMargins.paddingLeft,
     right: gridMargins.paddingRight,
-    bottom: MIN_TOUCH_TARGET + spacing.xl,
+    bottom: spacing.md,
     pointerEvents: 'none',
   },
 });

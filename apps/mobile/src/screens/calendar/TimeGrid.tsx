@@ -1,11 +1,11 @@
-import { MIN_TOUCH_TARGET, spacing } from '@dog-walker/design/tokens.ts';
+import { spacing } from '@dog-walker/design/tokens.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
 import { getLondonDate, getLondonTime, type EpochMs, type TimeOfDay } from '@dog-walker/domain/time/londonTime.ts';
 import { formatMinuteOfDay, getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
-import { clamp, minBy, range } from 'es-toolkit';
-import { useEffect, useEffectEvent, useRef, type ComponentRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { inRange, range } from 'es-toolkit';
+import { useEffect, useEffectEvent, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Pressable, ScrollView } from 'react-native-gesture-handler';
 import { Text } from '../../components/Text.tsx';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
@@ -14,6 +14,7 @@ import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
 import { layout } from '../../theme/layout.ts';
 import { BookingBlock } from './BookingBlock.tsx';
+import { getFirstVisibleHour } from './getFirstVisibleHour.ts';
 import { gridMargins } from './gridMargins.ts';
 import { layOutInColumns, layOutInStack, listBlocks, type PositionedBlock } from './layOutBlocks.ts';
 import { RequestBlock } from './RequestBlock.tsx';
@@ -40,7 +41,7 @@ const LAST_HOUR = 20;
 export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenRequests, onBookTime }: Props): ReactNode {
   const styles = useStyles();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const windowHeight = useWindowDimensions().height;
+  const [viewportHeight, setViewportHeight] = useState(0);
   const isWeek = dates.length > 1;
   const { hourHeight, slotDurationMin, layOutBlocks } = isWeek ? weekLayout : dayLayout;
   const days = dates.map((date) => ({ date, blocks: layOutBlocks(listBlocks(week, date)) }));
@@ -51,21 +52,25 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
   const slotTimes = range(startHour * 60, endHour * 60, slotDurationMin).map(formatMinuteOfDay);
   const slotHeight = (hourHeight * slotDurationMin) / 60;
   const currentDate = getLondonDate(currentTime);
-  const currentTimeTop = getTop(clamp(getMinuteOfDay(getLondonTime(currentTime)), startHour * 60, endHour * 60));
+  const currentMinute = getMinuteOfDay(getLondonTime(currentTime));
+  const currentTimeTop = getTop(currentMinute);
+  const showsCurrentTime = (date: IsoDate): boolean =>
+    date === currentDate && inRange(currentMinute, startHour * 60, endHour * 60);
 
-  /** Scrolls to a whole hour: before the current time while later walks remain, or else that of the first walk. */
   function scrollToRelevantHour(): void {
-    const firstBlock = minBy(allBlocks, (block) => block.start);
-    const firstBlockTop = firstBlock ? getTop(firstBlock.start) : 0;
-    const isAfterLastBlock = firstBlock !== undefined && allBlocks.every((block) => getTop(block.end) < currentTimeTop);
-    const top = dates.includes(currentDate) && !isAfterLastBlock ? currentTimeTop - windowHeight / 6 : firstBlockTop;
-    scrollRef.current?.scrollTo({ y: Math.max(0, Math.floor(top / hourHeight) * hourHeight), animated: false });
+    const hour = getFirstVisibleHour({
+      blocks: allBlocks,
+      currentMinute: dates.includes(currentDate) ? currentMinute : null,
+      visibleHourCount: (viewportHeight - spacing.lg) / hourHeight,
+    });
+    scrollRef.current?.scrollTo({ y: Math.max(0, getTop(hour * 60)), animated: false });
   }
 
   const [startDate] = dates;
   const handlePeriodChange = useEffectEvent(scrollToRelevantHour);
   // `week` holds the previous week until the new one has been read, so it changes after `startDate` does.
-  useEffect(() => handlePeriodChange(), [startDate, week.startDate]);
+  // Its all-day bars then change `viewportHeight`.
+  useEffect(() => handlePeriodChange(), [startDate, week.startDate, viewportHeight]);
 
   function renderBlock(block: PositionedBlock): ReactNode {
     const { bookings, requests } = block;
@@ -78,7 +83,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
       isCompact: isWeek || block.columnCount > MAX_DETAILED_COLUMN_COUNT,
     };
     return bookings.length > 0 ? (
-      <BookingBlock key={bookings[0]?.id} {...blockProps} onPress={() => onOpenBookings(bookings)} />
+      <BookingBlock key={bookings[0]?.id} {...blockProps} onPress={() => onOpenBookings(block.targetBookings)} />
     ) : (
       <RequestBlock key={requests[0]?.id} {...blockProps} onPress={() => onOpenRequests(requests)} />
     );
@@ -87,6 +92,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
   return (
     <ScrollView
       ref={scrollRef}
+      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={scrollToRelevantHour}
       style={styles.scrollView}
       contentContainerStyle={styles.content}
@@ -113,9 +119,9 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
             ))}
           </View>
           {/* The line renders below the blocks, so that it does not strike through their text. */}
-          {date === currentDate && <View style={[styles.currentTimeLine, { top: currentTimeTop }]} />}
+          {showsCurrentTime(date) && <View style={[styles.currentTimeLine, { top: currentTimeTop }]} />}
           {blocks.map(renderBlock)}
-          {date === currentDate && <View style={[styles.currentTimeDot, { top: currentTimeTop }]} />}
+          {showsCurrentTime(date) && <View style={[styles.currentTimeDot, { top: currentTimeTop }]} />}
         </View>
       ))}
     </ScrollView>
@@ -124,13 +130,7 @@ export function TimeGrid({ dates, week, currentTime, onOpenBookings, onOpenReque
 
 const useStyles = createThemedStyles((colors) => ({
   scrollView: { flex: 1, borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  content: {
-    ...gridMargins,
-    paddingTop: spacing.lg,
-    // The last hour scrolls clear of `WeekStepper`.
-    paddingBottom: MIN_TOUCH_TARGET + spacing.lg,
-    flexDirection: 'row',
-  },
+  content: { ...gridMargins, paddingVertical: spacing.lg, flexDirection: 'row' },
   hour: {
     position: 'absolute',
     left: gridMargins.paddingLeft,

@@ -1,10 +1,8 @@
 import { radii, spacing } from '@dog-walker/design/tokens.ts';
 import type { IsoDate } from '@dog-walker/domain/time/calendarDate.ts';
 import { formatDate } from '@dog-walker/domain/time/formatDate.ts';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../components/Icon.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { createThemedStyles } from '../../theme/createThemedStyles.ts';
@@ -16,22 +14,12 @@ interface Props {
   highlightedDate: IsoDate;
   currentDate: IsoDate;
   onSelect: (date: IsoDate) => void;
-  /** Undefined while the grid shows the current date. */
-  onGoToToday: (() => void) | undefined;
 }
 
-export function WeekStrip({ dates, highlightedDate, currentDate, onSelect, onGoToToday }: Props): ReactNode {
+export function WeekStrip({ dates, highlightedDate, currentDate, onSelect }: Props): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.strip}>
-      {onGoToToday && (
-        <Touchable aria-label="Go to today" onPress={onGoToToday} style={[layout.centered, styles.todayButton]}>
-          <Icon icon={Undo2} color="primary" size={18} />
-          <Text variant="badge" color="primary" allowFontScaling={false}>
-            Today
-          </Text>
-        </Touchable>
-      )}
       {dates.map((date) => (
         <Touchable
           key={date}
@@ -63,15 +51,6 @@ export function WeekStrip({ dates, highlightedDate, currentDate, onSelect, onGoT
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { ...gridMargins, paddingBottom: spacing.sm, flexDirection: 'row' },
-  todayButton: {
-    position: 'absolute',
-    top: 0,
-    bottom: spacing.sm,
-    left: 0,
-    width: gridMargins.paddingLeft,
-    paddingLeft: spacing.sm,
-    gap: 2,
-  },
   day: { width: 34, height: 34, borderRadius: radii.pill, overflow: 'hidden' },
   currentDay: { backgroundColor: colors.primaryContainer },
   highlightedDay: { backgroundColor: colors.primary },

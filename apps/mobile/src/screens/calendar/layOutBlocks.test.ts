@@ -53,6 +53,17 @@ test.each([
   expect(layOutInStack(blocks).map(formatEdges)).toEqual(expected);
 });
 
+test.each([
+  { timeRanges: ['14:00-15:00', '14:10-15:10', '14:30-15:30'], expected: [3, 3, 3] },
+  { timeRanges: ['14:00-15:00', '14:45-15:45'], expected: [1, 1] },
+  { timeRanges: ['14:00-14:30', '14:30-15:00'], expected: [1, 1] },
+  { timeRanges: ['09:00-17:00', '09:15-10:15', '14:00-15:00'], expected: [2, 2, 1] },
+])('presses on a stack of $timeRanges open $expected bookings', ({ timeRanges, expected }) => {
+  const blocks = buildBlocks(timeRanges.map((timeRange) => buildWalk(timeRange)));
+
+  expect(layOutInStack(blocks).map((block) => block.targetBookings.length)).toEqual(expected);
+});
+
 test('a stack puts a request below the label of a walk with the same start', () => {
   const blocks = buildBlocks([buildWalk('14:00-15:00')], [buildWalk('14:00-15:30')]);
 

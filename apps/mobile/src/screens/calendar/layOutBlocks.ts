@@ -10,7 +10,7 @@ import {
   type Interval,
 } from '@dog-walker/domain/time/londonTime.ts';
 import { getMinuteOfDay } from '@dog-walker/domain/time/minuteOfDay.ts';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, inRange, sortBy } from 'es-toolkit';
 import type { BookingDetails } from '../../data/bookings/bookingDetails.ts';
 import type { BookingRequest } from '../../data/requests/requestQueries.ts';
 import type { CalendarWeek } from '../../data/schedule/getCalendarWeek.ts';
@@ -30,6 +30,8 @@ export interface PositionedBlock extends Block {
   columnCount: number;
   /** The minute of the day from which the next block covers this one, or else `end`. */
   visibleEnd: number;
+  /** The bookings that a press opens. Blocks that are too close to press singly form one touch target. */
+  targetBookings: BookingDetails[];
 }
 
 const MINUTES_PER_DAY = 1440;
@@ -37,6 +39,8 @@ const MINUTES_PER_DAY = 1440;
 const MIN_BLOCK_DURATION_MIN = 30;
 /** The height of one line of a label in the week view. */
 const LABEL_DURATION_MIN = 22;
+/** The height of a touch target in the week view. */
+const TOUCH_TARGET_DURATION_MIN = 45;
 
 function getBlockTimes(interval: Interval): Pick<Block, 'startsAt' | 'start' | 'end'> {
   const start = Math.min(getMinuteOfDay(getLondonTime(interval.start)), MINUTES_PER_DAY - MIN_BLOCK_DURATION_MIN);
@@ -69,11 +73,29 @@ export function layOutInColumns(blocks: readonly Block[]): PositionedBlock[] {
   const positionedBlocks = listOverlapClusters(blocks).flatMap((cluster) => {
     const columns = assignColumns(cluster.items);
     return columns.flatMap((column, columnIndex) =>
-      column.map((block) => ({ ...block, columnIndex, columnCount: columns.length, visibleEnd: block.end })),
+      column.map((block) => ({
+        ...block,
+        columnIndex,
+        columnCount: columns.length,
+        visibleEnd: block.end,
+        targetBookings: block.bookings,
+      })),
     );
   });
   // Screen readers follow the render order.
   return sortBy(positionedBlocks, ['start']);
+}
+
+/** The bookings of `block` and of every other block in its run of overlapping touch targets. */
+function listTargetBookings(block: Block, blocks: readonly Block[]): BookingDetails[] {
+  const targets = blocks.map(({ bookings, start, end }) => ({
+    bookings,
+    start,
+    end: Math.min(end, start + TOUCH_TARGET_DURATION_MIN),
+  }));
+  return listOverlapClusters(targets)
+    .filter((cluster) => inRange(block.start, cluster.start, cluster.end))
+    .flatMap((cluster) => cluster.items.flatMap((target) => target.bookings));
 }
 
 /**
@@ -94,5 +116,6 @@ export function layOutInStack(blocks: readonly Block[]): PositionedBlock[] {
     columnIndex: 0,
     columnCount: 1,
     visibleEnd: Math.min(block.end, shiftedBlocks[index + 1]?.start ?? block.end),
+    targetBookings: listTargetBookings(block, shiftedBlocks),
   }));
 }

@@ -7,7 +7,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BookingRequestNotice } from '../../components/bookings/BookingRequestNotice.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { QueryFallbackScreen } from '../../components/screen/QueryFallbackScreen.tsx';
@@ -32,7 +31,7 @@ import { findNextVisit } from './findNextVisit.ts';
 import { NextVisitCard } from './NextVisitCard.tsx';
 import { SelectionActions } from './SelectionActions.tsx';
 import { SetupChecklist } from './SetupChecklist.tsx';
-import { UnloggedNotices } from './UnloggedNotices.tsx';
+import { TodayNotices } from './TodayNotices.tsx';
 
 /** From this many visits, the figures move below the list to leave it more room. */
 const BUSY_DAY_VISIT_COUNT = 10;
@@ -98,8 +97,7 @@ export function TodayScreen(): ReactNode {
         />
       )}
       {nextGroup && !selectedIds && <NextVisitCard group={nextGroup} currentTime={currentTime} />}
-      <BookingRequestNotice />
-      <UnloggedNotices day={day} pendingBookings={pendingBookings} currentTime={currentTime} />
+      <TodayNotices day={day} pendingBookings={pendingBookings} currentTime={currentTime} />
       {isEmpty ? (
         <EmptyDay nextDayBookings={day.nextDayBookings} isCompact={isChecklistFirst} />
       ) : (
