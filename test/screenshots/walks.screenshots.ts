@@ -174,7 +174,7 @@ test('sit, unbooked visit and history', async ({ phone, page }) => {
   await phone.captureScreen('visit-history');
   await page.getByRole('button', { name: /^Mon 4 Jan/ }).click();
   await phone.captureScreen('visit-detail-invoiced');
-  await phone.pressControl(/^Void INV-/);
+  await phone.pressControl(/^Can’t be changed while on INV-/);
   await expect(page.getByRole('heading', { name: /^INV-/ })).toBeVisible();
 });
 

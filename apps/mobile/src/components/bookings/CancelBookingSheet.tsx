@@ -5,7 +5,7 @@ import { formatCount } from '@dog-walker/domain/text.ts';
 import { useState, type ReactNode } from 'react';
 import { getChargeInput, type BookingKey } from '../../data/bookings/bookingDetails.ts';
 import { cancelBooking, type Cancellation } from '../../data/bookings/bookingStatusCommands.ts';
-import { describeBooking } from '../../data/bookings/describeBooking.ts';
+import { describeBooking, formatDogNames } from '../../data/bookings/describeBooking.ts';
 import { findBookingOverview } from '../../data/bookings/findBookingOverview.ts';
 import { useAction } from '../../hooks/useAction.ts';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery.ts';
@@ -38,13 +38,8 @@ export function CancelBookingSheet({
   const runUndoableCommand = useUndoableCommand();
   const [scope, setScope] = useState<Cancellation['scope']>('single');
   const [fee, setFee] = useState<Cancellation['fee']>('none');
-  const cancellation = useAction(async () => {
-    await runUndoableCommand(
-      scope === 'single' ? 'Booking cancelled' : 'Bookings cancelled',
-      cancelBooking,
-      bookingKey,
-      { scope, fee },
-    );
+  const cancellation = useAction(async (message: string) => {
+    await runUndoableCommand(message, cancelBooking, bookingKey, { scope, fee });
     onDismiss();
   });
   if (!overview) return null;
@@ -54,11 +49,12 @@ export function CancelBookingSheet({
     calculateCancellationCharges(calculateCharges(getChargeInput(booking, walker)), fee),
   );
   const confirmLabel = scope === 'single' ? 'Cancel this booking' : 'Cancel this and future bookings';
+  const toastMessage = `${scope === 'single' ? 'Booking' : 'Bookings'} cancelled for ${formatDogNames(booking.dogs)}`;
   return (
     <Sheet
       title={`Cancel ${describeBooking(booking)}?`}
       onDismiss={onDismiss}
-      footer={<Button label={confirmLabel} variant="destructive" onPress={cancellation.run} />}
+      footer={<Button label={confirmLabel} variant="destructive" onPress={() => cancellation.run(toastMessage)} />}
     >
       {recurrence && (
         <SegmentedControl

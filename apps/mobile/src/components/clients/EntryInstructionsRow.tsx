@@ -26,7 +26,7 @@ export function EntryInstructionsRow({ client }: { client: Client }): ReactNode 
     return (
       <ListRow
         {...rowProps}
-        subtitle="Key safe, alarm, gate"
+        subtitle="No codes or keys saved"
         action={<TextButton label="Add" accessibleLabel="Add entry instructions" onPress={openEditor} />}
       />
     );

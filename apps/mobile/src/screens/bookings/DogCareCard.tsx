@@ -11,13 +11,14 @@ import { Text } from '../../components/Text.tsx';
 import { useCurrentDate } from '../../hooks/useCurrentTime.ts';
 import { layout } from '../../theme/layout.ts';
 
-/** What the walker needs to know about a dog before opening the door. */
+/** What the walker needs to know about a dog before opening the door. Renders nothing for a name alone. */
 export function DogCareCard({ dog }: { dog: Dog }): ReactNode {
   const summary = describeDog(dog, useCurrentDate());
   const careNotes = [
     { label: 'Temperament', icon: Smile, text: dog.temperament },
     { label: 'Diet', icon: Bone, text: dog.diet },
   ].filter((note) => note.text !== '');
+  if (summary === '' && careNotes.length === 0) return null;
 
   return (
     <Card>

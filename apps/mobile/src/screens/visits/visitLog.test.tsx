@@ -141,6 +141,6 @@ test('Visit detail names the invoice instead of offering edit and delete', async
 
   await pressControl(/^11:00, Biscuit/);
 
-  expect(await screen.findByText('Void INV-0001 first to edit or delete this visit.')).toBeOnTheScreen();
+  expect(await screen.findByText('Can’t be changed while on INV-0001')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Edit|Delete) visit$/ })).toBeNull();
 });

@@ -77,7 +77,7 @@ export function VisitDetailScreen({ route }: StaticScreenProps<{ visitId: string
         <Notice
           tone="neutral"
           icon={Lock}
-          message={`Void ${invoice.number} first to edit or delete this visit.`}
+          message={`Can’t be changed while on ${invoice.number}`}
           onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
         />
       )}

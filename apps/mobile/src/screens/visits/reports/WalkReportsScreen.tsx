@@ -114,8 +114,8 @@ export function WalkReportsScreen({ route }: StaticScreenProps<{ visitIds: strin
         ))}
       </RowGroup>
       <Text variant="caption" color="textMuted" style={styles.explanation}>
-        A report is a private link to your notes and photos of that owner’s dogs. It shows the route’s shape, never a
-        map.
+        A report is a private link to your notes and photos of that owner’s dogs.
+        {firstVisit.distanceM > 0 && ' It shows the route’s shape, never a map.'}
       </Text>
     </Screen>
   );
