@@ -41,6 +41,6 @@ module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
-  // On a busy machine a worker can need more than the default 500 ms to exit.
+  // Releasing the memory of a worker, up to 2 GB, takes longer than the default of 500 ms.
   workerGracefulExitTimeout: 15_000,
 };
