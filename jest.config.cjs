@@ -31,6 +31,8 @@ function buildProject(platform) {
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
     clearMocks: true,
+    // Reading a global of the test's vm context is slow, and React and Drizzle read these constantly.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
   };
 }
 
