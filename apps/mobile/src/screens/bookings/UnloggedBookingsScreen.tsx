@@ -12,6 +12,7 @@ import { TextButton } from '../../components/TextButton.tsx';
 import { getBookingKey } from '../../data/bookings/bookingDetails.ts';
 import { listUnloggedBookings } from '../../data/bookings/bookingQueries.ts';
 import { describeBooking } from '../../data/bookings/describeBooking.ts';
+import { findLiveWalk, isBookingPending } from '../../data/walks/liveWalkQueries.ts';
 import { useCurrentTime } from '../../hooks/useCurrentTime.ts';
 import { useScreenQuery } from '../../hooks/useDatabaseQuery.ts';
 import { useLogAsBooked } from '../../hooks/useLogAsBooked.ts';
@@ -20,19 +21,22 @@ import { useStackNavigation } from '../../hooks/useStackNavigation.ts';
 export function UnloggedBookingsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const query = useScreenQuery(listUnloggedBookings, useCurrentTime());
+  const liveWalk = useScreenQuery(findLiveWalk).data ?? null;
   const logging = useLogAsBooked();
   const bookings = query.data;
   if (!bookings) return <QueryFallbackScreen query={query} />;
+  // A walk that has overrun is listed, but only its own Visit log can save it.
+  const pendingBookings = bookings.filter((booking) => isBookingPending(booking, liveWalk));
 
   return (
     <Screen
       header={<StackHeader title="Not logged yet" />}
       isScrollable={false}
       footer={
-        bookings.length > 1 && (
+        pendingBookings.length > 1 && (
           <Button
-            label={`Log all ${bookings.length} as booked`}
-            onPress={() => logging.run(bookings)}
+            label={`Log all ${pendingBookings.length} as booked`}
+            onPress={() => logging.run(pendingBookings)}
             isPending={logging.isPending}
           />
         )

@@ -3,6 +3,7 @@ import { describeSchedule } from '@dog-walker/test/describeSchedule.ts';
 import { createOfflineDevice } from '@dog-walker/test/devices.ts';
 import { addBooking, addClient, listBookingsOn } from '@dog-walker/test/records.ts';
 import { changeAppState, fillField, openTab, pressControl, renderApp } from '@dog-walker/test/renderApp.tsx';
+import { startBookedWalk } from '@dog-walker/test/walks.ts';
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPriceListItem } from '../../data/walker/priceListCommands.ts';
@@ -73,6 +74,21 @@ describe('Today', () => {
     await pressControl('2 visits not logged yet');
 
     expect(await screen.findByRole('button', { name: 'Log all 2 as booked' })).toBeOnTheScreen();
+  });
+
+  test('"Log all" leaves out a walk that is still running after its booked end', async () => {
+    const device = await createOfflineDevice();
+    const household = await addClient(device);
+    await addBooking(device, household, { date: '2027-01-11' });
+    await addBooking(device, household, { date: '2027-01-12' });
+    await startBookedWalk(device, [{ key: await addBooking(device, household, { time: '09:00' }) }]);
+    await renderApp(device);
+    await pressControl('3 visits not logged yet');
+
+    await pressControl('Log all 2 as booked');
+
+    await screen.findByRole('button', { name: 'Undo' });
+    expect(await device.listRows('visit')).toHaveLength(2);
   });
 
   test('moves to the new day at midnight', async () => {
