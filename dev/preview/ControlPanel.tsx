@@ -31,20 +31,25 @@ function ConditionChoice<Name extends keyof DeviceConditions>({ label, name, opt
   );
 }
 
-export function ControlPanel({ getPhoneWindow }: { getPhoneWindow: () => Window | null | undefined }): ReactNode {
+/** `phoneWindow` is null until the app has loaded and listens for events. */
+export function ControlPanel({ phoneWindow }: { phoneWindow: Window | null }): ReactNode {
   const { description, url } = useStore(activity);
   return (
     <aside className="panel">
       <h1>{PRODUCT_NAME}</h1>
       <p>The phone app in a browser, with the real server and simulated hardware.</p>
-      <button className="action primary" onClick={() => getPhoneWindow()?.dispatchEvent(new Event('openDemoAccount'))}>
+      <button
+        className="action primary"
+        disabled={!phoneWindow}
+        onClick={() => phoneWindow?.dispatchEvent(new Event('openDemoAccount'))}
+      >
         Open the demo account
       </button>
       <div className="actions">
         <a className="action" href={process.env.EXPO_PUBLIC_INBOX_URL} target="_blank" rel="noreferrer">
           Mail inbox
         </a>
-        <button className="action" onClick={() => getPhoneWindow()?.location.reload()}>
+        <button className="action" onClick={() => phoneWindow?.location.reload()}>
           Restart the app
         </button>
       </div>

@@ -1,6 +1,6 @@
 import { colorsByScheme } from '@dog-walker/design/tokens.ts';
 import { mapKeys } from 'es-toolkit';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ControlPanel } from './ControlPanel.tsx';
 import { urlParameters } from './previewState.ts';
 import './preview.css';
@@ -17,18 +17,22 @@ function useTabLock(): boolean {
 }
 
 export function PreviewPage(): ReactNode {
-  const frameRef = useRef<HTMLIFrameElement>(null);
+  const [phoneWindow, setPhoneWindow] = useState<Window | null>(null);
   const hasLock = useTabLock();
   return (
     <main className="preview" style={colorVariables}>
       <div className="phone">
         {hasLock ? (
-          <iframe ref={frameRef} title="Phone" src={`?phone&${urlParameters.toString()}`} />
+          <iframe
+            title="Phone"
+            src={`?phone&${urlParameters.toString()}`}
+            onLoad={(event) => setPhoneWindow(event.currentTarget.contentWindow)}
+          />
         ) : (
           <p>The preview is open in another tab. Close that tab, or use a private window as a second device.</p>
         )}
       </div>
-      <ControlPanel getPhoneWindow={() => frameRef.current?.contentWindow} />
+      <ControlPanel phoneWindow={phoneWindow} />
     </main>
   );
 }

@@ -69,6 +69,10 @@ textarea {
   text-decoration: none;
   cursor: pointer;
 }
+.panel button:disabled {
+  opacity: 0.6;
+  cursor: progress;
+}
 .panel .actions {
   display: flex;
   gap: 8px;

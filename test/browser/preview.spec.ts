@@ -3,14 +3,13 @@ import { DAY_MS } from '@dog-walker/domain/time/durations.ts';
 import { expect } from '@playwright/test';
 import { getPreviewUrl, openPreview, test } from '../support/browser/browserTest.ts';
 
-test('one click opens the demo account', async ({ page, server }) => {
+test('one click opens the demo account, even while the app is loading', async ({ page, server }) => {
   await seedDemoAccount(server);
-  const phone = await openPreview(page, server);
-  await phone.expectText('Sign in with email');
+  await page.goto(getPreviewUrl(server), { waitUntil: 'commit' });
 
   await page.getByRole('button', { name: 'Open the demo account' }).click();
 
-  await phone.expectText('Biscuit & Pepper');
+  await expect(page.getByTitle('Phone').contentFrame().getByText('Biscuit & Pepper').first()).toBeVisible();
 });
 
 test('a second tab says that the preview is already open', async ({ page, context, server }) => {
